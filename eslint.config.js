@@ -1,0 +1,74 @@
+import expo from 'eslint-config-expo/flat.js';
+import i18next from 'eslint-plugin-i18next';
+import { defineConfig, globalIgnores } from 'eslint/config';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const DATA_LAYER = ['./src/store', './src/api', './src/device'];
+
+export default defineConfig([
+  globalIgnores(['dist', 'data', '.expo', 'test-results', 'android', 'ios']),
+  expo,
+  {
+    rules: { curly: 'error', eqeqeq: 'error' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // tsc checks these, and these rules would parse every imported package again.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['{core,server,src}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: './core', from: ['./src', './server', './tools'] },
+            { target: './server', from: ['./src', './tools'] },
+            { target: './src', from: ['./server', './tools'] },
+            { target: DATA_LAYER, from: ['./src/hooks', './src/components', './src/screens'] },
+            { target: ['./src/hooks', './src/components'], from: './src/screens' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['core/**/*.ts'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*', 'expo*'] }] },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'src/theme/**'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': { include: ['label', 'title', 'message', 'hint', 'detail', 'placeholder', 'aria-label'] },
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]', message: 'Colours live in src/theme.' },
+        {
+          selector: 'Property[key.name=/^(margin|padding|border)(Left|Right)/]',
+          message: 'Use Start and End, which mirror in Arabic.',
+        },
+        {
+          selector: 'MemberExpression[object.name="Platform"][property.name="OS"]',
+          message: 'Use a twin file, such as x.web.ts.',
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,88 @@
+import { useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { IconName } from '../../theme/icons';
+import { colors, hues, radius, shadows, sizes, space, type Hue } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Tappable, type PressHandler } from './Tappable';
+
+interface Props {
+  label: string;
+  /** While a returned promise is pending the button spins and ignores taps. */
+  onPress: PressHandler;
+  icon?: IconName;
+  hue?: Hue;
+  variant?: 'filled' | 'soft' | 'link';
+  isSmall?: boolean;
+  isDisabled?: boolean;
+  /** For a label that needs its context spelt out, such as one of many "Download" buttons. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export const Button = ({
+  label,
+  onPress,
+  icon,
+  hue = 'blue',
+  variant = 'filled',
+  isSmall,
+  isDisabled,
+  accessibilityLabel,
+  style,
+}: Props) => {
+  const [isBusy, setIsBusy] = useState(false);
+  // State alone would let a second tap through before the next render.
+  const isRunning = useRef(false);
+  const { strong, soft, edge } = hues[hue];
+  const color = variant === 'filled' ? colors.stage : strong;
+
+  const handlePress = async (): Promise<void> => {
+    const result = isRunning.current ? undefined : onPress();
+    if (result instanceof Promise) {
+      isRunning.current = true;
+      setIsBusy(true);
+      await result.finally(() => {
+        isRunning.current = false;
+        setIsBusy(false);
+      });
+    }
+  };
+
+  return (
+    <Tappable
+      onPress={handlePress}
+      disabled={isDisabled}
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={isBusy}
+      style={[
+        styles.button,
+        isSmall || variant === 'link' ? styles.small : styles.large,
+        variant === 'filled' && [{ backgroundColor: strong }, !isSmall && shadows.raised],
+        variant === 'soft' && { backgroundColor: soft, borderColor: edge, borderWidth: 1 },
+        style,
+      ]}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={color} size={sizes.icon} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
+      <AppText variant={isSmall ? 'label' : 'button'} isCentered style={[styles.label, { color }]}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm, maxWidth: '100%' },
+  large: {
+    minHeight: sizes.button,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.button,
+  },
+  small: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.small },
+  label: { flexShrink: 1 },
+});

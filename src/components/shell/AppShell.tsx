@@ -1,0 +1,43 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppliedLanguage } from '../../hooks/useLanguage';
+import { DirectionContext } from '../../i18n/useDirection';
+import { startStore, useStoreStatus } from '../../store/start';
+import { ConfirmHost } from '../kit/confirm';
+import { DirectionView } from '../kit/DirectionView';
+import { Loading } from '../kit/Loading';
+import { ToastHost } from '../kit/ToastHost';
+import { StageFrame } from '../stageFrame/StageFrame';
+import { CrashBoundary } from './CrashBoundary';
+import { Stopped } from './Stopped';
+
+/** Opens the device's data, and shows the app once that and its language are ready. */
+export const AppShell = ({ children }: { children: ReactNode }) => {
+  const status = useStoreStatus();
+  const language = useAppliedLanguage(status !== 'opening');
+
+  useEffect(() => void startStore(), []);
+
+  const renderContent = (): ReactNode => {
+    if (status === 'opening' || !language) {
+      return (
+        <StageFrame kind="front">
+          <Loading />
+        </StageFrame>
+      );
+    }
+    return status === 'ready' ? <CrashBoundary>{children}</CrashBoundary> : <Stopped reason={status} />;
+  };
+
+  return (
+    <DirectionContext value={language === 'ar' ? 'rtl' : 'ltr'}>
+      <DirectionView style={styles.app}>
+        {renderContent()}
+        <ConfirmHost />
+        <ToastHost />
+      </DirectionView>
+    </DirectionContext>
+  );
+};
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

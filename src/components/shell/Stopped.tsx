@@ -1,0 +1,29 @@
+import { reloadAppAsync } from 'expo';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../../theme/tokens';
+import { Button } from '../kit/Button';
+import { EmptyState } from '../kit/EmptyState';
+import { StageFrame } from '../stageFrame/StageFrame';
+
+/** Says why the app can't go on here. */
+export const Stopped = ({ reason }: { reason: 'takenOver' | 'insecure' | 'failed' }) => {
+  const { t } = useTranslation();
+  return (
+    <StageFrame kind="front">
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState icon="information-outline" title={t(`common.${reason}`)} message={t(`common.${reason}Hint`)}>
+          {reason !== 'insecure' && (
+            <Button
+              icon="refresh"
+              label={reason === 'takenOver' ? t('common.useHere') : t('common.retry')}
+              onPress={() => reloadAppAsync()}
+            />
+          )}
+        </EmptyState>
+      </ScrollView>
+    </StageFrame>
+  );
+};
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center', padding: space.lg } });

@@ -1,0 +1,2 @@
+/** Only a web page has a language to declare. */
+export const markPageLanguage = (_language: string): void => {};

@@ -1,0 +1,5 @@
+// Everything but the first screen: one chunk on the web, fetched as soon as that screen shows.
+export { CharacterEntryScreen } from '../screens/CharacterEntryScreen';
+export { ExtractingScreen } from '../screens/ExtractingScreen';
+export { ImportScreen } from '../screens/ImportScreen';
+export { OverviewScreen } from '../screens/OverviewScreen';
