@@ -1,0 +1,23 @@
+import type { Emphasis } from '../styledText';
+import type { Letter } from './letters';
+
+/** Which way text runs on the page, in quarter turns anticlockwise from left-to-right. */
+export type Turn = 0 | 1 | 2 | 3;
+
+/** A printed letter, in points, seen with the page turned so that it stands upright: x runs right and y down. */
+export interface Glyph extends Letter, Emphasis {
+  x: number;
+  /** The baseline. */
+  y: number;
+  width: number;
+  size: number;
+  turn: Turn;
+  /** Pale or see-through, as a watermark is. */
+  isFaint: boolean;
+}
+
+export const rightOf = (glyph: Glyph): number => glyph.x + glyph.width;
+
+/** In an upright CJK character's square, the top and the middle lie this far above the baseline. */
+export const SQUARE_TOP_EMS = 0.88;
+export const SQUARE_MIDDLE_EMS = 0.38;

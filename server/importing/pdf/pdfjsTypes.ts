@@ -1,0 +1,84 @@
+/** The parts of pdf.js's core that the reader uses. They ship without types, and hold for the pinned version. */
+
+export type Matrix = [number, number, number, number, number, number];
+
+export interface PdfName {
+  name: string;
+}
+
+export interface PdfDict {
+  get<Value = unknown>(key: string): Value | undefined;
+  getArray(key: string): number[] | undefined;
+}
+
+export interface PdfStream {
+  dict?: PdfDict;
+  reset(): void;
+}
+
+export interface PdfFontGlyph {
+  originalCharCode: number;
+  unicode: string;
+  width: number;
+  vmetric?: number[];
+  isSpace: boolean;
+}
+
+export interface PdfFont {
+  name: string;
+  composite: boolean;
+  vertical?: boolean;
+  isType3Font: boolean;
+  fontMatrix?: Matrix;
+  widths: Record<number, number>;
+  toUnicode: { has(code: number): boolean };
+  charsToGlyphs(codes: string): PdfFontGlyph[];
+}
+
+export interface PdfFontParts {
+  descriptor?: PdfDict;
+  toUnicode?: unknown;
+}
+
+export interface PdfEvaluator {
+  preEvaluateFont(font: PdfDict): PdfFontParts;
+  translateFont(parts: PdfFontParts): Promise<PdfFont>;
+}
+
+export interface PdfPage {
+  /** Left, bottom, right and top. */
+  view: [number, number, number, number];
+  resources: PdfDict;
+  getContentStream(): Promise<PdfStream>;
+}
+
+export interface PdfDocument {
+  numPages: number;
+  xref: unknown;
+  checkHeader(): void;
+  parseStartXRef(): void;
+  parse(isRecovering: boolean): void;
+  checkFirstPage(isRecovering: boolean): Promise<void>;
+  checkLastPage(isRecovering: boolean): Promise<void>;
+  getPage(index: number): Promise<PdfPage>;
+}
+
+/** Operands are whatever the file holds, so each operator checks or coerces its own. */
+export interface PdfOperation {
+  fn: number;
+  args: unknown[];
+}
+
+export interface PdfjsCore {
+  OPS: Record<string, number>;
+  Dict: new () => PdfDict;
+  LocalPdfManager: new (options: object) => { pdfDocument: PdfDocument };
+  PartialEvaluator: new (options: object) => PdfEvaluator;
+  EvaluatorPreprocessor: new (stream: PdfStream, xref: unknown) => { read(operation: PdfOperation): boolean };
+  IdentityToUnicodeMap: new () => object;
+  DecodeStream: { prototype: { buffer: Uint8Array; ensureBuffer(bytes: number): Uint8Array } };
+  FlateStream: { prototype: object };
+  Util: { transform(outer: Matrix, inner: Matrix): Matrix };
+  setVerbosityLevel(level: number): void;
+  stringToPDFString(bytes: string): string;
+}

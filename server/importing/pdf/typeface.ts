@@ -1,0 +1,88 @@
+import { quantile } from '../measures';
+import type { Emphasis } from '../styledText';
+import { toLetter, UNREADABLE, type Letter } from './letters';
+import { pdfjs } from './pdfjs';
+import type { PdfDict, PdfEvaluator, PdfFont, PdfFontGlyph, PdfFontParts } from './pdfjsTypes';
+
+/** One glyph of a font. */
+export interface Shape extends Letter {
+  /** For a font size of 1. */
+  advance: number;
+  takesWordSpacing: boolean;
+}
+
+export interface Typeface extends Emphasis {
+  isVertical: boolean;
+  /** The height of an em for a font size of 1, which only hand-drawn (Type 3) fonts set otherwise. */
+  em: number;
+  shapesOf(codes: string): Shape[];
+}
+
+const BOLD_NAME = /bold|black|heavy|demi|[-,](bd|medi(?!um))|-W[6-9]|^(cm|sf|ec)b[xi]/i;
+const ITALIC_NAME = /ital|obli|slant|kursiv|[a-z-]It(MT)?\b|^(cm|sf|ec)(bx)?(ti|sl)\d/i;
+const ITALIC_FLAG = 1 << 6;
+const BOLD_FLAG = 1 << 18;
+const BOLD_WEIGHT = 600;
+const USUAL_LETTER_WIDTH_EMS = 0.5;
+
+const emphasisOf = (font: PdfFont, descriptor?: PdfDict): Emphasis => {
+  const name = font.name.replace(/^[A-Z]{6}\+/, '');
+  const flags = Number(descriptor?.get('Flags'));
+  return {
+    isBold: BOLD_NAME.test(name) || (flags & BOLD_FLAG) !== 0 || Number(descriptor?.get('FontWeight')) >= BOLD_WEIGHT,
+    isItalic: ITALIC_NAME.test(name) || (flags & ITALIC_FLAG) !== 0,
+  };
+};
+
+const emOf = (font: PdfFont, unit: number): number => {
+  const usualWidth = font.isType3Font ? unit * quantile(Object.values(font.widths).filter(Boolean), 0.5) : 0;
+  return usualWidth > 0 && (usualWidth < 0.15 || usualWidth > 2) ? usualWidth / USUAL_LETTER_WIDTH_EMS : 1;
+};
+
+const toTypeface = (font: PdfFont, parts: PdfFontParts): Typeface => {
+  const unit = Math.abs(font.fontMatrix?.[0] ?? 0.001);
+  // Without a map, pdf.js passes a glyph's number off as its letter.
+  const hasNoMap = !parts.toUnicode && font.toUnicode instanceof pdfjs.IdentityToUnicodeMap;
+  const shapes = new Map<PdfFontGlyph, Shape>();
+  const shapeOf = (glyph: PdfFontGlyph): Shape => {
+    let shape = shapes.get(glyph);
+    if (!shape) {
+      const isKnown =
+        !hasNoMap && (font.toUnicode.has(glyph.originalCharCode) || (!font.composite && !parts.toUnicode));
+      const advance = unit * Math.abs((font.vertical && glyph.vmetric?.[0]) || glyph.width);
+      shape = { ...toLetter(isKnown ? glyph.unicode : UNREADABLE), advance, takesWordSpacing: glyph.isSpace };
+      shapes.set(glyph, shape);
+    }
+    return shape;
+  };
+  return {
+    ...emphasisOf(font, parts.descriptor),
+    isVertical: Boolean(font.vertical),
+    em: emOf(font, unit),
+    shapesOf: (codes) => font.charsToGlyphs(codes).map(shapeOf),
+  };
+};
+
+/** Text in a font that is missing or broken counts as unreadable, so that it can't vanish unnoticed. */
+export const UNREADABLE_TYPEFACE: Typeface = {
+  isBold: false,
+  isItalic: false,
+  isVertical: false,
+  em: 1,
+  shapesOf: (codes) =>
+    Array.from(codes, () => ({
+      text: UNREADABLE,
+      kind: 'other',
+      advance: USUAL_LETTER_WIDTH_EMS,
+      takesWordSpacing: false,
+    })),
+};
+
+export const loadTypeface = async (evaluator: PdfEvaluator, font: PdfDict): Promise<Typeface> => {
+  try {
+    const parts = evaluator.preEvaluateFont(font);
+    return toTypeface(await evaluator.translateFont(parts), parts);
+  } catch {
+    return UNREADABLE_TYPEFACE;
+  }
+};

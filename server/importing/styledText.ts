@@ -1,0 +1,44 @@
+import type { RowLayout } from '../../core/extraction/source';
+
+export interface Emphasis {
+  isBold: boolean;
+  isItalic: boolean;
+}
+
+export interface StyledPiece extends Emphasis {
+  text: string;
+}
+
+export type StyledText = { text: string } & Pick<RowLayout, 'bold' | 'italic'>;
+
+type Span = [number, number];
+
+/** Spans hug the letters, and run on over the spaces between two pieces of one style. */
+const spansOf = (pieces: StyledPiece[], style: keyof Emphasis): Span[] => {
+  const spans: Span[] = [];
+  let open: Span | undefined;
+  let offset = 0;
+  for (const piece of pieces) {
+    const inkEnd = piece.text.trimEnd().length;
+    if (inkEnd > 0 && !piece[style]) {
+      open = undefined;
+    } else if (inkEnd > 0 && open) {
+      open[1] = offset + inkEnd;
+    } else if (inkEnd > 0) {
+      open = [offset + piece.text.length - piece.text.trimStart().length, offset + inkEnd];
+      spans.push(open);
+    }
+    offset += piece.text.length;
+  }
+  return spans;
+};
+
+export const joinPieces = (pieces: StyledPiece[]): StyledText => {
+  const bold = spansOf(pieces, 'isBold');
+  const italic = spansOf(pieces, 'isItalic');
+  return {
+    text: pieces.map((piece) => piece.text).join(''),
+    ...(bold.length > 0 && { bold }),
+    ...(italic.length > 0 && { italic }),
+  };
+};
