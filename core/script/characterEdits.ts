@@ -1,0 +1,92 @@
+import { nameKey } from '../extraction/names';
+import { CHARACTER_COLORS } from './characterColors';
+import { validSpeaker, withSpeaker } from './lineEdits';
+import { changed, distinct, itemById, memoised, updated } from './lists';
+import { UNPLACED, withOrders } from './order';
+import type { Character, Script, Speaker } from './script';
+import { characterById } from './selectors';
+
+const charactersByName = memoised(
+  (characters: Character[]) =>
+    new Map([
+      ...characters.flatMap((character) => character.aliases.map((alias) => [nameKey(alias), character] as const)),
+      ...characters.map((character) => [nameKey(character.name), character] as const),
+    ]),
+);
+
+/** By name or alias, whatever the case, accents and spacing. */
+export const characterNamed = (script: Pick<Script, 'characters'>, name: string): Character | undefined =>
+  charactersByName(script.characters).get(nameKey(name));
+
+/** A character answers to every name that it has had, so that a new draft finds it again. */
+export const withAliases = (character: Character, names: string[]): Character => {
+  const byKey = new Map([...names, ...character.aliases].map((name) => [nameKey(name), name]));
+  byKey.delete(nameKey(character.name));
+  const kept = new Set(byKey.values());
+  return changed(character, { aliases: distinct([...character.aliases, ...names]).filter((name) => kept.has(name)) });
+};
+
+export const newCharacter = (id: string, name: string, castSize: number): Character => ({
+  id,
+  name,
+  aliases: [],
+  color: CHARACTER_COLORS[castSize % CHARACTER_COLORS.length],
+  order: UNPLACED,
+  isEveryone: false,
+  formerIds: [],
+});
+
+export const addCharacter = (script: Script, id: string, name: string): Script => ({
+  ...script,
+  characters: withOrders([...script.characters, newCharacter(id, name, script.characters.length)]),
+});
+
+const editCharacter = (script: Script, id: string, change: (character: Character) => Character): Script => ({
+  ...script,
+  characters: updated(script.characters, id, change),
+});
+
+export const renameCharacter = (script: Script, id: string, name: string): Script =>
+  editCharacter(script, id, (character) => withAliases(changed(character, { name }), [character.name]));
+
+export const setIsEveryone = (script: Script, id: string, isEveryone: boolean): Script =>
+  editCharacter(script, id, (character) => changed(character, { isEveryone }));
+
+/** Claims, voices and takes follow through `formerIds`. */
+export const mergeCharacters = (script: Script, id: string, intoId: string): Script => {
+  const gone = itemById(script.characters, id);
+  if (!gone || id === intoId || !itemById(script.characters, intoId)) {
+    return script;
+  }
+  const characters = updated(script.characters, intoId, (kept) => ({
+    ...withAliases(kept, [gone.name, ...gone.aliases]),
+    formerIds: [...kept.formerIds, id, ...gone.formerIds],
+  })).filter((character) => character !== gone);
+  const lines = script.lines.map((line) =>
+    line.characterIds.includes(id) ? changed(line, validSpeaker({ characters }, line)) : line,
+  );
+  return { ...script, characters, lines };
+};
+
+/** Its lines become unassigned, with its name as their label. */
+export const deleteCharacter = (script: Script, id: string): Script => {
+  const label = itemById(script.characters, id)?.name;
+  const lines = script.lines.map((line) =>
+    line.characterIds.includes(id)
+      ? withSpeaker(script, line, { ...line, label, characterIds: line.characterIds.filter((other) => other !== id) })
+      : line,
+  );
+  return { ...script, lines, characters: script.characters.filter((character) => character.id !== id) };
+};
+
+/** Gives away every unassigned line with this label. A single character takes the label as an alias. */
+export const assignLabel = (script: Script, label: string, speaker: Speaker): Script => {
+  const key = nameKey(label);
+  const lines = script.lines.map((line) =>
+    line.label !== undefined && nameKey(line.label) === key ? withSpeaker(script, line, speaker) : line,
+  );
+  const character = speaker.characterIds.length === 1 ? characterById(script, speaker.characterIds[0]) : undefined;
+  return character
+    ? editCharacter({ ...script, lines }, character.id, () => withAliases(character, [label]))
+    : { ...script, lines };
+};

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { setAsideReasonSchema } from '../extraction/result';
+import { MAX_NAME_CHARS, MAX_TITLE_CHARS } from '../plans/limits';
+
+/** Made on the device. It may end up in a file name, hence the narrow alphabet. */
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+
+/** Sparse, so that inserting one item rewrites no other. */
+const order = z.number().int();
+
+const name = z.string().min(1).max(MAX_NAME_CHARS);
+
+export const characterSchema = z.object({
+  id: idSchema,
+  name,
+  aliases: z.array(name),
+  /** A name from `CHARACTER_COLORS`. */
+  color: z.string().max(20),
+  order,
+  /** The whole company, whose lines are every actor's own. */
+  isEveryone: z.boolean(),
+  /** Characters merged into this one; claims, voices and takes that name them follow. */
+  formerIds: z.array(idSchema),
+});
+
+const title = z.string().max(MAX_TITLE_CHARS);
+
+/** The optional fields of a scene and of a line trace edits made in the app, so that a new draft can honour them. */
+export const sceneSchema = z.object({
+  id: idSchema,
+  title,
+  order,
+  isAdded: z.boolean().optional(),
+  /** The imported title, once the scene has been renamed. */
+  printedTitle: title.optional(),
+  /** Imported headings that were removed from inside it. */
+  joinedTitles: z.array(title).optional(),
+});
+
+export const lineSchema = z.object({
+  id: idSchema,
+  sceneId: idSchema,
+  /** Empty for a direction and for an unassigned line. */
+  characterIds: z.array(idSchema),
+  text: z.string(),
+  textHash: z.string().max(64),
+  isDirection: z.boolean(),
+  /** Within its scene. */
+  order,
+  /** The printed label of an unassigned line. */
+  label: z.string().max(MAX_NAME_CHARS).optional(),
+  /** The extraction's doubt, from 0 to 1; dropped when the review is accepted. */
+  doubt: z.number().optional(),
+  isAdded: z.boolean().optional(),
+  isMoved: z.boolean().optional(),
+  /** A hash of the imported words, once the line has been reworded. */
+  printedWords: z.string().max(64).optional(),
+  /** The imported names or label, once the speaker has been corrected; none for a direction. */
+  printedSpeakers: z.array(z.string().max(MAX_NAME_CHARS)).optional(),
+});
+
+/** Text outside the play: a cut, what extraction set aside, or a line that was merged into its neighbour. */
+export const passageSchema = z.object({
+  id: idSchema,
+  reason: z.enum(['cut', 'merged', ...setAsideReasonSchema.options]),
+  order,
+  /** The line that it followed, or null at the start of a scene. */
+  afterLineId: idSchema.nullable(),
+  /** The scenes of its lines, in case they are gone by the time it is restored. */
+  scenes: z.array(sceneSchema),
+  lines: z.array(lineSchema),
+});
+
+const changesTo = <Item extends z.ZodType>(item: Item) => z.object({ put: z.array(item), remove: z.array(idSchema) });
+
+/** What turns one script into another: whole items by id. */
+export const scriptPatchSchema = z.object({
+  characters: changesTo(characterSchema),
+  scenes: changesTo(sceneSchema),
+  lines: changesTo(lineSchema),
+  passages: changesTo(passageSchema),
+});
+
+export type Character = z.infer<typeof characterSchema>;
+export type Scene = z.infer<typeof sceneSchema>;
+export type Line = z.infer<typeof lineSchema>;
+export type Passage = z.infer<typeof passageSchema>;
+export type ScriptPatch = z.infer<typeof scriptPatchSchema>;
+
+export type Speaker = Pick<Line, 'characterIds' | 'isDirection' | 'label'>;
+export type Wording = Speaker & Pick<Line, 'text'>;
+
+/** Immutable, and every list is sorted; lines run in playing order, scene after scene. */
+export interface Script {
+  characters: Character[];
+  scenes: Scene[];
+  lines: Line[];
+  passages: Passage[];
+}
