@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { keepOfflineCopy } from '../device/offlineCopy';
 import { useDirection } from '../i18n/useDirection';
 import { useIsExpired } from '../store/account';
 import { laterScreen, loadScreens } from './laterScreens';
@@ -49,7 +50,9 @@ export const Navigator = () => {
   const handleReady = (): void => {
     setIsReady(true);
     // A failure here is met again, and shown, when a screen is opened.
-    loadScreens().catch(() => {});
+    void loadScreens()
+      .catch(() => {})
+      .then(keepOfflineCopy);
   };
 
   return (

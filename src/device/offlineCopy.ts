@@ -1,0 +1,5 @@
+// A phone holds the whole app from the moment that it is installed.
+
+export const keepOfflineCopy = async (): Promise<void> => {};
+
+export const switchToWaitingRelease = async (): Promise<void> => {};

@@ -1,0 +1,14 @@
+// What the npm scripts run. It works on a fresh clone, so it and its modules import nothing but Node's own.
+import { COMMANDS } from './launch/commands.js';
+import { StepError } from './launch/run.js';
+
+const [name, ...args] = process.argv.slice(2);
+
+try {
+  await COMMANDS[name](args);
+} catch (error) {
+  if (!(error instanceof StepError)) {
+    throw error;
+  }
+  process.exitCode = error.status;
+}
