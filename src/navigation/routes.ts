@@ -16,7 +16,7 @@ export type StackParams = {
   SignIn: { reason?: 'expired' | 'import' | 'join' | 'share' | 'upgrade' } | undefined;
   Upgrade: { reason?: 'quota' | 'share' } | undefined;
   /** With a project, the file is a new draft of it. */
-  Import: Partial<InProject> | undefined;
+  Import: (Partial<InProject> & { isPasting?: boolean }) | undefined;
   CharacterEntry: InProject;
   Extracting: InProject;
   Review: InProject;

@@ -11,7 +11,7 @@ interface Props<Values extends FieldValues> extends FieldProps {
   control: Control<Values>;
   name: FieldPath<Values>;
   rules?: UseControllerProps<Values>['rules'];
-  /** Shown when the form's schema refuses the value, as the schema's own words are not translated. */
+  /** Shown when the form's schema refuses the value, as the schema's own words are not translated. An error of type `refused` brings its own. */
   invalidMessage?: string;
 }
 
@@ -27,6 +27,7 @@ export const FormField = <Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name, rules });
-  const ownError = fieldState.error && (invalidMessage ?? fieldState.error.message);
+  const isRefused = fieldState.error?.type === 'refused';
+  const ownError = fieldState.error && ((isRefused ? undefined : invalidMessage) ?? fieldState.error.message);
   return <Field {...rest} ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={ownError ?? error} />;
 };

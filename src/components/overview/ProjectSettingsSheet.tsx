@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { isRoomReadOnly } from '../../../core/plans/gates';
+import { deleteProject, updateProject } from '../../store/projects';
+import type { Project } from '../../store/types';
+import { LanguagePicker } from '../importing/LanguagePicker';
+import { TitleForm } from '../importing/TitleForm';
+import { Button } from '../kit/Button';
+import { confirm } from '../kit/confirm';
+import { Sheet } from '../kit/Sheet';
+
+interface Props {
+  project: Project;
+  onClose: () => void;
+}
+
+const whatGoes = ({
+  role,
+  shared,
+  isOnAccount,
+}: Project): 'deleteMember' | 'deleteShared' | 'deleteOwn' | 'deleteLocal' => {
+  if (shared) {
+    return role === 'member' ? 'deleteMember' : 'deleteShared';
+  }
+  return isOnAccount ? 'deleteOwn' : 'deleteLocal';
+};
+
+export const ProjectSettingsSheet = ({ project, onClose }: Props) => {
+  const { t } = useTranslation();
+
+  const handleRename = async (title: string): Promise<void> => {
+    await updateProject(project.id, { title });
+    onClose();
+  };
+
+  const handleDelete = async (): Promise<void> => {
+    const title = t('projects.deleteTitle', { title: project.title });
+    if (
+      await confirm({
+        title,
+        message: t(`projects.${whatGoes(project)}`),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      })
+    ) {
+      await deleteProject(project.id);
+    }
+  };
+
+  return (
+    <Sheet title={t('projects.settings')} onClose={onClose}>
+      {project.role === 'owner' && !isRoomReadOnly(project) && (
+        <>
+          <TitleForm initial={project.title} submitLabel={t('projects.rename')} onSubmit={handleRename} />
+          <LanguagePicker project={project} />
+        </>
+      )}
+      <Button
+        variant="soft"
+        hue="red"
+        icon="trash-can-outline"
+        label={t('projects.deleteProject')}
+        onPress={handleDelete}
+      />
+    </Sheet>
+  );
+};

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useIsExpired } from '../../store/account';
+import { syncNow, useSyncStatus } from '../../store/syncStatus';
+import { Notice } from '../kit/Notice';
+
+/** Why an account's projects, or one of them, are not in step with the server. */
+export const SyncNotices = ({ projectId }: { projectId?: string }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount();
+  const isExpired = useIsExpired();
+  const { isOnline, refused } = useSyncStatus(projectId);
+  const retry = { label: t('common.retry'), onPress: syncNow };
+
+  if (isExpired) {
+    const action = {
+      label: t('importing.signIn'),
+      onPress: () => navigation.navigate('SignIn', { reason: 'expired' }),
+    };
+    return <Notice kind="warning" message={t('projects.expired')} action={action} />;
+  }
+  if (account && !isOnline) {
+    return <Notice message={t('projects.offline')} action={retry} />;
+  }
+  if (projectId && refused.length > 0) {
+    return (
+      <Notice
+        kind="error"
+        message={t('projects.refused', { reason: t(`problems.${refused[0].code}`) })}
+        action={retry}
+      />
+    );
+  }
+  return null;
+};

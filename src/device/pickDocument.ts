@@ -1,0 +1,29 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Problem } from '../../core/contract/problems';
+import { MAX_FILE_BYTES } from '../../core/plans/limits';
+import { readPickedBytes } from './pickedBytes';
+
+export interface PickedDocument {
+  name: string;
+  bytes: Uint8Array;
+}
+
+const MIME_TYPES = [
+  'application/pdf',
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  'text/plain',
+];
+
+/** Null when the user closes the picker. */
+export const pickDocument = async (): Promise<PickedDocument | null> => {
+  // On the web, the default would first copy the whole file into a string.
+  const { assets } = await getDocumentAsync({ type: MIME_TYPES, base64: false });
+  const asset = assets?.[0];
+  if (!asset) {
+    return null;
+  }
+  if ((asset.size ?? 0) > MAX_FILE_BYTES) {
+    throw new Problem('file_too_large');
+  }
+  return { name: asset.name, bytes: await readPickedBytes(asset) };
+};

@@ -1,0 +1,124 @@
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Problem } from '../../core/contract/problems';
+import { blankScript } from '../../core/script/fromExtraction';
+import { OfflineError } from '../api/offlineError';
+import { newId } from '../device/ids';
+import { pickDocument, type PickedDocument } from '../device/pickDocument';
+import { useAccount, useIsExpired } from '../store/account';
+import { beginImport } from '../store/importing/beginImport';
+import { needsServer, readDocument, readPasted, type ReadScript } from '../store/importing/readScript';
+import { createProject } from '../store/projects';
+import { finishExtraction } from '../store/scripts';
+
+export type ImportStatus =
+  | { step: 'choosing' }
+  | { step: 'reading' }
+  | { step: 'awaitingSignIn'; document: PickedDocument }
+  /** `document` is kept when trying it again may help. */
+  | { step: 'failed'; error: unknown; document?: PickedDocument };
+
+interface Import {
+  status: ImportStatus;
+  pickFile: () => Promise<void>;
+  importDocument: (document: PickedDocument) => Promise<void>;
+  importPasted: (text: string, title: string) => Promise<void>;
+  startBlank: (title: string) => Promise<void>;
+  cancel: () => void;
+}
+
+const isPassing = (error: unknown): boolean =>
+  error instanceof OfflineError ||
+  (error instanceof Problem && (error.code === 'busy' || error.code === 'server_error'));
+
+/** From a file or pasted text to Character Entry. With a project, the text is a new draft of it. */
+export const useImport = (projectId: string | undefined): Import => {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const hasAccount = useAccount() !== null;
+  const isSignedIn = !useIsExpired() && hasAccount;
+  const [status, setStatus] = useState<ImportStatus>({ step: 'choosing' });
+  const reading = useRef<AbortController>(null);
+
+  const run = async (
+    read: (signal: AbortSignal) => ReadScript | Promise<ReadScript>,
+    typedTitle: string,
+    document?: PickedDocument,
+  ): Promise<void> => {
+    reading.current = new AbortController();
+    const { signal } = reading.current;
+    setStatus({ step: 'reading' });
+    try {
+      const id = await beginImport(await read(signal), {
+        projectId,
+        typedTitle,
+        untitled: t('importing.untitled'),
+        signal,
+      });
+      navigation.dispatch(StackActions.replace('CharacterEntry', { projectId: id }));
+    } catch (error) {
+      if (document && error instanceof Problem && error.code === 'unauthorized') {
+        setStatus({ step: 'awaitingSignIn', document });
+      } else if (!signal.aborted) {
+        setStatus({ step: 'failed', error, document: isPassing(error) ? document : undefined });
+      }
+    }
+  };
+
+  const importDocument = async (document: PickedDocument): Promise<void> => {
+    if (needsServer(document) && !isSignedIn) {
+      setStatus({ step: 'awaitingSignIn', document });
+      return;
+    }
+    await run((signal) => readDocument(document, signal), '', document);
+  };
+
+  const pickFile = async (): Promise<void> => {
+    try {
+      const document = await pickDocument();
+      if (document) {
+        await importDocument(document);
+      }
+    } catch (error) {
+      setStatus({ step: 'failed', error });
+    }
+  };
+
+  const startBlank = async (title: string): Promise<void> => {
+    const id = await createProject({
+      title,
+      scriptLanguage: i18n.language,
+      sourceType: 'paste',
+      importing: { stage: 'review', charCount: 0, imagePages: [], cast: [], jobId: null },
+    });
+    await finishExtraction(id, blankScript(t('common.sceneNumber', { number: 1 }), newId), 0);
+    navigation.dispatch(StackActions.replace('Review', { projectId: id }));
+  };
+
+  const isBackSignedIn = useIsFocused() && isSignedIn;
+  const importWaiting = useEffectEvent(() => {
+    if (status.step === 'awaitingSignIn') {
+      void importDocument(status.document);
+    }
+  });
+  useEffect(() => {
+    if (isBackSignedIn) {
+      importWaiting();
+    }
+  }, [isBackSignedIn]);
+
+  useEffect(() => () => reading.current?.abort(), []);
+
+  return {
+    status,
+    pickFile,
+    importDocument,
+    importPasted: (text, title) => run(() => readPasted(text), title),
+    startBlank,
+    cancel: () => {
+      reading.current?.abort();
+      setStatus({ step: 'choosing' });
+    },
+  };
+};

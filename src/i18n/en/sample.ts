@@ -1,0 +1,21 @@
+/** A short comedy for newcomers. Text in round brackets is a direction, and is not spoken. */
+export const sample = {
+  title: 'The Body Has Notes',
+  inspector: 'INSPECTOR',
+  butler: 'BUTLER',
+  body: 'THE BODY',
+  firstScene: 'Scene 1: The library',
+  secondScene: 'Scene 2: The verdict',
+  opening: 'A library at midnight. A body lies on the carpet.',
+  nobodyMove: 'Nobody move! There has been a murder.',
+  veryGood: 'Very good, Inspector. Will it be staying for dinner?',
+  draught: '(lifting its head) Sorry, could someone shut the door? There is a terrible draught down here.',
+  youAreDead: 'You are dead. You have no lines.',
+  learnedThem: 'I know. It took me three weeks to learn them.',
+  tea: 'The butler steps over the body and pours the tea.',
+  oneOfYou: 'The murderer is in this room, and it is the butler!',
+  alibi: 'Impossible, Inspector. At the time of the murder I was backstage, being the horse.',
+  confess: 'Oh, all right, it was me. I only wanted a bigger part.',
+  arrest: 'Then I arrest you for your own murder. You have the right to remain silent.',
+  neverHas: '(to the audience) If only.',
+};

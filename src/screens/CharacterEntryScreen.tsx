@@ -1,0 +1,106 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addNames, splitNames } from '../../core/cast/castEdits';
+import { remainingChars } from '../../core/plans/quota';
+import { pageRanges } from '../../core/text/pageRanges';
+import { CastPanel } from '../components/importing/CastPanel';
+import { LanguagePicker } from '../components/importing/LanguagePicker';
+import { QuotaPanel } from '../components/importing/QuotaPanel';
+import { AppText } from '../components/kit/AppText';
+import { Button } from '../components/kit/Button';
+import { confirm } from '../components/kit/confirm';
+import { Notice } from '../components/kit/Notice';
+import { ProjectGate } from '../components/kit/ProjectGate';
+import { Screen } from '../components/kit/Screen';
+import type { ScreenProps } from '../navigation/routes';
+import { useAccount, useQuota } from '../store/account';
+import { updateImport } from '../store/importing/beginImport';
+import { giveUpImport } from '../store/importing/giveUpImport';
+import type { ImportState, Project } from '../store/types';
+
+interface Props {
+  project: Project;
+  importing: ImportState;
+}
+
+const CharacterEntry = ({ project, importing: { cast, charCount, imagePages, jobId } }: Props) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSignedIn = useAccount() !== null;
+  const [typed, setTyped] = useState('');
+  const projectId = project.id;
+  // A job that is still on the server has been paid for already.
+  const isOver = charCount > remainingChars(useQuota()) && jobId === null;
+  const typedNames = splitNames(typed);
+
+  const handleAdd = async (): Promise<void> => {
+    await updateImport(projectId, { cast: addNames(cast, typedNames) });
+    setTyped('');
+  };
+
+  const handleExtract = async (): Promise<void> => {
+    await handleAdd();
+    navigation.dispatch(StackActions.replace('Extracting', { projectId }));
+  };
+
+  const handleGiveUp = async (): Promise<void> => {
+    const label = t('importing.giveUp');
+    if (
+      await confirm({ title: label, message: t('importing.giveUpMessage'), confirmLabel: label, isDestructive: true })
+    ) {
+      navigation.goBack();
+      await giveUpImport(projectId);
+    }
+  };
+
+  const quotaPanel = <QuotaPanel charCount={charCount} isOver={isOver} />;
+  return (
+    <Screen
+      title={t('importing.castTitle')}
+      footer={
+        <Button
+          icon="auto-fix"
+          label={t('importing.extract')}
+          isDisabled={isOver || cast.length + typedNames.length === 0}
+          onPress={handleExtract}
+        />
+      }
+    >
+      <AppText variant="cardTitle" isCentered isUserText>
+        {project.title}
+      </AppText>
+      {imagePages.length > 0 && (
+        <Notice
+          kind="warning"
+          message={t('importing.imagePages', {
+            count: imagePages.length,
+            pages: pageRanges(imagePages).join(t('common.listSeparator')),
+          })}
+          action={{
+            label: t('importing.paste'),
+            onPress: () => navigation.dispatch(StackActions.replace('Import', { projectId, isPasting: true })),
+          }}
+        />
+      )}
+      {isOver && quotaPanel}
+      <CastPanel
+        cast={cast}
+        typed={typed}
+        onType={setTyped}
+        onAdd={handleAdd}
+        onChange={(changed) => updateImport(projectId, { cast: changed })}
+      />
+      <LanguagePicker project={project} />
+      {!isOver && quotaPanel}
+      {isSignedIn && !project.isOnAccount && <Notice message={t('importing.movesToAccount')} />}
+      <Button variant="link" hue="red" label={t('importing.giveUp')} onPress={handleGiveUp} />
+    </Screen>
+  );
+};
+
+export const CharacterEntryScreen = ({ route }: ScreenProps<'CharacterEntry'>) => (
+  <ProjectGate projectId={route.params.projectId}>
+    {({ project }) => project.importing && <CharacterEntry project={project} importing={project.importing} />}
+  </ProjectGate>
+);
