@@ -1,3 +1,4 @@
+/* global __dirname */
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -6,11 +7,11 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
 // The web build swaps the icon font for one that holds only the icons in use.
-const { ICON_FONT } = process.env;
+const iconFont = process.env.ICON_FONT;
 
 config.resolver.resolveRequest = (context, name, platform) =>
-  ICON_FONT && name.endsWith('/MaterialCommunityIcons.ttf')
-    ? { type: 'assetFiles', filePaths: [ICON_FONT] }
+  iconFont && name.endsWith('/MaterialCommunityIcons.ttf')
+    ? { type: 'assetFiles', filePaths: [iconFont] }
     : context.resolveRequest(context, name, platform);
 
 module.exports = config;

@@ -1,6 +1,6 @@
 export type Direction = 'ltr' | 'rtl';
 
-const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+export const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 /** The direction of the text's first letter; null when it has no letters. */
 export const textDirection = (text: string): Direction | null => {

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Problem } from '../../core/contract/problems';
 import { MAX_FILE_BYTES } from '../../core/plans/limits';
+import { MIME_TYPES } from '../../core/reading/mimeTypes';
 import { readPickedBytes } from './pickedBytes';
 
 export interface PickedDocument {
@@ -8,16 +9,10 @@ export interface PickedDocument {
   bytes: Uint8Array;
 }
 
-const MIME_TYPES = [
-  'application/pdf',
-  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
-  'text/plain',
-];
-
 /** Null when the user closes the picker. */
 export const pickDocument = async (): Promise<PickedDocument | null> => {
   // On the web, the default would first copy the whole file into a string.
-  const { assets } = await getDocumentAsync({ type: MIME_TYPES, base64: false });
+  const { assets } = await getDocumentAsync({ type: Object.values(MIME_TYPES), base64: false });
   const asset = assets?.[0];
   if (!asset) {
     return null;

@@ -3,3 +3,4 @@ export { CharacterEntryScreen } from '../screens/CharacterEntryScreen';
 export { ExtractingScreen } from '../screens/ExtractingScreen';
 export { ImportScreen } from '../screens/ImportScreen';
 export { OverviewScreen } from '../screens/OverviewScreen';
+export { ExportScreen } from '../screens/ExportScreen';

@@ -1,3 +1,6 @@
+import { account, signIn, upgrade } from './account';
+import { recordings } from './recordings';
+import { join, roles, room } from './room';
 import { record } from './record';
 import { voices } from './voices';
 import { rehearsal } from './rehearsal';
@@ -5,13 +8,22 @@ import { importing } from './importing';
 import { projects } from './projects';
 import { sample } from './sample';
 import { common } from './common';
+import { exporting } from './exporting';
 import { problems } from './problems';
 
 export const en = {
+  account,
+  signIn,
+  upgrade,
+  room,
+  join,
+  roles,
+  recordings,
   record,
   voices,
   rehearsal,
   common,
+  exporting,
   problems,
   projects,
   importing,

@@ -1,0 +1,40 @@
+import { MIME_TYPES } from '../reading/mimeTypes';
+import type { Script } from '../script/script';
+import { safeFileName } from './fileName';
+import { writePlainText } from './plainText';
+import { onOneRow, printScript, type ExportChoice } from './printout';
+
+export type ExportFormat = 'docx' | 'txt';
+
+export interface ExportRequest extends ExportChoice {
+  title: string;
+  /** BCP-47, for Word's spelling check. */
+  language: string;
+  format: ExportFormat;
+}
+
+export interface ExportedFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+const writeBytes = async (script: Script, request: ExportRequest): Promise<Uint8Array<ArrayBuffer>> => {
+  const scenes = printScript(script, request);
+  if (request.format === 'txt') {
+    // In plain text a heading is one more row, and a part holds nothing but its lines and their cues.
+    return new TextEncoder().encode(writePlainText(scenes, request.characterIds === null));
+  }
+  const { writeWordDocument } = await import('./wordDocument');
+  return writeWordDocument(scenes, onOneRow(request.title), request.language);
+};
+
+export const exportScript = async (script: Script, request: ExportRequest): Promise<ExportedFile> => {
+  const { title, format, characterIds } = request;
+  const names = script.characters.filter(({ id }) => characterIds?.includes(id)).map(({ name }) => name);
+  return {
+    name: safeFileName(`${title} - ${names.join(', ')}`, format),
+    mimeType: MIME_TYPES[format],
+    bytes: await writeBytes(script, request),
+  };
+};
