@@ -4,3 +4,6 @@ export { ExtractingScreen } from '../screens/ExtractingScreen';
 export { ImportScreen } from '../screens/ImportScreen';
 export { OverviewScreen } from '../screens/OverviewScreen';
 export { ExportScreen } from '../screens/ExportScreen';
+export { RecordScreen } from '../screens/RecordScreen';
+export { RehearsalScreen } from '../screens/RehearsalScreen';
+export { VoicesScreen } from '../screens/VoicesScreen';

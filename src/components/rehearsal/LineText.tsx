@@ -1,0 +1,33 @@
+import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import type { Line } from '../../../core/script/script';
+import { textParts } from '../../../core/script/spokenText';
+import { colors } from '../../theme/tokens';
+import { AppText } from '../kit/AppText';
+
+interface Props {
+  line: Pick<Line, 'text' | 'isDirection'>;
+  fontSize: number;
+  isCentered?: boolean;
+  /** Rewrites what is said, and leaves the directions as they are. */
+  mask?: (said: string) => string;
+  style?: StyleProp<TextStyle>;
+}
+
+const LEADING = 1.45;
+
+/** A line's words, with its directions in grey italics. */
+export const LineText = ({ line, fontSize, isCentered, mask, style }: Props) => (
+  <AppText isUserText={line.text} isCentered={isCentered} style={[{ fontSize, lineHeight: fontSize * LEADING }, style]}>
+    {(line.isDirection ? [line] : textParts(line.text)).map(({ text, isDirection }, index) =>
+      isDirection ? (
+        <Text key={index} style={styles.direction}>
+          {text}
+        </Text>
+      ) : (
+        (mask?.(text) ?? text)
+      ),
+    )}
+  </AppText>
+);
+
+const styles = StyleSheet.create({ direction: { fontStyle: 'italic', fontWeight: '400', color: colors.muted } });

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { HandsFree } from '../../../core/rehearsal/playbackState';
+import { askForMicrophone } from '../../device/microphone/permission';
+import { setTextScale, useTextScale, type ChangeOptions, type StageOptions } from '../../hooks/useStageOptions';
+import { AppText } from '../kit/AppText';
+import { Button } from '../kit/Button';
+import { Chip, ChipRow } from '../kit/Chip';
+import { Panel } from '../kit/Panel';
+import { Sheet } from '../kit/Sheet';
+import { SwitchRow } from '../kit/ToggleRow';
+import { MicrophoneDenied } from '../recording/MicrophoneDenied';
+import { LabelledSlider } from '../voices/LabelledSlider';
+
+interface Props {
+  options: StageOptions;
+  onChange: ChangeOptions;
+  onVoices: () => void;
+  onClose: () => void;
+}
+
+const HANDS_FREE = ['off', 'pause', 'listen'] as const;
+
+export const OptionsSheet = ({ options, onChange, onVoices, onClose }: Props) => {
+  const { t } = useTranslation();
+  const scale = useTextScale();
+  const [isDenied, setIsDenied] = useState(false);
+
+  const handleHandsFree = async (handsFree: HandsFree): Promise<void> => {
+    const isAllowed = handsFree !== 'listen' || (await askForMicrophone());
+    setIsDenied(!isAllowed);
+    if (isAllowed) {
+      await onChange({ handsFree });
+    }
+  };
+
+  return (
+    <Sheet
+      title={t('rehearsal.options')}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      <Panel title={t('rehearsal.sound')} hue="berry">
+        <ChipRow>
+          <Chip
+            role="radio"
+            label={t('rehearsal.useTakes')}
+            isSelected={options.usesTakes}
+            onPress={() => onChange({ usesTakes: true })}
+          />
+          <Chip
+            role="radio"
+            label={t('rehearsal.useVoices')}
+            isSelected={!options.usesTakes}
+            onPress={() => onChange({ usesTakes: false })}
+          />
+        </ChipRow>
+        <Button
+          isSmall
+          variant="link"
+          hue="berry"
+          icon="account-voice"
+          label={t('rehearsal.toVoices')}
+          onPress={onVoices}
+        />
+      </Panel>
+      <Panel title={t('rehearsal.handsFreeTitle')}>
+        <ChipRow>
+          {HANDS_FREE.map((value) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={t(`rehearsal.handsFree.${value}`)}
+              isSelected={value === options.handsFree}
+              onPress={() => handleHandsFree(value)}
+            />
+          ))}
+        </ChipRow>
+        <AppText variant="hint" isCentered>
+          {t(`rehearsal.handsFreeHint.${options.handsFree}`)}
+        </AppText>
+        {isDenied && <MicrophoneDenied />}
+      </Panel>
+      <SwitchRow label={t('rehearsal.hasEcho')} isOn={options.hasEcho} onChange={(hasEcho) => onChange({ hasEcho })} />
+      <SwitchRow
+        label={t('rehearsal.isLooping')}
+        isOn={options.isLooping}
+        onChange={(isLooping) => onChange({ isLooping })}
+      />
+      <LabelledSlider
+        label={t('rehearsal.textSize')}
+        value={scale}
+        min={0.7}
+        max={2}
+        format={(share) => t('rehearsal.percent', { share })}
+        onChange={setTextScale}
+      />
+    </Sheet>
+  );
+};

@@ -1,0 +1,91 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Line, Script } from '../../../core/script/script';
+import type { Send } from '../../hooks/usePlayback';
+import type { ProjectContent, Take } from '../../store/types';
+import { colors, hues, radius, space, typography } from '../../theme/tokens';
+import { AppText } from '../kit/AppText';
+import { IconButton } from '../kit/IconButton';
+import { Tappable } from '../kit/Tappable';
+import { HiddenLine, type Hiding } from './HiddenLine';
+import { LineExtras } from './LineExtras';
+import { LineText } from './LineText';
+import { SpeakerName } from './SpeakerName';
+
+interface Props {
+  script: Script;
+  content: ProjectContent;
+  /** Into the script's lines. */
+  index: number;
+  fontSize: number;
+  isMine: boolean;
+  isCurrent: boolean;
+  isHidden: boolean;
+  /** For the current line only, as is the take. */
+  hiding?: Hiding;
+  take?: Take;
+  send: Send;
+  onRecord: (line: Line) => void;
+}
+
+const Row = ({
+  script,
+  content,
+  index,
+  fontSize,
+  isMine,
+  isCurrent,
+  isHidden,
+  hiding,
+  take,
+  send,
+  onRecord,
+}: Props) => {
+  const { t } = useTranslation();
+  const line = script.lines[index];
+  const canRecord = (isMine || isCurrent) && line.characterIds.length > 0;
+  return (
+    <View
+      testID={isCurrent ? 'current-line' : undefined}
+      style={[styles.row, isMine && styles.mine, isCurrent && (isMine ? styles.myTurn : styles.current)]}
+    >
+      <View style={styles.head}>
+        <Tappable aria-current={isCurrent} onPress={() => send({ type: 'goToLine', index })} style={styles.words}>
+          <SpeakerName script={script} line={line} fontSize={typography.label.fontSize} isMine={isMine} />
+          {isHidden && <AppText variant="hint">{t('rehearsal.hiddenLine')}</AppText>}
+          {!isHidden && !hiding && <LineText line={line} fontSize={fontSize} />}
+        </Tappable>
+        {canRecord && (
+          <IconButton
+            icon="microphone-outline"
+            hue="berry"
+            label={t('rehearsal.recordLine')}
+            onPress={() => onRecord(line)}
+          />
+        )}
+      </View>
+      {hiding && <HiddenLine {...hiding} line={line} fontSize={fontSize} />}
+      <LineExtras content={content} line={line} take={take} />
+    </View>
+  );
+};
+
+export const PageRow = memo(Row);
+
+const styles = StyleSheet.create({
+  row: {
+    gap: space.xs,
+    marginBottom: space.xs,
+    padding: space.sm,
+    borderRadius: radius.small,
+    borderWidth: 2,
+    borderStartWidth: 5,
+    borderColor: colors.stage,
+  },
+  mine: { borderStartColor: hues.red.strong, backgroundColor: colors.myTurn },
+  current: { borderColor: hues.blue.strong, backgroundColor: hues.blue.soft },
+  myTurn: { borderColor: hues.red.strong },
+  head: { flexDirection: 'row', alignItems: 'flex-start' },
+  words: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Line, Script } from '../../../core/script/script';
+import { characterById, speakerNames } from '../../../core/script/selectors';
+import { characterHue } from '../../theme/tokens';
+import { AppText } from '../kit/AppText';
+
+interface Props {
+  script: Script;
+  line: Line;
+  fontSize: number;
+  isMine?: boolean;
+  isCentered?: boolean;
+}
+
+const LEADING = 1.3;
+
+export const SpeakerName = ({ script, line, fontSize, isMine, isCentered }: Props) => {
+  const { t } = useTranslation();
+  if (line.isDirection) {
+    return null;
+  }
+  const hue = isMine ? 'red' : characterHue(characterById(script, line.characterIds[0])?.color);
+  return (
+    <AppText
+      isUserText
+      isCentered={isCentered}
+      hue={hue}
+      style={[styles.name, { fontSize, lineHeight: fontSize * LEADING }]}
+    >
+      {speakerNames(script, line).join(t('common.listSeparator')) || t('rehearsal.unassigned')}
+    </AppText>
+  );
+};
+
+const styles = StyleSheet.create({ name: { fontWeight: '900' } });

@@ -1,0 +1,29 @@
+import { levelOf } from '../../../core/rehearsal/silence';
+import type { LevelListener } from './levels';
+
+const READ_EVERY_MS = 50;
+
+/** expo-audio has no stream on the web, and its recorder would keep the sound. */
+export const watchLevel = async (onLevel: LevelListener, signal: AbortSignal): Promise<void> => {
+  // Automatic gain would turn a quiet room up until it sounded like a voice.
+  const stream = await navigator.mediaDevices.getUserMedia({ audio: { autoGainControl: false } });
+  const closeMicrophone = (): void => stream.getTracks().forEach((track) => track.stop());
+  if (signal.aborted) {
+    closeMicrophone();
+    return;
+  }
+  signal.addEventListener('abort', closeMicrophone);
+
+  const context = new AudioContext();
+  const analyser = context.createAnalyser();
+  const samples = new Float32Array(analyser.fftSize);
+  context.createMediaStreamSource(stream).connect(analyser);
+  const timer = setInterval(() => {
+    analyser.getFloatTimeDomainData(samples);
+    onLevel(levelOf(samples), READ_EVERY_MS);
+  }, READ_EVERY_MS);
+  signal.addEventListener('abort', () => {
+    clearInterval(timer);
+    void context.close();
+  });
+};

@@ -1,0 +1,9 @@
+import type { AudioSource } from '../device/sound/player';
+import { takeUri } from '../store/takes';
+import type { Take } from '../store/types';
+
+export const takeAudio = (projectId: string, take: Take): AudioSource => ({
+  id: take.id,
+  durationMs: take.durationMs,
+  getUri: () => takeUri(projectId, take),
+});

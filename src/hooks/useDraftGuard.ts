@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from 'i18next';
+import { useRef } from 'react';
+import { confirm } from '../components/kit/confirm';
+
+interface DraftGuard {
+  mayDiscard: () => Promise<boolean>;
+  /** Call once the take is saved. */
+  lift: () => void;
+}
+
+/** Asks before a take that was not saved is left behind. */
+export const useDraftGuard = (hasDraft: boolean): DraftGuard => {
+  const navigation = useNavigation();
+  const isLifted = useRef(false);
+
+  const mayDiscard = async (): Promise<boolean> =>
+    !hasDraft ||
+    isLifted.current ||
+    confirm({
+      title: t('record.discardTitle'),
+      message: t('record.discardHint'),
+      confirmLabel: t('record.discard'),
+      isDestructive: true,
+    });
+
+  usePreventRemove(hasDraft, async ({ data }) => {
+    if (await mayDiscard()) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return { mayDiscard, lift: () => (isLifted.current = true) };
+};

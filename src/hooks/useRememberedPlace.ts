@@ -1,0 +1,30 @@
+import { useEffect, useRef } from 'react';
+import type { Playback } from '../../core/rehearsal/playbackState';
+import { spanAt } from '../../core/rehearsal/runningOrder';
+import { updateProject } from '../store/projects';
+
+/** Long enough for the line to be shown and heard first, and for a run of taps to be one write. */
+const SETTLE_MS = 300;
+
+/** Stores where the rehearsal stands, for Resume. After the curtain, that is the top. */
+export const useRememberedPlace = (projectId: string, { staging, index, phase }: Playback): void => {
+  const placeIndex = phase === 'ended' ? staging.planned[0].start : index;
+  const lineId = staging.script.lines[placeIndex].id;
+  const sceneTitle = spanAt(staging.spans, placeIndex).scene.title;
+  const unsaved = useRef<(() => void) | null>(null);
+
+  useEffect(() => {
+    const save = (): void => {
+      unsaved.current = null;
+      // A bookmark is not worth stopping the scene for, and the next line tries again.
+      updateProject(projectId, { place: { lineId, sceneTitle, rehearsedAt: new Date().toISOString() } }).catch(
+        () => undefined,
+      );
+    };
+    unsaved.current = save;
+    const timer = setTimeout(save, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [projectId, lineId, sceneTitle]);
+
+  useEffect(() => () => unsaved.current?.(), []);
+};

@@ -1,0 +1,49 @@
+import { useCallback, useMemo } from 'react';
+import type { HandsFree, RehearsalMode } from '../../core/rehearsal/playbackState';
+import type { SceneScope } from '../../core/rehearsal/runningOrder';
+import { setPreference, setProjectPreference, usePreference, useProjectPreference } from '../store/preferences';
+
+export interface StageOptions {
+  mode: RehearsalMode;
+  view: 'card' | 'page';
+  scope: SceneScope;
+  chosenSceneIds: string[];
+  /** Sets my roles aside without giving up my claim to them in the room. */
+  isListening: boolean;
+  usesTakes: boolean;
+  handsFree: HandsFree;
+  isLooping: boolean;
+  hasEcho: boolean;
+}
+
+export type ChangeOptions = (change: Partial<StageOptions>) => Promise<void>;
+
+const OPTIONS_KEY = 'rehearsal';
+const TEXT_SCALE_KEY = 'lineTextScale';
+
+const DEFAULTS: StageOptions = {
+  mode: 'full',
+  view: 'card',
+  scope: 'all',
+  chosenSceneIds: [],
+  isListening: false,
+  usesTakes: true,
+  handsFree: 'off',
+  isLooping: false,
+  hasEcho: false,
+};
+
+/** How this device rehearses one project. */
+export const useStageOptions = (projectId: string): [StageOptions, ChangeOptions] => {
+  const stored = useProjectPreference(projectId, OPTIONS_KEY, DEFAULTS);
+  const options = useMemo(() => ({ ...DEFAULTS, ...stored }), [stored]);
+  const changeOptions = useCallback<ChangeOptions>(
+    (change) => setProjectPreference(projectId, OPTIONS_KEY, { ...options, ...change }),
+    [projectId, options],
+  );
+  return [options, changeOptions];
+};
+
+export const useTextScale = (): number => usePreference(TEXT_SCALE_KEY, 1);
+
+export const setTextScale = (scale: number): Promise<void> => setPreference(TEXT_SCALE_KEY, scale);
