@@ -19,6 +19,9 @@ export interface ExportedFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+/** Leaves room for the characters, which tell one part's file from another's. */
+const MAX_TITLE_IN_NAME_CHARS = 40;
+
 const writeBytes = async (script: Script, request: ExportRequest): Promise<Uint8Array<ArrayBuffer>> => {
   const scenes = printScript(script, request);
   if (request.format === 'txt') {
@@ -33,7 +36,7 @@ export const exportScript = async (script: Script, request: ExportRequest): Prom
   const { title, format, characterIds } = request;
   const names = script.characters.filter(({ id }) => characterIds?.includes(id)).map(({ name }) => name);
   return {
-    name: safeFileName(`${title} - ${names.join(', ')}`, format),
+    name: safeFileName(`${title.slice(0, MAX_TITLE_IN_NAME_CHARS)} - ${names.join(', ')}`, format),
     mimeType: MIME_TYPES[format],
     bytes: await writeBytes(script, request),
   };

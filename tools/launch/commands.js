@@ -20,18 +20,18 @@ const ensureApp = async () => {
 };
 
 export const COMMANDS = {
-  serve: async (args) => {
+  serve: async () => {
     await ensureApp();
-    await runProgram(['serve', ...args]);
+    await runProgram(['serve']);
   },
   extract: async (args) => {
     await ensurePackages();
     process.chdir(USER_FOLDER);
     await runProgram(['extract', ...args]);
   },
-  phone: async (args) => {
+  phone: async () => {
     await ensurePackages();
-    await runPhone(args);
+    await runPhone();
   },
   test: async () => {
     await ensurePackages();

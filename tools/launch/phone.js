@@ -3,7 +3,7 @@ import { run, runTool } from './run.js';
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '::1'];
 
 /** The backend beside Expo's dev server. The app looks for the backend on the machine that served its code. */
-export const runPhone = async (expoArgs) => {
+export const runPhone = async () => {
   const host = process.env.HOST || '0.0.0.0';
   const port = process.env.PORT || '8080';
   const ending = new AbortController();
@@ -14,7 +14,7 @@ export const runPhone = async (expoArgs) => {
     stdio: ['ignore', 'inherit', 'inherit'],
     env: { HOST: host, PORT: port },
   });
-  const devServer = runTool('expo', ['start', LOOPBACK_HOSTS.includes(host) ? '--localhost' : '--lan', ...expoArgs], {
+  const devServer = runTool('expo', ['start', LOOPBACK_HOSTS.includes(host) ? '--localhost' : '--lan'], {
     signal,
     env: { EXPO_PUBLIC_SERVER_PORT: port, EXPO_NO_TELEMETRY: '1' },
   });
