@@ -1,3 +1,4 @@
+import { Tally } from '../measures';
 import { groupIntoLines, type Phrase } from './phrases';
 
 /** A stretch of a page that reads from top to bottom. */
@@ -17,41 +18,56 @@ const MAX_CUTS = 2;
 const MAX_GUTTERS_TRIED = 6;
 /** A column takes at least this share of the width that it is cut from. */
 const MIN_COLUMN_SHARE = 0.27;
+/** Its text fills at least this share, which a column of names does not. */
+const MIN_TEXT_SHARE = 0.19;
 /** A header or footer stands this many ems off the text. */
 const MIN_EDGE_GAP_EMS = 1.9;
 const MIN_FULL_LINES = 8;
 
 const inkOf = (phrases: Phrase[]): number => phrases.reduce((sum, phrase) => sum + phrase.end - phrase.start, 0);
+const widthOf = (phrases: Phrase[]): number =>
+  phrases.reduce((end, phrase) => Math.max(end, phrase.end), -Infinity) -
+  phrases.reduce((start, phrase) => Math.min(start, phrase.start), Infinity);
 const topOf = (phrases: Phrase[]): number => phrases.reduce((top, phrase) => Math.min(top, phrase.y), Infinity);
 const bottomOf = (phrases: Phrase[]): number => phrases.reduce((low, phrase) => Math.max(low, phrase.y), -Infinity);
 
-/** The places that the fewest phrases cross, each just before a spot where some phrases start. */
+/** Places that many phrases start at and few cross, the likeliest first. */
 const likelyGutters = (phrases: Phrase[], { start, end }: Bounds): number[] => {
   const margin = MIN_COLUMN_SHARE * (end - start);
-  const starts = new Set(phrases.map((phrase) => Math.floor(phrase.start) - 1));
-  return [...starts]
-    .filter((x) => x > start + margin && x < end - margin)
-    .map((x) => ({ x, crossings: phrases.filter((phrase) => phrase.start < x && phrase.end > x).length }))
+  const starts = new Tally<number>();
+  phrases.forEach((phrase) => starts.add(Math.floor(phrase.start) - 1));
+  return [...starts.weights]
+    .filter(([x]) => x > start + margin && x < end - margin)
+    .map(([x, count]) => ({ x, count, crossings: phrases.filter((each) => each.start < x && each.end > x).length }))
     .filter(({ crossings }) => crossings < phrases.length / 2)
-    .sort((one, other) => one.crossings - other.crossings || one.x - other.x)
+    .sort((one, other) => one.crossings - one.count / 2 - (other.crossings - other.count / 2) || one.x - other.x)
     .slice(0, MAX_GUTTERS_TRIED)
     .map(({ x }) => x);
 };
 
-const isSetOff = (line: Phrase[], neighbour: Phrase[] | undefined): boolean =>
-  neighbour !== undefined && Math.abs(neighbour[0].y - line[0].y) > MIN_EDGE_GAP_EMS * neighbour[0].size;
+/** The running header and footer: a first or last line that is set off, and printed before or after all the rest. */
+const findEdgeLines = (phrases: Phrase[], lines: Phrase[][]): Phrase[][] => {
+  const body = new Set(lines.slice(1, -1).flat());
+  const amid = new Set(
+    phrases.slice(
+      phrases.findIndex((phrase) => body.has(phrase)),
+      phrases.findLastIndex((phrase) => body.has(phrase)),
+    ),
+  );
+  const isEdge = ([line, inner]: Phrase[][]): boolean =>
+    Math.abs(inner[0].y - line[0].y) > MIN_EDGE_GAP_EMS * inner[0].size && !line.some((phrase) => amid.has(phrase));
+  return body.size === 0 ? [] : [lines.slice(0, 2), lines.slice(-2).reverse()].filter(isEdge).map(([line]) => line);
+};
 
 /** Parts the page, top to bottom, wherever a line crosses the gutter. Such lines make bands of their own. */
 const bandsAround = (phrases: Phrase[], gutter: number): Phrase[][] => {
   const lines = groupIntoLines(phrases);
+  const edgeLines = findEdgeLines(phrases, lines);
   const bandOf = new Map<Phrase, Phrase[]>();
   const bands: Phrase[][] = [];
   let wasCrossing: boolean | undefined;
-  lines.forEach((line, i) => {
-    const isShort = inkOf(line) < 0.5 * gutter;
-    const isEdge =
-      isShort && ((i === 0 && isSetOff(line, lines[1])) || (!lines[i + 1] && isSetOff(line, lines[i - 1])));
-    const isCrossing = isEdge || line.some((phrase) => phrase.start < gutter && phrase.end > gutter);
+  lines.forEach((line) => {
+    const isCrossing = edgeLines.includes(line) || line.some((phrase) => phrase.start < gutter && phrase.end > gutter);
     if (isCrossing !== wasCrossing) {
       bands.push([]);
     }
@@ -65,37 +81,48 @@ const bandsAround = (phrases: Phrase[], gutter: number): Phrase[][] => {
 const fullLineCount = (phrases: Phrase[], width: number): number =>
   groupIntoLines(phrases).filter((line) => inkOf(line) > 0.25 * width).length;
 
-/**
- * Columns and a table of labels and speeches can look alike, but they are printed differently: one column after the
- * other, against one cell after the other. Where the order tells nothing, both sides must be full of long lines.
- */
-const isColumnPair = (band: Phrase[], first: Phrase[], second: Phrase[], width: number): boolean => {
-  if (first.length < 3 || second.length === 0 || first.length + second.length < band.length) {
-    return false;
-  }
-  const isSideBySide = topOf(second) < bottomOf(first) - 2 * first[0].size && topOf(first) <= bottomOf(second);
-  if (!isSideBySide || inkOf(first) < 0.4 * inkOf(second)) {
-    return false;
-  }
+/** The text on the two sides of a gutter, and all of it in the order of printing. */
+interface Sides {
+  band: Phrase[];
+  first: Phrase[];
+  second: Phrase[];
+  width: number;
+}
+
+const standSideBySide = ({ band, first, second, width }: Sides): boolean =>
+  first.length >= 3 &&
+  first.length + second.length === band.length &&
+  topOf(second) < bottomOf(first) - 2 * first[0].size &&
+  topOf(first) <= bottomOf(second) &&
+  inkOf(first) >= 0.4 * inkOf(second) &&
+  widthOf(first) >= MIN_TEXT_SHARE * width;
+
+/** Columns and a table of labels can look alike, but one is printed side after side, and the other cell after cell. */
+const arePrintedInTurn = ({ band, first, second, width }: Sides): boolean => {
   const seconds = new Set(second);
   const sideChanges = band.filter((phrase, i) => i > 0 && seconds.has(phrase) !== seconds.has(band[i - 1])).length;
-  const startsLevel = topOf(second) < topOf(first) + 4 * first[0].size;
-  if (sideChanges <= 1 + band.length / 25) {
-    const startsAtTop = startsLevel && Math.abs(topOf(second) - topOf(first)) < 4 * first[0].size;
-    return (startsAtTop || second.length > 5) && (first.length > 6 || fullLineCount(first, width) > 1);
-  }
-  const lineCount = groupIntoLines(band).length;
-  const needed = Math.max(MIN_FULL_LINES, 0.4 * lineCount);
+  const startLevel = Math.abs(topOf(second) - topOf(first)) < 4 * first[0].size;
+  return (
+    sideChanges <= 1 + band.length / 25 &&
+    (startLevel || second.length > 5) &&
+    (first.length > 6 || fullLineCount(first, width) > 0)
+  );
+};
+
+/** Where the order tells nothing, as after text recognition, both sides must be full of long lines. */
+const areBothFull = ({ band, first, second, width }: Sides): boolean => {
+  const needed = Math.max(MIN_FULL_LINES, 0.4 * groupIntoLines(band).length);
   return fullLineCount(first, width) >= needed && fullLineCount(second, width) >= needed;
 };
 
-const cutAt = (block: Block, gutter: number, bounds: Bounds): Block[] => {
+const cutAt = (block: Block, gutter: number, bounds: Bounds, areColumns: (sides: Sides) => boolean): Block[] => {
   const blocks: Block[] = [];
   for (const band of bandsAround(block.phrases, gutter)) {
     const first = band.filter((phrase) => phrase.end <= gutter);
     const second = band.filter((phrase) => phrase.start >= gutter);
+    const sides = { band, first, second, width: bounds.end - bounds.start };
     const last = blocks.at(-1);
-    if (isColumnPair(band, first, second, bounds.end - bounds.start)) {
+    if (standSideBySide(sides) && areColumns(sides)) {
       blocks.push(
         ...cut({ phrases: first, column: `${block.column}a` }, { ...bounds, end: gutter }),
         ...cut({ phrases: second, column: `${block.column}b` }, { ...bounds, start: gutter }),
@@ -110,10 +137,13 @@ const cutAt = (block: Block, gutter: number, bounds: Bounds): Block[] => {
 };
 
 const cut = (block: Block, bounds: Bounds): Block[] => {
-  for (const gutter of block.column.length < MAX_CUTS ? likelyGutters(block.phrases, bounds) : []) {
-    const blocks = cutAt(block, gutter, bounds);
-    if (blocks.length > 1) {
-      return blocks;
+  const gutters = block.column.length < MAX_CUTS ? likelyGutters(block.phrases, bounds) : [];
+  for (const areColumns of [arePrintedInTurn, areBothFull]) {
+    for (const gutter of gutters) {
+      const blocks = cutAt(block, gutter, bounds, areColumns);
+      if (blocks.length > 1) {
+        return blocks;
+      }
     }
   }
   return [block];

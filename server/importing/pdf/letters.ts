@@ -1,6 +1,9 @@
 /** Stands for a glyph whose font doesn't say which letter it is. */
 export const UNREADABLE = '\ufffd';
 
+/** The stroke that stretches an Arabic word. */
+export const TATWEEL = '\u0640';
+
 export type LetterKind = 'space' | 'mark' | 'accent' | 'rtl' | 'cjk' | 'ltr' | 'digit' | 'other';
 
 export interface Letter {
@@ -14,7 +17,11 @@ const RADICAL_TWINS = '母民虎西见角贝车長长门青韦页风飞食马骨
 
 /** Kangxi radicals, Latin ligatures, and the joined or upright forms of Hebrew, Arabic and CJK. */
 const PRESENTATION_FORMS = /[\u2f00-\u2fdf\ufb00-\ufdff\ufe10-\ufe19\ufe30-\ufe48\ufe70-\ufefc]/g;
-const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** Ghostscript 10.0 maps "fi" and its like with their bytes swapped, which lands on Chinese characters. */
+const SWAPPED_LIGATURE = /^[\u6600\u7400][\u6600\u6900\u6c00\u7400]{1,2}$/;
+/** A glyph of its own is a printed hyphen; inside a cluster it only marks where the word may break. */
+export const SOFT_HYPHEN = '\u00ad';
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const MEANINGLESS = /[\p{Cc}\p{Co}\p{Cs}\ufffe\uffff]/gu;
 
 /** Accents that older typesetters print as glyphs of their own, over or under a letter. */
@@ -46,12 +53,12 @@ const KINDS: [LetterKind, RegExp][] = [
 
 /** The text that a font or a producer gives for a glyph, as a person would have typed it. */
 export const toLetter = (given: string): Letter => {
-  const text = given
+  const text = (given === SOFT_HYPHEN ? '-' : given)
+    .replace(SWAPPED_LIGATURE, (swapped) => String.fromCharCode(...[...swapped].map((sign) => sign.charCodeAt(0) >> 8)))
     .replace(INVISIBLE, '')
     .replace(/\s/g, ' ')
     .replace(MEANINGLESS, UNREADABLE)
     .replace(PRESENTATION_FORMS, (form) => form.normalize('NFKC').replace(/^[ \u0640](?=\p{M})/u, ''))
-    .replace(/[\u2e80-\u2ef3]/g, (radical) => RADICAL_TWINS[RADICALS.indexOf(radical)] ?? radical)
-    .replaceAll('\u00ad', '-');
+    .replace(/[\u2e80-\u2ef3]/g, (radical) => RADICAL_TWINS[RADICALS.indexOf(radical)] ?? radical);
   return { text, kind: KINDS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'other' };
 };

@@ -58,7 +58,8 @@ export const learnMargins = (pages: PrintedPage[]): ((page: PrintedPage, row: Pr
     group.push(edges);
   };
   for (const page of pages) {
-    for (const row of page.rows) {
+    // The first and last rows are often a header and a footer, with margins of their own.
+    for (const row of page.rows.length > 4 ? page.rows.slice(1, -1) : page.rows) {
       const edges = { start: row.start - shiftOf(page), end: row.end - shiftOf(page) };
       addTo(keyOf(page, ''), edges);
       if (row.column !== '') {

@@ -1,5 +1,5 @@
 import { rightOf, type Glyph } from './glyph';
-import { toLetter } from './letters';
+import { SOFT_HYPHEN, toLetter } from './letters';
 import { pdfjs } from './pdfjs';
 import type { PdfDict, PdfName } from './pdfjsTypes';
 
@@ -20,15 +20,19 @@ const replaceWithActualText = (glyphs: Glyph[], firstGlyph: number, actualText: 
   const x = body.reduce((left, glyph) => Math.min(left, glyph.x), Infinity);
   const right = body.reduce((edge, glyph) => Math.max(edge, rightOf(glyph)), x);
   glyphs.length = firstGlyph;
-  glyphs.push({ ...first, ...toLetter(pdfjs.stringToPDFString(actualText)), x, width: right - x });
+  // Browsers draw an unused hyphenation point as a blank.
+  if (first.kind !== 'space' || actualText !== SOFT_HYPHEN) {
+    glyphs.push({ ...first, ...toLetter(actualText), x, width: right - x });
+  }
 };
 
 /** Drops a declared watermark, and takes the producer's word for what a cluster of glyphs says. */
 export const closeMarkedContent = (glyphs: Glyph[], { firstGlyph, properties }: MarkedContent): void => {
-  const actualText = properties?.get('ActualText');
+  const stated = properties?.get('ActualText');
+  const actualText = typeof stated === 'string' ? pdfjs.stringToPDFString(stated) : '';
   if (properties?.get<PdfName>('Subtype')?.name === 'Watermark') {
     glyphs.length = firstGlyph;
-  } else if (typeof actualText === 'string' && actualText !== '') {
+  } else if (actualText !== '') {
     replaceWithActualText(glyphs, firstGlyph, actualText);
   }
 };

@@ -1,17 +1,17 @@
+import { cornersOf, type Matrix } from './box';
 import { pdfjs } from './pdfjs';
-import type { Matrix } from './pdfjsTypes';
-import { IDENTITY, type Pen, type PenState } from './pen';
+import { IDENTITY, type Pen } from './pen';
 
 type Operator = (pen: Pen, operands: unknown[]) => void;
 
 const FILL_AND_STROKE = 2;
-const PALE_LIGHTNESS = 0.55;
+const PALE_LIGHTNESS = 0.45;
 
 export const toMatrix = (operands: unknown[] | undefined): Matrix =>
   operands?.length === 6 && operands.every(Number.isFinite) ? ([...operands] as Matrix) : IDENTITY;
 
 const setting =
-  (key: keyof PenState & ('charSpacing' | 'wordSpacing' | 'leading' | 'rise')): Operator =>
+  (key: 'charSpacing' | 'wordSpacing' | 'leading' | 'rise'): Operator =>
   (pen, [value]) => {
     pen.state[key] = Number(value);
   };
@@ -27,7 +27,22 @@ const nextLineShowText: Operator = (pen, operands) => {
   pen.show(operands.slice(-1));
 };
 
+const sharing = (operator: Operator, names: string[]): Record<string, Operator> =>
+  Object.fromEntries(names.map((name) => [name, operator]));
+
+const PATH_STEPS = ['moveTo', 'lineTo', 'curveTo', 'curveTo2', 'curveTo3'];
+const PATH_ENDS = ['endPath', 'stroke', 'closeStroke', 'fill', 'eoFill', 'fillStroke', 'eoFillStroke'];
+const FILL_COLOURS = ['setFillGray', 'setFillRGBColor', 'setFillCMYKColor', 'setFillColor', 'setFillColorN'];
+
 const BY_NAME: Record<string, Operator> = {
+  ...sharing(setFill, FILL_COLOURS),
+  ...sharing((pen, points) => pen.extendPath(points.map(Number)), PATH_STEPS),
+  ...sharing((pen) => pen.clipToPath(), ['clip', 'eoClip']),
+  ...sharing((pen) => pen.endPath(), PATH_ENDS),
+  rectangle: (pen, operands) => {
+    const [x, y, width, height] = operands.map(Number);
+    pen.extendPath(cornersOf([x, y, x + width, y + height]));
+  },
   transform: (pen, operands) => {
     pen.state.transform = pdfjs.Util.transform(pen.state.transform, toMatrix(operands));
   },
@@ -57,11 +72,6 @@ const BY_NAME: Record<string, Operator> = {
     pen.state.charSpacing = Number(operands[1]);
     nextLineShowText(pen, operands);
   },
-  setFillGray: setFill,
-  setFillRGBColor: setFill,
-  setFillCMYKColor: setFill,
-  setFillColor: setFill,
-  setFillColorN: setFill,
 };
 
 /** The operators that need nothing but the pen, by pdf.js's number for each. */

@@ -1,5 +1,6 @@
 import { Problem } from '../../../core/contract/problems';
 import { MAX_SOURCE_CHARS } from '../../../core/plans/limits';
+import { cornersOf, EMPTY_BOX, growBox, overlapOf } from './box';
 import type { Glyph } from './glyph';
 import { closeMarkedContent, type MarkedContent } from './markedContent';
 import type { OpenPdf } from './openPdf';
@@ -107,7 +108,9 @@ class PageWalk {
       }
       const outer = this.pen.state;
       const transform = pdfjs.Util.transform(outer.transform, toMatrix(object.dict.getArray('Matrix')));
-      this.pen.state = { ...outer, transform };
+      const bounds = object.dict.getArray('BBox');
+      const clip = bounds ? overlapOf(outer.clip, growBox(EMPTY_BOX, cornersOf(bounds), transform)) : outer.clip;
+      this.pen.state = { ...outer, transform, clip };
       object.reset();
       await this.walk(object, asDict(object.dict.get('Resources')) ?? resources, depth + 1);
       this.pen.state = outer;

@@ -1,6 +1,6 @@
 /** The parts of pdf.js's core that the reader uses. They ship without types, and hold for the pinned version. */
 
-export type Matrix = [number, number, number, number, number, number];
+import type { Box, Matrix } from './box';
 
 export interface PdfName {
   name: string;
@@ -46,8 +46,7 @@ export interface PdfEvaluator {
 }
 
 export interface PdfPage {
-  /** Left, bottom, right and top. */
-  view: [number, number, number, number];
+  view: Box;
   resources: PdfDict;
   getContentStream(): Promise<PdfStream>;
 }

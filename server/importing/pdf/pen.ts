@@ -1,6 +1,6 @@
+import { EMPTY_BOX, growBox, isNearBox, overlapOf, type Box, type Matrix } from './box';
 import { SQUARE_MIDDLE_EMS, type Glyph, type Turn } from './glyph';
 import { pdfjs } from './pdfjs';
-import type { Matrix, PdfPage } from './pdfjsTypes';
 import { UNREADABLE_TYPEFACE, type Typeface } from './typeface';
 
 export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
@@ -8,6 +8,8 @@ export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 /** The share of PDF's graphics state that bears on text. */
 export interface PenState {
   transform: Matrix;
+  /** Bounds what can be seen. */
+  clip: Box;
   typeface: Typeface;
   fontSize: number;
   charSpacing: number;
@@ -19,6 +21,20 @@ export interface PenState {
   isPale: boolean;
   isSeeThrough: boolean;
 }
+
+const FIRST_STATE: Omit<PenState, 'clip'> = {
+  transform: IDENTITY,
+  typeface: UNREADABLE_TYPEFACE,
+  fontSize: 0,
+  charSpacing: 0,
+  wordSpacing: 0,
+  stretch: 1,
+  leading: 0,
+  rise: 0,
+  isOutlined: false,
+  isPale: false,
+  isSeeThrough: false,
+};
 
 const TURN_DIRECTIONS = [
   [1, 0],
@@ -35,24 +51,29 @@ const MAX_TRACKING_EMS = 0.4;
 /** Follows PDF's text operators and notes where each glyph lands. */
 export class Pen {
   readonly glyphs: Glyph[] = [];
-  state: PenState = {
-    transform: IDENTITY,
-    typeface: UNREADABLE_TYPEFACE,
-    fontSize: 0,
-    charSpacing: 0,
-    wordSpacing: 0,
-    stretch: 1,
-    leading: 0,
-    rise: 0,
-    isOutlined: false,
-    isPale: false,
-    isSeeThrough: false,
-  };
+  state: PenState;
+  private path = EMPTY_BOX;
   private lineMatrix = IDENTITY;
   /** How far the pen has come since the line's start, in text space. */
   private travelled = 0;
 
-  constructor(private readonly view: PdfPage['view']) {}
+  constructor(view: Box) {
+    this.state = { ...FIRST_STATE, clip: view };
+  }
+
+  extendPath(points: number[]): void {
+    this.path = growBox(this.path, points, this.state.transform);
+  }
+
+  clipToPath(): void {
+    if (this.path !== EMPTY_BOX) {
+      this.state.clip = overlapOf(this.state.clip, this.path);
+    }
+  }
+
+  endPath(): void {
+    this.path = EMPTY_BOX;
+  }
 
   startLine(matrix: Matrix): void {
     this.lineMatrix = matrix;
@@ -69,7 +90,7 @@ export class Pen {
 
   /** Prints strings of glyph codes, with the numbers between them as kerning. */
   show(parts: unknown[]): void {
-    const { state, view } = this;
+    const { state } = this;
     const { typeface, fontSize } = state;
     const [a, b, c, d, e, f] = pdfjs.Util.transform(state.transform, this.lineMatrix);
     const [runX, runY] = typeface.isVertical ? [-c, -d] : [a * state.stretch, b * state.stretch];
@@ -91,7 +112,7 @@ export class Pen {
         const x = e + c * state.rise + runX * this.travelled;
         const y = f + d * state.rise + runY * this.travelled;
         const advance = shape.advance * fontSize;
-        if (isLevel && x > view[0] - size && x < view[2] + size && y > view[1] - size && y < view[3] + size) {
+        if (isLevel && isNearBox(state.clip, x, y, size / 2)) {
           this.glyphs.push({
             text: shape.text,
             kind: shape.kind,

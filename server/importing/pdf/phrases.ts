@@ -14,7 +14,9 @@ export interface Phrase {
 }
 
 const MAX_GAP_EMS = 0.8;
+const MIN_DROP_CAP_SIZE = 1.8;
 const MAX_RUBY_SIZE = 0.65;
+const KANA_OR_BOPOMOFO = /[ \u3041-\u312f]/;
 
 /** Raised and lowered letters stay on their line. */
 export const shareBaseline = (one: Phrase | Glyph, other: Phrase | Glyph): boolean =>
@@ -23,16 +25,34 @@ export const shareBaseline = (one: Phrase | Glyph, other: Phrase | Glyph): boole
 const touches = (phrase: Phrase, glyph: Glyph): boolean =>
   Math.max(glyph.x - phrase.end, phrase.start - rightOf(glyph)) < MAX_GAP_EMS * phrase.size;
 
+/** In Urdu's hand, the joined letters of a word step up from the baseline. */
+const climbsOn = (phrase: Phrase, glyph: Glyph): boolean => {
+  const last = phrase.glyphs[phrase.glyphs.length - 1];
+  const isJoined =
+    Math.abs(glyph.x - rightOf(last)) < 0.2 * glyph.size && Math.abs(glyph.y - last.y) < 0.8 * glyph.size;
+  return glyph.kind === 'rtl' && last.kind === 'rtl' && isJoined;
+};
+
 /** The small pronunciation hints over Japanese and Chinese characters, which would be spoken twice. */
-const isRuby = (phrase: Phrase, bodySize: number): boolean =>
-  phrase.size < MAX_RUBY_SIZE * bodySize && phrase.glyphs.every((glyph) => /[ \u3041-\u312f]/.test(glyph.text));
+const isRuby = (phrase: Phrase, bodySize: number, isCjkPage: boolean): boolean =>
+  phrase.size < MAX_RUBY_SIZE * bodySize &&
+  phrase.glyphs.every((glyph) => KANA_OR_BOPOMOFO.test(glyph.text) || (isCjkPage && glyph.kind === 'ltr'));
+
+/** A large initial that drops down beside several lines is the first letter of the top one. */
+const raiseDropCap = (glyph: Glyph, next: Glyph | undefined): Glyph => {
+  if (!next || glyph.size < MIN_DROP_CAP_SIZE * next.size || glyph.kind !== 'ltr' || next.kind !== 'ltr') {
+    return glyph;
+  }
+  const isBeside = Math.abs(next.x - rightOf(glyph)) < 2 * next.size && Math.abs(glyph.y - next.y) < glyph.size;
+  return isBeside ? { ...glyph, y: next.y, size: next.size, width: next.x - glyph.x } : glyph;
+};
 
 /** In the order of printing. Edges are mirrored on a right-to-left page, so that later steps need not care. */
 export const findPhrases = (page: UprightPage, isRightToLeft: boolean): Phrase[] => {
   const phrases: Phrase[] = [];
   let phrase: Phrase | undefined;
-  for (const glyph of page.glyphs) {
-    const isOnLine = phrase && shareBaseline(phrase, glyph);
+  for (const glyph of page.glyphs.map((each, i) => raiseDropCap(each, page.glyphs[i + 1]))) {
+    const isOnLine = phrase && (shareBaseline(phrase, glyph) || climbsOn(phrase, glyph));
     if (glyph.kind === 'space') {
       if (isOnLine) {
         phrase?.glyphs.push(glyph);
@@ -50,7 +70,8 @@ export const findPhrases = (page: UprightPage, isRightToLeft: boolean): Phrase[]
       phrases.push(phrase);
     }
   }
-  const kept = phrases.filter((each) => !isRuby(each, page.bodySize));
+  const isCjkPage = page.glyphs.filter((glyph) => glyph.kind === 'cjk').length > page.glyphs.length / 5;
+  const kept = phrases.filter((each) => !isRuby(each, page.bodySize, isCjkPage));
   return isRightToLeft
     ? kept.map((each) => ({ ...each, start: page.width - each.end, end: page.width - each.start }))
     : kept;

@@ -1,12 +1,12 @@
 import { quantile } from '../measures';
 import { joinPieces, type StyledText } from '../styledText';
+import type { Box } from './box';
 import { findBlocks } from './columns';
 import type { Glyph } from './glyph';
 import { gatherLabelCells } from './labelCells';
-import { dropOrnaments } from './legibility';
+import { settleUnreadable } from './legibility';
 import { attachMarks } from './marks';
 import type { PageInk } from './pageInk';
-import type { PdfPage } from './pdfjsTypes';
 import { findPhrases, groupIntoLines, type Phrase } from './phrases';
 import { runsRightToLeft, toReadingOrder, unmirrorBrackets } from './readingOrder';
 import { turnUpright } from './uprightPage';
@@ -62,9 +62,9 @@ const toRow = (line: Phrase[], glyphs: Glyph[], column: string): PrintedRow => (
 });
 
 /** Turns a page's glyphs into rows in reading order. */
-export const toPrintedPage = (ink: PageInk, view: PdfPage['view'], number: number): PrintedPage => {
+export const toPrintedPage = (ink: PageInk, view: Box, number: number): PrintedPage => {
   const page = turnUpright(ink.glyphs, view);
-  const glyphs = dropOrnaments(attachMarks(page.glyphs));
+  const glyphs = settleUnreadable(attachMarks(page.glyphs));
   const isRightToLeft = runsRightToLeft(glyphs);
   const printsSpaces = glyphs.filter((glyph) => glyph.kind === 'space').length > MIN_SPACE_GLYPH_SHARE * glyphs.length;
   const lines = findBlocks(findPhrases({ ...page, glyphs }, isRightToLeft), page.width).flatMap(({ phrases, column }) =>

@@ -1,11 +1,10 @@
 import { Tally } from '../measures';
 import type { Glyph } from './glyph';
-import type { LetterKind } from './letters';
+import { TATWEEL, type LetterKind } from './letters';
 
 const OPENING = '([{«‹';
 const CLOSING = ')]}»›';
 const INSIDE_NUMBER = /^[.,:/\u066b\u066c-]$/;
-const TATWEEL = '\u0640';
 
 const isLeftToRight = (kind: LetterKind): boolean => kind === 'ltr' || kind === 'cjk';
 

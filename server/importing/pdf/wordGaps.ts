@@ -1,6 +1,7 @@
 import { quantile } from '../measures';
 import { rightOf, type Glyph } from './glyph';
 
+const MAX_KERNING_EMS = 0.05;
 const MIN_SPACE_EMS = 0.14;
 const MIN_CJK_SPACE_EMS = 0.45;
 const MAX_LETTER_SPACING_EMS = 0.45;
@@ -12,6 +13,8 @@ interface Gap {
   ems: number;
   hasSpaceGlyph: boolean;
 }
+
+const NO_GAP: Gap = { ems: 0, hasSpaceGlyph: false };
 
 /** Some producers embolden by printing a letter twice, a hair apart. */
 const isOverprint = (last: Glyph, glyph: Glyph): boolean =>
@@ -28,7 +31,7 @@ const measureGaps = (glyphs: Glyph[]): { inked: Glyph[]; gaps: Gap[] } => {
       hasSpaceGlyph = true;
     } else if (last && isOverprint(last, glyph)) {
       last.isBold = true;
-    } else {
+    } else if (glyph.width > 0 || glyph.text !== '-') {
       gaps.push(last ? { ems: (glyph.x - edge) / Math.max(glyph.size, last.size), hasSpaceGlyph } : NO_GAP);
       inked.push(glyph);
       edge = Math.max(edge, rightOf(glyph));
@@ -38,28 +41,33 @@ const measureGaps = (glyphs: Glyph[]): { inked: Glyph[]; gaps: Gap[] } => {
   return { inked, gaps };
 };
 
-const NO_GAP: Gap = { ems: 0, hasSpaceGlyph: false };
-
-/** A  s p a c e d  word has several like gaps in a row. */
-const isLetterSpacing = (gaps: Gap[], i: number, minRun: number): boolean => {
-  const isLike = (gap: Gap | undefined): boolean =>
-    gap !== undefined && !gap.hasSpaceGlyph && gap.ems > 0.05 && Math.abs(gap.ems - gaps[i].ems) < 0.09;
-  let run = 1;
-  for (const step of [-1, 1]) {
-    for (let j = i + step; run < minRun && isLike(gaps[j]); j += step) {
-      run += 1;
+/** Which gaps lie inside a  s p a c e d  word: a run of small ones, with no unspaced letter at either end. */
+const findLetterSpacing = (inked: Glyph[], gaps: Gap[], minRun: number): boolean[] => {
+  const isSmall = (gap?: Gap): boolean =>
+    gap !== undefined && !gap.hasSpaceGlyph && gap.ems > MAX_KERNING_EMS && gap.ems < MAX_LETTER_SPACING_EMS;
+  const isWordEdge = (i: number, outer?: Glyph): boolean =>
+    !outer || outer.kind === 'other' || gaps[i].hasSpaceGlyph || gaps[i].ems > MAX_KERNING_EMS;
+  const isSpacing = gaps.map(() => false);
+  for (let first = 1, end = 1; first < gaps.length; first = end + 1) {
+    end = first;
+    while (isSmall(gaps[end])) {
+      end += 1;
+    }
+    if (end - first >= minRun && isWordEdge(first - 1, inked[first - 2]) && isWordEdge(end, inked[end])) {
+      isSpacing.fill(true, first, end);
     }
   }
-  return gaps[i].ems < MAX_LETTER_SPACING_EMS && run >= minRun;
+  return isSpacing;
 };
 
 /** A line's glyphs from left to right, with one space or tab glyph in each gap between words. */
 export const spaceOut = (glyphs: Glyph[], printsSpaces: boolean): Glyph[] => {
   const { inked, gaps } = measureGaps(glyphs);
+  const isLetterSpacing = findLetterSpacing(inked, gaps, printsSpaces ? 1 : 3);
   const isWordGap = gaps.map((gap, i) => {
     const isCjk = inked[i].kind === 'cjk' || inked[i - 1]?.kind === 'cjk';
     const isWide = gap.ems > (isCjk ? MIN_CJK_SPACE_EMS : MIN_SPACE_EMS);
-    return gap.hasSpaceGlyph || (isWide && !isLetterSpacing(gaps, i, printsSpaces ? 2 : 4));
+    return gap.hasSpaceGlyph || (isWide && !isLetterSpacing[i]);
   });
   const wordGaps = gaps.filter((_, i) => isWordGap[i]).map((gap) => gap.ems);
   const usualGap = wordGaps.length > 1 ? quantile(wordGaps, 0.3) : 0;
