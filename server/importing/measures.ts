@@ -27,12 +27,24 @@ export const quantile = (values: number[], share: number): number =>
 
 export const roundTo = (value: number, stepsPerUnit: number): number => Math.round(value * stepsPerUnit) / stepsPerUnit;
 
-type Measures = Pick<RowLayout, 'indent' | 'slack' | 'gap' | 'size'>;
+const measure = (value = 0): number | undefined => (Math.abs(value) >= 0.15 ? roundTo(value, 10) : undefined);
 
-/** Rounds a row's measures and leaves out those that have their plain value. */
-export const tidyMeasures = ({ indent = 0, slack = 0, gap = 0, size = 1 }: Measures): Measures => ({
-  ...(Math.abs(indent) >= 0.15 && { indent: roundTo(indent, 10) }),
-  ...(slack >= 0.15 && { slack: roundTo(slack, 10) }),
-  ...(gap >= 0.1 && { gap: roundTo(gap, 10) }),
-  ...(Math.abs(size - 1) >= 0.04 && { size: roundTo(size, 20) }),
-});
+/** Rounds a row's measures, and leaves out every field that has its plain value. */
+export const toRowLayout = (measured: RowLayout): RowLayout => {
+  const { indent, slack = 0, gap = 0, size = 1 } = measured;
+  const rounded: RowLayout = {
+    ...measured,
+    indent: measure(indent),
+    slack: measure(Math.max(0, slack)),
+    gap: measure(Math.max(0, gap)),
+    size: Math.abs(size - 1) >= 0.04 ? roundTo(size, 20) : undefined,
+  };
+  const layout: Record<string, unknown> = {};
+  for (const key in rounded) {
+    const value = rounded[key as keyof RowLayout];
+    if (value) {
+      layout[key] = value;
+    }
+  }
+  return layout;
+};

@@ -18,11 +18,10 @@ new Worker(WATCHDOG, { eval: true, execArgv: [], workerData: { maxBytes, parentI
 // Each reader loads on first use, so that a single run of the command line pays only for its own kind of file.
 const tasks: ReaderTasks = {
   pdfPages: async (...args) => (await import('./pdf/readPdfPages')).readPdfPages(...args),
-  pdfSource: async (pages) => (await import('./pdf/pdfSource')).pdfSource(pages),
   word: async (bytes) => (await import('./word/readWord')).readWord(bytes),
   text: async (bytes) => (await import('./readText')).readText(bytes),
   warm: async () => {
-    await Promise.all([import('./pdf/readPdfPages'), import('./pdf/pdfSource'), import('./word/readWord')]);
+    await Promise.all([import('./pdf/readPdfPages'), import('./word/readWord')]);
   },
 };
 

@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import { Problem } from '../../core/contract/problems';
 import { MAX_READ_MEMORY_BYTES, MAX_READ_MS } from '../../core/plans/limits';
 import { fileKindOf, type FileKind } from './fileKind';
+import { pdfSource } from './pdf/pdfSource';
 import { ReaderProcess } from './readerProcess';
 import type { ReadFile } from './readerTask';
 
@@ -25,8 +26,7 @@ const readWith = async (readers: ReaderProcess[], kind: FileKind, bytes: Uint8Ar
     return { ...(await readers[0].run(kind, bytes)), pageCount: 1, imagePages: [] };
   }
   const shares = await Promise.all(readers.map((reader, i) => reader.run('pdfPages', bytes, i, readers.length)));
-  const pages = shares.flat().sort((one, other) => one.number - other.number);
-  return readers[0].run('pdfSource', pages);
+  return pdfSource(shares.flat().sort((one, other) => one.number - other.number));
 };
 
 /** Something that is called a PDF or a Word file, and is no file we know, has been damaged. */

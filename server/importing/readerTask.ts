@@ -12,7 +12,6 @@ export interface ReadFile extends Source {
 /** What a reader process can be asked, and what it answers. */
 export interface ReaderTasks {
   pdfPages(bytes: Uint8Array, share: number, shareCount: number): Promise<PrintedPage[]>;
-  pdfSource(pages: PrintedPage[]): Promise<ReadFile>;
   word(bytes: Uint8Array): Promise<Source>;
   text(bytes: Uint8Array): Promise<Source>;
   /** Loads the readers ahead of the first file. */

@@ -14,7 +14,7 @@ export type StyledText = { text: string } & Pick<RowLayout, 'bold' | 'italic'>;
 type Span = [number, number];
 
 /** Spans hug the letters, and run on over the spaces between two pieces of one style. */
-const spansOf = (pieces: StyledPiece[], style: keyof Emphasis): Span[] => {
+const spansOf = (pieces: StyledPiece[], style: keyof Emphasis): Span[] | undefined => {
   const spans: Span[] = [];
   let open: Span | undefined;
   let offset = 0;
@@ -30,15 +30,11 @@ const spansOf = (pieces: StyledPiece[], style: keyof Emphasis): Span[] => {
     }
     offset += piece.text.length;
   }
-  return spans;
+  return spans.length > 0 ? spans : undefined;
 };
 
-export const joinPieces = (pieces: StyledPiece[]): StyledText => {
-  const bold = spansOf(pieces, 'isBold');
-  const italic = spansOf(pieces, 'isItalic');
-  return {
-    text: pieces.map((piece) => piece.text).join(''),
-    ...(bold.length > 0 && { bold }),
-    ...(italic.length > 0 && { italic }),
-  };
-};
+export const joinPieces = (pieces: StyledPiece[]): StyledText => ({
+  text: pieces.map((piece) => piece.text).join(''),
+  bold: pieces.some((piece) => piece.isBold) ? spansOf(pieces, 'isBold') : undefined,
+  italic: pieces.some((piece) => piece.isItalic) ? spansOf(pieces, 'isItalic') : undefined,
+});

@@ -14,6 +14,13 @@ interface Bounds {
   end: number;
 }
 
+/** A block that is being searched for a gutter. */
+interface Sheet extends Block {
+  bounds: Bounds;
+  lines: Phrase[][];
+  edgeLines: Phrase[][];
+}
+
 const MAX_CUTS = 2;
 const MAX_GUTTERS_TRIED = 6;
 /** A column takes at least this share of the width that it is cut from. */
@@ -23,6 +30,7 @@ const MIN_TEXT_SHARE = 0.19;
 /** A header or footer stands this many ems off the text. */
 const MIN_EDGE_GAP_EMS = 1.9;
 const MIN_FULL_LINES = 8;
+const SURE_FIT = 0.8;
 
 const inkOf = (phrases: Phrase[]): number => phrases.reduce((sum, phrase) => sum + phrase.end - phrase.start, 0);
 const widthOf = (phrases: Phrase[]): number =>
@@ -31,6 +39,10 @@ const widthOf = (phrases: Phrase[]): number =>
 const topOf = (phrases: Phrase[]): number => phrases.reduce((top, phrase) => Math.min(top, phrase.y), Infinity);
 const bottomOf = (phrases: Phrase[]): number => phrases.reduce((low, phrase) => Math.max(low, phrase.y), -Infinity);
 
+/** A long line that only juts a little over the gutter still belongs to its column. */
+const crosses = ({ start, end, size }: Phrase, gutter: number): boolean =>
+  start < gutter && end > gutter + (gutter - start > 8 * size ? 1.5 * size : 0);
+
 /** Places that many phrases start at and few cross, the likeliest first. */
 const likelyGutters = (phrases: Phrase[], { start, end }: Bounds): number[] => {
   const margin = MIN_COLUMN_SHARE * (end - start);
@@ -38,7 +50,7 @@ const likelyGutters = (phrases: Phrase[], { start, end }: Bounds): number[] => {
   phrases.forEach((phrase) => starts.add(Math.floor(phrase.start) - 1));
   return [...starts.weights]
     .filter(([x]) => x > start + margin && x < end - margin)
-    .map(([x, count]) => ({ x, count, crossings: phrases.filter((each) => each.start < x && each.end > x).length }))
+    .map(([x, count]) => ({ x, count, crossings: phrases.filter((each) => crosses(each, x)).length }))
     .filter(({ crossings }) => crossings < phrases.length / 2)
     .sort((one, other) => one.crossings - one.count / 2 - (other.crossings - other.count / 2) || one.x - other.x)
     .slice(0, MAX_GUTTERS_TRIED)
@@ -60,14 +72,12 @@ const findEdgeLines = (phrases: Phrase[], lines: Phrase[][]): Phrase[][] => {
 };
 
 /** Parts the page, top to bottom, wherever a line crosses the gutter. Such lines make bands of their own. */
-const bandsAround = (phrases: Phrase[], gutter: number): Phrase[][] => {
-  const lines = groupIntoLines(phrases);
-  const edgeLines = findEdgeLines(phrases, lines);
+const bandsAround = ({ phrases, lines, edgeLines }: Sheet, gutter: number): Phrase[][] => {
   const bandOf = new Map<Phrase, Phrase[]>();
   const bands: Phrase[][] = [];
   let wasCrossing: boolean | undefined;
   lines.forEach((line) => {
-    const isCrossing = edgeLines.includes(line) || line.some((phrase) => phrase.start < gutter && phrase.end > gutter);
+    const isCrossing = edgeLines.includes(line) || line.some((phrase) => crosses(phrase, gutter));
     if (isCrossing !== wasCrossing) {
       bands.push([]);
     }
@@ -115,38 +125,57 @@ const areBothFull = ({ band, first, second, width }: Sides): boolean => {
   return fullLineCount(first, width) >= needed && fullLineCount(second, width) >= needed;
 };
 
-const cutAt = (block: Block, gutter: number, bounds: Bounds, areColumns: (sides: Sides) => boolean): Block[] => {
+const cutAt = (sheet: Sheet, gutter: number, areColumns: (sides: Sides) => boolean): Block[] => {
+  const { bounds, column } = sheet;
   const blocks: Block[] = [];
-  for (const band of bandsAround(block.phrases, gutter)) {
-    const first = band.filter((phrase) => phrase.end <= gutter);
+  for (const band of bandsAround(sheet, gutter)) {
+    const first = band.filter((phrase) => phrase.start < gutter && !crosses(phrase, gutter));
     const second = band.filter((phrase) => phrase.start >= gutter);
     const sides = { band, first, second, width: bounds.end - bounds.start };
     const last = blocks.at(-1);
     if (standSideBySide(sides) && areColumns(sides)) {
       blocks.push(
-        ...cut({ phrases: first, column: `${block.column}a` }, { ...bounds, end: gutter }),
-        ...cut({ phrases: second, column: `${block.column}b` }, { ...bounds, start: gutter }),
+        ...cut({ phrases: first, column: `${column}a` }, { ...bounds, end: gutter }),
+        ...cut({ phrases: second, column: `${column}b` }, { ...bounds, start: gutter }),
       );
-    } else if (last?.column === block.column) {
-      last.phrases = last.phrases.concat(band);
+    } else if (last?.column === column) {
+      band.forEach((phrase) => last.phrases.push(phrase));
     } else {
-      blocks.push({ phrases: band, column: block.column });
+      blocks.push({ phrases: band, column });
     }
   }
   return blocks;
 };
 
+/** The share of the text that a gutter puts into columns, less where it runs through lines that have other gaps. */
+const fitOf = (sheet: Sheet, gutter: number, blocks: Block[]): number => {
+  const inColumns = blocks.filter(({ column }) => column !== sheet.column).flatMap(({ phrases }) => phrases);
+  const clashes = sheet.lines.filter(
+    (line) => line.length > 1 && !sheet.edgeLines.includes(line) && line.some((phrase) => crosses(phrase, gutter)),
+  );
+  return inColumns.length / sheet.phrases.length / (1 + clashes.length / 4);
+};
+
 const cut = (block: Block, bounds: Bounds): Block[] => {
-  const gutters = block.column.length < MAX_CUTS ? likelyGutters(block.phrases, bounds) : [];
+  const lines = groupIntoLines(block.phrases);
+  const runsStraightDown = block.phrases.every((phrase, i) => lines[i]?.[0] === phrase);
+  if (runsStraightDown || block.column.length >= MAX_CUTS) {
+    return [block];
+  }
+  const sheet = { ...block, bounds, lines, edgeLines: findEdgeLines(block.phrases, lines) };
+  const gutters = likelyGutters(block.phrases, bounds);
+  let best = { blocks: [block], fit: 0 };
   for (const areColumns of [arePrintedInTurn, areBothFull]) {
     for (const gutter of gutters) {
-      const blocks = cutAt(block, gutter, bounds, areColumns);
-      if (blocks.length > 1) {
+      const blocks = cutAt(sheet, gutter, areColumns);
+      const fit = fitOf(sheet, gutter, blocks);
+      if (fit > SURE_FIT) {
         return blocks;
       }
+      best = fit > best.fit ? { blocks, fit } : best;
     }
   }
-  return [block];
+  return best.blocks;
 };
 
 /** A page's blocks in reading order. */

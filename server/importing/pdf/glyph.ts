@@ -4,7 +4,7 @@ import type { Letter } from './letters';
 /** Which way text runs on the page, in quarter turns anticlockwise from left-to-right. */
 export type Turn = 0 | 1 | 2 | 3;
 
-/** A printed letter, in points, seen with the page turned so that it stands upright: x runs right and y down. */
+/** A printed letter or run of letters, in points, seen with the page turned so that it stands upright: x runs right and y down. */
 export interface Glyph extends Letter, Emphasis {
   x: number;
   /** The baseline. */
@@ -15,6 +15,23 @@ export interface Glyph extends Letter, Emphasis {
   /** Pale or see-through, as a watermark is. */
   isFaint: boolean;
 }
+
+const blank = (text: string): Glyph => ({
+  text,
+  kind: 'space',
+  x: 0,
+  y: 0,
+  width: 0,
+  size: 0,
+  turn: 0,
+  isBold: false,
+  isItalic: false,
+  isFaint: false,
+});
+
+/** These stand between words once a line is in order, when places no longer matter. */
+export const SPACE = blank(' ');
+export const TAB = blank('\t');
 
 export const rightOf = (glyph: Glyph): number => glyph.x + glyph.width;
 

@@ -3,7 +3,8 @@ import { TATWEEL, UNREADABLE } from './letters';
 
 /** A few lost glyphs stay in the text as visible marks. Past this share, too many words would be wrong. */
 const MAX_FAULT_SHARE = 0.004;
-const MIN_LETTER_SHARE = 0.45;
+/** Digits and punctuation, which a font with a private encoding gives in place of letters. */
+const MAX_SIGN_SHARE = 0.55;
 const INDIC_SIGN = String.raw`(?=\p{M})[\u0900-\u0dff\u1000-\u109f\u1780-\u17ff]`;
 /** The same places in the blocks of nine scripts, from Devanagari to Malayalam, hold the vowel signs. */
 const INDIC_VOWEL_SIGN = String.raw`[\u093e-\u094c\u09be-\u09cc\u0a3e-\u0a4c\u0abe-\u0acc\u0b3e-\u0b4c\u0bbe-\u0bcc\u0c3e-\u0c4c\u0cbe-\u0ccc\u0d3e-\u0d4c]`;
@@ -17,6 +18,7 @@ const FAULT = new RegExp(
   ].join('|'),
   'gu',
 );
+const MAY_HAVE_FAULTS = /[\u05d0-\u17ff\ufffd]/;
 const MAX_STROKE_EMS = 0.4;
 
 const touches = (glyph: Glyph, other: Glyph | undefined): boolean =>
@@ -30,6 +32,9 @@ const touches = (glyph: Glyph, other: Glyph | undefined): boolean =>
  * short strokes that stretch a word of justified Arabic.
  */
 export const settleUnreadable = (glyphs: Glyph[]): Glyph[] => {
+  if (!glyphs.some((glyph) => glyph.text === UNREADABLE)) {
+    return glyphs;
+  }
   const settled: Glyph[] = [];
   glyphs.forEach((glyph, i) => {
     if (glyph.text !== UNREADABLE) {
@@ -47,9 +52,9 @@ const countOf = (text: string, pattern: RegExp): number => text.length - text.re
 
 /** Whether the fonts gave something other than the letters that the pages show. */
 export const isGarbled = (text: string): boolean => {
-  const inked = text.length - countOf(text, /[\s._…-]+/g);
-  return (
-    countOf(text.normalize(), FAULT) > MAX_FAULT_SHARE * inked ||
-    countOf(text, /[\p{L}\p{M}]+/gu) < MIN_LETTER_SHARE * inked
-  );
+  const signCount = countOf(text, /[^\p{L}\p{M}\s._…-]+/gu);
+  const blankCount = countOf(text, /[\s._…-]+/g);
+  const faultCount = MAY_HAVE_FAULTS.test(text) ? countOf(text.normalize(), FAULT) : 0;
+  const inkCount = text.length - blankCount;
+  return faultCount > MAX_FAULT_SHARE * inkCount || signCount > MAX_SIGN_SHARE * inkCount;
 };

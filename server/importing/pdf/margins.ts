@@ -1,3 +1,4 @@
+import { groupBy } from '../../../core/script/lists';
 import { quantile, Tally } from '../measures';
 import type { PrintedPage, PrintedRow } from './printedPage';
 
@@ -46,39 +47,40 @@ const marginsAround = (rows: Margins[]): Margins => ({
   ),
 });
 
-/** Margins are learnt from the whole document, since one page may have no row that reaches them. */
-export const learnMargins = (pages: PrintedPage[]): ((page: PrintedPage, row: PrintedRow) => Margins) => {
-  const evenShift = evenPageShift(pages);
-  const shiftOf = (page: PrintedPage): number => (page.number % 2 === 0 ? evenShift : 0);
-  const keyOf = (page: PrintedPage, column: string): string => `${Math.round(page.width / 20)} ${column}`;
-  const groups = new Map<string, Margins[]>();
-  const addTo = (key: string, edges: Margins): void => {
-    const group = groups.get(key) ?? [];
-    groups.set(key, group);
-    group.push(edges);
-  };
-  for (const page of pages) {
+/** The rows' edges in each column, and under '' those of all rows, with even pages shifted into line. */
+const edgesByColumn = (pages: PrintedPage[], evenShift: number): Map<string, Margins[]> => {
+  const all: (Margins & { column: string })[] = [];
+  for (const { rows, number } of pages) {
+    const shift = number % 2 === 0 ? evenShift : 0;
     // The first and last rows are often a header and a footer, with margins of their own.
-    for (const row of page.rows.length > 4 ? page.rows.slice(1, -1) : page.rows) {
-      const edges = { start: row.start - shiftOf(page), end: row.end - shiftOf(page) };
-      addTo(keyOf(page, ''), edges);
-      if (row.column !== '') {
-        addTo(keyOf(page, row.column), edges);
-      }
+    for (const { start, end, column } of rows.length > 4 ? rows.slice(1, -1) : rows) {
+      all.push({ start: start - shift, end: end - shift, column });
     }
   }
-  const margins = new Map([...groups].map(([key, rows]) => [key, marginsAround(rows)]));
+  return groupBy(all, (edges) => edges.column).set('', all);
+};
 
-  /** In a script set in columns, a last page may fill only the first, and so show no gutter. */
-  const columnOf = (page: PrintedPage, row: PrintedRow): string => {
-    const countIn = (column: string): number => groups.get(keyOf(page, column))?.length ?? 0;
-    const first = margins.get(keyOf(page, 'a'));
-    const isMostlyColumns = countIn('a') > 0.25 * countIn('');
-    return row.column || (first && isMostlyColumns && row.end - shiftOf(page) < first.end + row.size ? 'a' : '');
-  };
+type MarginsOf = (page: PrintedPage, row: PrintedRow) => Margins;
 
+const learnFromLikePages = (pages: PrintedPage[]): MarginsOf => {
+  const evenShift = evenPageShift(pages);
+  const edges = edgesByColumn(pages, evenShift);
+  const margins = new Map([...edges].map(([column, rows]) => [column, marginsAround(rows)]));
+  const isMostlyColumns = (edges.get('a')?.length ?? 0) > 0.25 * (edges.get('')?.length ?? 0);
+  const firstColumnEnd = isMostlyColumns ? (margins.get('a')?.end ?? 0) : -Infinity;
   return (page, row) => {
-    const { start, end } = margins.get(keyOf(page, columnOf(page, row))) ?? row;
-    return { start: start + shiftOf(page), end: end + shiftOf(page) };
+    const shift = page.number % 2 === 0 ? evenShift : 0;
+    // In a script set in columns, a last page may fill only the first, and so show no gutter.
+    const column = row.column || (row.end - shift < firstColumnEnd + row.size ? 'a' : '');
+    const { start, end } = margins.get(column) ?? row;
+    return { start: start + shift, end: end + shift };
   };
+};
+
+const formatOf = (page: PrintedPage): number => Math.round(page.width / 20);
+
+/** Margins are learnt from all pages of one width, since a single page may have no row that reaches them. */
+export const learnMargins = (pages: PrintedPage[]): MarginsOf => {
+  const learnt = new Map([...groupBy(pages, formatOf)].map(([format, like]) => [format, learnFromLikePages(like)]));
+  return (page, row) => learnt.get(formatOf(page))?.(page, row) ?? row;
 };

@@ -66,16 +66,17 @@ class PageWalk {
         const properties = args[1]
           ? (asDict(args[1]) ?? asDict(resource(resources, 'Properties', args[1])))
           : undefined;
-        marked.push({ firstGlyph: pen.glyphs.length, properties });
+        marked.push({ firstGlyph: pen.trail.cut(), properties });
       } else if (fn === OPS.endMarkedContent) {
-        closeMarkedContent(pen.glyphs, marked.pop() ?? { firstGlyph: 0 });
+        pen.trail.cut();
+        closeMarkedContent(pen.trail.glyphs, marked.pop() ?? { firstGlyph: 0 });
       } else if (fn === OPS.paintXObject) {
         await this.paint(resource(resources, 'XObject', args[0]) as PdfStream | undefined, resources, depth);
       } else if (fn === OPS.endInlineImage) {
         this.addPicture();
       } else if (fn === OPS.curveTo) {
         this.curveCount += 1;
-      } else if (pen.glyphs.length > MAX_SOURCE_CHARS) {
+      } else if (pen.trail.glyphs.length > MAX_SOURCE_CHARS) {
         throw new Problem('text_too_long');
       }
     }
@@ -124,7 +125,7 @@ export const readPageInk = async (pdf: OpenPdf, page: PdfPage): Promise<PageInk>
   const [left, bottom, right, top] = page.view;
   const pictureShare = walk.pictureArea / ((right - left) * (top - bottom));
   return {
-    glyphs: walk.pen.glyphs,
+    glyphs: walk.pen.trail.glyphs,
     isPictured: pictureShare > MIN_PICTURED_SHARE || walk.curveCount > MIN_OUTLINE_CURVES,
   };
 };

@@ -1,7 +1,7 @@
 import { Problem } from '../../../core/contract/problems';
 import type { RowLayout } from '../../../core/extraction/source';
 import { checkSourceText } from '../../../core/reading/sourceText';
-import { roundTo, Tally, tidyMeasures } from '../measures';
+import { roundTo, Tally, toRowLayout } from '../measures';
 import type { ReadFile } from '../readerTask';
 import { isGarbled } from './legibility';
 import { learnMargins, type Margins } from './margins';
@@ -65,18 +65,16 @@ const layoutOf = (pages: PrintedPage[]): RowLayout[] => {
     page.rows.map((row, i): RowLayout => {
       const margins = marginsOf(page, row);
       const align = usualStarts.has(Math.round(row.start)) ? undefined : alignmentOf(row, margins, page, em);
-      return {
-        ...tidyMeasures({
-          indent: (row.start - margins.start) / em,
-          slack: (margins.end - row.end) / em,
-          gap: i > 0 ? (row.y - page.rows[i - 1].y) / pitch - 1 : 0,
-          size: row.size / em,
-        }),
-        ...(align && { align }),
-        ...(row.bold && { bold: row.bold }),
-        ...(row.italic && { italic: row.italic }),
+      return toRowLayout({
+        indent: (row.start - margins.start) / em,
+        slack: (margins.end - row.end) / em,
+        gap: i > 0 ? (row.y - page.rows[i - 1].y) / pitch - 1 : 0,
+        size: row.size / em,
+        align,
+        bold: row.bold,
+        italic: row.italic,
         page: page.number,
-      };
+      });
     }),
   );
 };

@@ -1,7 +1,8 @@
 import { EMPTY_BOX, growBox, isNearBox, overlapOf, type Box, type Matrix } from './box';
-import { SQUARE_MIDDLE_EMS, type Glyph, type Turn } from './glyph';
+import { SQUARE_MIDDLE_EMS, type Turn } from './glyph';
+import { GlyphTrail } from './glyphTrail';
 import { pdfjs } from './pdfjs';
-import { UNREADABLE_TYPEFACE, type Typeface } from './typeface';
+import { UNREADABLE_TYPEFACE, type Shape, type Typeface } from './typeface';
 
 export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 
@@ -36,21 +37,59 @@ const FIRST_STATE: Omit<PenState, 'clip'> = {
   isSeeThrough: false,
 };
 
-const TURN_DIRECTIONS = [
-  [1, 0],
-  [0, 1],
-  [-1, 0],
-  [0, -1],
-];
+const COSINES = [1, 0, -1, 0];
 /** In quarter turns: a crooked scan is still read, a diagonal stamp is not. */
 const MAX_TILT = 0.06;
 const MIN_ITALIC_SHEAR = 0.12;
 /** Wider letter spacing than this is a producer's way to print a gap. */
 const MAX_TRACKING_EMS = 0.4;
 
+/** Where the pen's line lies on the page, and how its text looks. */
+interface Line {
+  x: number;
+  y: number;
+  /** The step on the page for one unit of text space. */
+  runX: number;
+  runY: number;
+  scale: number;
+  size: number;
+  turn: Turn;
+  isLevel: boolean;
+  isSheared: boolean;
+  tracking: number;
+  /** In vertical writing, positive spacing moves the pen backwards. */
+  spacingSign: number;
+}
+
+const lengthOf = (x: number, y: number): number => Math.sqrt(x * x + y * y);
+
+const lineOf = (state: PenState, lineMatrix: Matrix): Line => {
+  const { typeface, fontSize } = state;
+  const [a, b, c, d, e, f] = pdfjs.Util.transform(state.transform, lineMatrix);
+  const runX = typeface.isVertical ? -c : a * state.stretch;
+  const runY = typeface.isVertical ? -d : b * state.stretch;
+  const angle = Math.atan2(runY * fontSize, runX * fontSize) / (Math.PI / 2);
+  const scale = lengthOf(runX, runY) * Math.sign(fontSize);
+  const size = Math.abs(((a * d - b * c) / lengthOf(a, b)) * fontSize) * typeface.em;
+  const spacingSign = typeface.isVertical ? -1 : 1;
+  return {
+    x: e + c * state.rise,
+    y: f + d * state.rise,
+    runX,
+    runY,
+    scale,
+    size,
+    turn: (Math.round(angle) & 3) as Turn,
+    isLevel: Math.abs(angle - Math.round(angle)) < MAX_TILT && size > 0 && Number.isFinite(size),
+    isSheared: Math.abs(a * c + b * d) > MIN_ITALIC_SHEAR * lengthOf(a, b) * lengthOf(c, d),
+    tracking: Math.abs(state.charSpacing * scale) < MAX_TRACKING_EMS * size ? spacingSign * state.charSpacing : 0,
+    spacingSign,
+  };
+};
+
 /** Follows PDF's text operators and notes where each glyph lands. */
 export class Pen {
-  readonly glyphs: Glyph[] = [];
+  readonly trail = new GlyphTrail();
   state: PenState;
   private path = EMPTY_BOX;
   private lineMatrix = IDENTITY;
@@ -90,45 +129,41 @@ export class Pen {
 
   /** Prints strings of glyph codes, with the numbers between them as kerning. */
   show(parts: unknown[]): void {
-    const { state } = this;
-    const { typeface, fontSize } = state;
-    const [a, b, c, d, e, f] = pdfjs.Util.transform(state.transform, this.lineMatrix);
-    const [runX, runY] = typeface.isVertical ? [-c, -d] : [a * state.stretch, b * state.stretch];
-    const angle = Math.atan2(runY * fontSize, runX * fontSize) / (Math.PI / 2);
-    const turn = (Math.round(angle) & 3) as Turn;
-    const [alongX, alongY] = TURN_DIRECTIONS[turn];
-    const scale = Math.hypot(runX, runY) * Math.sign(fontSize);
-    const size = Math.abs(((a * d - b * c) / Math.hypot(a, b)) * fontSize) * typeface.em;
-    const isLevel = Math.abs(angle - Math.round(angle)) < MAX_TILT && size > 0;
-    const isSheared = Math.abs(a * c + b * d) > MIN_ITALIC_SHEAR * Math.hypot(a, b) * Math.hypot(c, d);
-    const tracking = Math.abs(state.charSpacing * scale) < MAX_TRACKING_EMS * size ? state.charSpacing : 0;
-    const spacingSign = typeface.isVertical ? -1 : 1;
-
+    const { typeface, fontSize } = this.state;
+    const line = lineOf(this.state, this.lineMatrix);
     for (const part of parts) {
       if (typeof part === 'number') {
-        this.travelled -= (spacingSign * part * fontSize) / 1000;
-      }
-      for (const shape of typeof part === 'string' ? typeface.shapesOf(part) : []) {
-        const x = e + c * state.rise + runX * this.travelled;
-        const y = f + d * state.rise + runY * this.travelled;
-        const advance = shape.advance * fontSize;
-        if (isLevel && isNearBox(state.clip, x, y, size / 2)) {
-          this.glyphs.push({
-            text: shape.text,
-            kind: shape.kind,
-            x: x * alongX + y * alongY,
-            y: x * alongY - y * alongX + (typeface.isVertical ? SQUARE_MIDDLE_EMS * size : 0),
-            width: advance && (advance + spacingSign * tracking) * scale,
-            size,
-            turn,
-            isBold: typeface.isBold || state.isOutlined,
-            isItalic: typeface.isItalic || isSheared,
-            isFaint: state.isPale || state.isSeeThrough,
-          });
+        this.travelled -= (line.spacingSign * part * fontSize) / 1000;
+      } else if (typeof part === 'string') {
+        for (const shape of typeface.shapesOf(part)) {
+          this.print(shape, line);
         }
-        this.travelled +=
-          advance + spacingSign * (state.charSpacing + (shape.takesWordSpacing ? state.wordSpacing : 0));
       }
     }
+  }
+
+  private print(shape: Shape, line: Line): void {
+    const { state } = this;
+    const x = line.x + line.runX * this.travelled;
+    const y = line.y + line.runY * this.travelled;
+    const advance = shape.advance * state.fontSize;
+    if (line.isLevel && isNearBox(state.clip, x, y, line.size / 2)) {
+      const cos = COSINES[line.turn];
+      const sin = COSINES[(line.turn + 3) % 4];
+      this.trail.add({
+        text: shape.text,
+        kind: shape.kind,
+        x: x * cos + y * sin,
+        y: x * sin - y * cos + (state.typeface.isVertical ? SQUARE_MIDDLE_EMS * line.size : 0),
+        width: advance && (advance + line.tracking) * line.scale,
+        size: line.size,
+        turn: line.turn,
+        isBold: state.typeface.isBold || state.isOutlined,
+        isItalic: state.typeface.isItalic || line.isSheared,
+        isFaint: state.isPale || state.isSeeThrough,
+      });
+    }
+    this.travelled +=
+      advance + line.spacingSign * (state.charSpacing + (shape.takesWordSpacing ? state.wordSpacing : 0));
   }
 }

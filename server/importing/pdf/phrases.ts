@@ -40,10 +40,13 @@ const isRuby = (phrase: Phrase, bodySize: number, isCjkPage: boolean): boolean =
 
 /** A large initial that drops down beside several lines is the first letter of the top one. */
 const raiseDropCap = (glyph: Glyph, next: Glyph | undefined): Glyph => {
-  if (!next || glyph.size < MIN_DROP_CAP_SIZE * next.size || glyph.kind !== 'ltr' || next.kind !== 'ltr') {
+  if (!next || glyph.size < MIN_DROP_CAP_SIZE * next.size || glyph.text.length > 1 || next.kind !== 'ltr') {
     return glyph;
   }
-  const isBeside = Math.abs(next.x - rightOf(glyph)) < 2 * next.size && Math.abs(glyph.y - next.y) < glyph.size;
+  const isBeside =
+    glyph.kind === 'ltr' &&
+    Math.abs(next.x - rightOf(glyph)) < 2 * next.size &&
+    Math.abs(glyph.y - next.y) < glyph.size;
   return isBeside ? { ...glyph, y: next.y, size: next.size, width: next.x - glyph.x } : glyph;
 };
 
@@ -51,7 +54,8 @@ const raiseDropCap = (glyph: Glyph, next: Glyph | undefined): Glyph => {
 export const findPhrases = (page: UprightPage, isRightToLeft: boolean): Phrase[] => {
   const phrases: Phrase[] = [];
   let phrase: Phrase | undefined;
-  for (const glyph of page.glyphs.map((each, i) => raiseDropCap(each, page.glyphs[i + 1]))) {
+  for (let i = 0; i < page.glyphs.length; i += 1) {
+    const glyph = raiseDropCap(page.glyphs[i], page.glyphs[i + 1]);
     const isOnLine = phrase && (shareBaseline(phrase, glyph) || climbsOn(phrase, glyph));
     if (glyph.kind === 'space') {
       if (isOnLine) {

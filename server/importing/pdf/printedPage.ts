@@ -1,8 +1,7 @@
-import { quantile } from '../measures';
 import { joinPieces, type StyledText } from '../styledText';
 import type { Box } from './box';
 import { findBlocks } from './columns';
-import type { Glyph } from './glyph';
+import { SPACE, TAB, type Glyph } from './glyph';
 import { gatherLabelCells } from './labelCells';
 import { settleUnreadable } from './legibility';
 import { attachMarks } from './marks';
@@ -30,36 +29,34 @@ export interface PrintedPage {
 }
 
 /** Pages print their spaces as glyphs, or leave them as gaps; a stray few don't count. */
-const MIN_SPACE_GLYPH_SHARE = 0.05;
+const MIN_SPACE_GLYPH_SHARE = 0.08;
 
-const readLine = (line: Phrase[], isRightToLeft: boolean, printsSpaces: boolean): Glyph[] => {
-  const read = (phrases: Phrase[]): Glyph[] =>
-    toReadingOrder(
-      spaceOut(([] as Glyph[]).concat(...phrases.map(({ glyphs }) => glyphs)), printsSpaces),
-      isRightToLeft,
-    );
-  const cellIndex = line.findIndex((phrase) => phrase.wrapped);
-  if (cellIndex < 0) {
-    return read(line);
-  }
-  const gap = (text: string): Glyph => ({ ...line[0].glyphs[0], text, kind: 'space' });
-  const wrapped = (line[cellIndex].wrapped ?? []).flatMap((phrase) => [gap(' '), ...read([phrase])]);
-  const rest = read(line.slice(cellIndex + 1));
-  return [...read(line.slice(0, cellIndex + 1)), ...wrapped, ...(rest.length > 0 ? [gap('\t'), ...rest] : [])];
+interface Printing {
+  isRightToLeft: boolean;
+  printsSpaces: boolean;
+}
+
+const readPhrases = (phrases: Phrase[], { isRightToLeft, printsSpaces }: Printing): Glyph[] => {
+  const glyphs = phrases.length === 1 ? phrases[0].glyphs : phrases.flatMap((phrase) => phrase.glyphs);
+  return toReadingOrder(spaceOut(glyphs, printsSpaces), isRightToLeft);
 };
 
-const toRow = (line: Phrase[], glyphs: Glyph[], column: string): PrintedRow => ({
-  ...joinPieces(glyphs),
-  start: line[0].start,
-  end: line.reduce((end, phrase) => Math.max(end, phrase.end), 0),
-  y: line.reduce((main, phrase) => (phrase.glyphs.length > main.glyphs.length ? phrase : main)).y,
-  // Above the median, so that a name in small capitals has the size of its initial.
-  size: quantile(
-    glyphs.map((glyph) => glyph.size),
-    0.85,
-  ),
-  column,
-});
+const readLine = (line: Phrase[], printing: Printing): Glyph[] => {
+  const cellEnd = line.findIndex((phrase) => phrase.wrapped) + 1;
+  if (cellEnd === 0) {
+    return readPhrases(line, printing);
+  }
+  const wrapped = (line[cellEnd - 1].wrapped ?? []).flatMap((phrase) => [SPACE, ...readPhrases([phrase], printing)]);
+  const label = readPhrases(line.slice(0, cellEnd), printing).concat(wrapped);
+  return cellEnd < line.length ? label.concat(TAB, readLine(line.slice(cellEnd), printing)) : label;
+};
+
+const toRow = (line: Phrase[], glyphs: Glyph[], column: string): PrintedRow => {
+  const { y, size } = line.reduce((main, each) => (each.end - each.start > main.end - main.start ? each : main));
+  const end = line.reduce((edge, phrase) => Math.max(edge, phrase.end), 0);
+  const { text, bold, italic } = joinPieces(glyphs);
+  return { text, bold, italic, start: line[0].start, end, y, size, column };
+};
 
 /** Turns a page's glyphs into rows in reading order. */
 export const toPrintedPage = (ink: PageInk, view: Box, number: number): PrintedPage => {
@@ -71,10 +68,12 @@ export const toPrintedPage = (ink: PageInk, view: Box, number: number): PrintedP
     groupIntoLines(gatherLabelCells(phrases)).map((line) => ({
       line,
       column,
-      ordered: readLine(line, isRightToLeft, printsSpaces),
+      ordered: readLine(line, { isRightToLeft, printsSpaces }),
     })),
   );
   unmirrorBrackets(lines.map(({ ordered }) => ordered));
-  const rows = lines.map(({ line, ordered, column }) => toRow(line, ordered, column));
+  const rows = lines
+    .filter(({ ordered }) => ordered.length > 0)
+    .map(({ line, ordered, column }) => toRow(line, ordered, column));
   return { number, width: page.width, isPictured: ink.isPictured, rows };
 };

@@ -9,7 +9,7 @@ const INSIDE_NUMBER = /^[.,:/\u066b\u066c-]$/;
 const isLeftToRight = (kind: LetterKind): boolean => kind === 'ltr' || kind === 'cjk';
 
 export const runsRightToLeft = (glyphs: Glyph[]): boolean =>
-  glyphs.reduce((lead, { kind }) => lead + Number(kind === 'rtl') - Number(isLeftToRight(kind)), 0) > 0;
+  glyphs.reduce((lead, { kind, text }) => lead + (kind === 'rtl' ? 1 : isLeftToRight(kind) ? -text.length : 0), 0) > 0;
 
 const reverseBetween = (glyphs: Glyph[], first: number, last: number): void => {
   for (let [i, j] = [first, last]; i < j; i += 1, j -= 1) {

@@ -39,27 +39,34 @@ const emOf = (font: PdfFont, unit: number): number => {
   return usualWidth > 0 && (usualWidth < 0.15 || usualWidth > 2) ? usualWidth / USUAL_LETTER_WIDTH_EMS : 1;
 };
 
+const remembered = <Key, Value>(known: Map<Key, Value>, key: Key, make: (key: Key) => Value): Value => {
+  let value = known.get(key);
+  if (value === undefined) {
+    value = make(key);
+    known.set(key, value);
+  }
+  return value;
+};
+
 const toTypeface = (font: PdfFont, parts: PdfFontParts): Typeface => {
   const unit = Math.abs(font.fontMatrix?.[0] ?? 0.001);
   // Without a map, pdf.js passes a glyph's number off as its letter.
   const hasNoMap = !parts.toUnicode && font.toUnicode instanceof pdfjs.IdentityToUnicodeMap;
   const shapes = new Map<PdfFontGlyph, Shape>();
   const shapeOf = (glyph: PdfFontGlyph): Shape => {
-    let shape = shapes.get(glyph);
-    if (!shape) {
-      const isKnown =
-        !hasNoMap && (font.toUnicode.has(glyph.originalCharCode) || (!font.composite && !parts.toUnicode));
-      const advance = unit * Math.abs((font.vertical && glyph.vmetric?.[0]) || glyph.width);
-      shape = { ...toLetter(isKnown ? glyph.unicode : UNREADABLE), advance, takesWordSpacing: glyph.isSpace };
-      shapes.set(glyph, shape);
-    }
-    return shape;
+    const isKnown = !hasNoMap && (font.toUnicode.has(glyph.originalCharCode) || (!font.composite && !parts.toUnicode));
+    const { text, kind } = toLetter(isKnown ? glyph.unicode : UNREADABLE);
+    const advance = unit * Math.abs((font.vertical && glyph.vmetric?.[0]) || glyph.width);
+    return { text, kind, advance, takesWordSpacing: glyph.isSpace };
   };
+  const strings = new Map<string, Shape[]>();
+  const shapesOf = (codes: string): Shape[] =>
+    font.charsToGlyphs(codes).map((glyph) => remembered(shapes, glyph, shapeOf));
   return {
     ...emphasisOf(font, parts.descriptor),
     isVertical: Boolean(font.vertical),
     em: emOf(font, unit),
-    shapesOf: (codes) => font.charsToGlyphs(codes).map(shapeOf),
+    shapesOf: (codes) => remembered(strings, codes, shapesOf),
   };
 };
 

@@ -18,18 +18,19 @@ export const turnUpright = (printed: Glyph[], [left, bottom, right, top]: Box): 
   const all = layDownStackedText(printed);
   const turns = new Tally<Turn>();
   const sizes = new Tally<number>();
-  for (const glyph of all) {
-    const weight = glyph.isFaint ? FAINT_WEIGHT : 1;
-    turns.add(glyph.turn, weight);
-    // Ruby hints can outnumber the characters that they explain.
-    sizes.add(roundTo(glyph.size, 10), weight * (glyph.kind === 'cjk' ? glyph.size : 1));
-  }
+  let weight = 0;
+  all.forEach((glyph, i) => {
+    // Ruby hints can outnumber the characters that they explain, so those count by their size.
+    weight += (glyph.isFaint ? FAINT_WEIGHT : 1) * (glyph.kind === 'cjk' ? glyph.size : glyph.text.length);
+    if (all[i + 1]?.size !== glyph.size || all[i + 1].turn !== glyph.turn) {
+      turns.add(glyph.turn, weight);
+      sizes.add(roundTo(glyph.size, 10), weight);
+      weight = 0;
+    }
+  });
   const turn = turns.commonest() ?? 0;
   const bodySize = sizes.commonest() ?? 1;
-  const glyphs = dropWatermarks(
-    all.filter((glyph) => glyph.turn === turn),
-    bodySize,
-  );
+  const glyphs = dropWatermarks(turns.weights.size > 1 ? all.filter((glyph) => glyph.turn === turn) : all, bodySize);
   const edge = [left, bottom, -right, -top][turn];
   for (const glyph of glyphs) {
     glyph.x -= edge;

@@ -33,13 +33,14 @@ const groupSideBySide = (glyphs: Glyph[]): Glyph[][] => {
 
 const layDown = (square: Glyph[]): Glyph => {
   const [first] = square;
-  const isLevelText = square.length > MAX_SIDE_BY_SIDE || (square.length > 1 && first.kind === 'cjk');
+  const text = square.map((glyph) => glyph.text).join('');
+  const isLevelText = text.length > MAX_SIDE_BY_SIDE || (square.length > 1 && first.kind === 'cjk');
   if (first.turn !== 0 || isLevelText) {
     return first;
   }
   return {
     ...first,
-    text: square.map((glyph) => glyph.text).join(''),
+    text,
     x: first.y - SQUARE_TOP_EMS * first.size,
     y: SQUARE_MIDDLE_EMS * first.size - (first.x + rightOf(square[square.length - 1])) / 2,
     width: first.size,

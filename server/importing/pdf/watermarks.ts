@@ -29,7 +29,8 @@ const coversText = (line: Glyph[], glyphs: Glyph[]): boolean => {
 /** Level watermarks: large type that is printed across the text, or is huge and pale. */
 export const dropWatermarks = (glyphs: Glyph[], bodySize: number): Glyph[] => {
   const isWatermark = (line: Glyph[]): boolean =>
-    (line[0].isFaint && line[0].size > MIN_LONE_WATERMARK_POINTS) || (line.length > 2 && coversText(line, glyphs));
+    (line[0].isFaint && line[0].size > MIN_LONE_WATERMARK_POINTS) ||
+    ((line.length > 1 || line[0].text.length > 1) && coversText(line, glyphs));
   const dropped = new Set(largeLines(glyphs, bodySize).slice(0, MAX_LINES_CHECKED).filter(isWatermark).flat());
   return dropped.size === 0 ? glyphs : glyphs.filter((glyph) => !dropped.has(glyph));
 };

@@ -1,85 +1,100 @@
 import { quantile } from '../measures';
-import { rightOf, type Glyph } from './glyph';
+import { rightOf, SPACE, TAB, type Glyph } from './glyph';
 
-const MAX_KERNING_EMS = 0.05;
+const MIN_LETTER_SPACING_EMS = 0.05;
+const MAX_LETTER_SPACING_EMS = 0.45;
 const MIN_SPACE_EMS = 0.14;
 const MIN_CJK_SPACE_EMS = 0.45;
-const MAX_LETTER_SPACING_EMS = 0.45;
 const MIN_TAB_EMS = 1.25;
 /** A tab must also dwarf the line's own word gaps, which justifying can stretch a long way. */
 const MIN_TAB_TO_SPACE = 1.8;
+const MAX_USUAL_GAP_EMS = 2;
 
-interface Gap {
+/** A glyph with the gap before it. */
+interface Step {
+  glyph: Glyph;
   ems: number;
   hasSpaceGlyph: boolean;
+  isWordGap: boolean;
 }
 
-const NO_GAP: Gap = { ems: 0, hasSpaceGlyph: false };
+const byPlace = (one: Glyph, other: Glyph): number => one.x - other.x;
 
 /** Some producers embolden by printing a letter twice, a hair apart. */
 const isOverprint = (last: Glyph, glyph: Glyph): boolean =>
-  last.text === glyph.text && glyph.x - last.x < 0.3 * glyph.width && Math.abs(glyph.y - last.y) < 0.2 * glyph.size;
+  glyph.x - last.x < 0.3 * Math.min(glyph.width, glyph.size / 2) &&
+  Math.abs(glyph.y - last.y) < 0.2 * glyph.size &&
+  last.text === glyph.text;
 
-const measureGaps = (glyphs: Glyph[]): { inked: Glyph[]; gaps: Gap[] } => {
-  const inked: Glyph[] = [];
-  const gaps: Gap[] = [];
+const measureSteps = (glyphs: Glyph[]): Step[] => {
+  const steps: Step[] = [];
+  let last: Glyph | undefined;
   let hasSpaceGlyph = false;
   let edge = -Infinity;
-  for (const glyph of [...glyphs].sort((one, other) => one.x - other.x)) {
-    const last = inked.at(-1);
+  const isSorted = glyphs.every((glyph, i) => i === 0 || glyphs[i - 1].x <= glyph.x);
+  for (const glyph of isSorted ? glyphs : [...glyphs].sort(byPlace)) {
     if (glyph.kind === 'space') {
-      hasSpaceGlyph = true;
+      hasSpaceGlyph = last !== undefined;
     } else if (last && isOverprint(last, glyph)) {
       last.isBold = true;
     } else if (glyph.width > 0 || glyph.text !== '-') {
-      gaps.push(last ? { ems: (glyph.x - edge) / Math.max(glyph.size, last.size), hasSpaceGlyph } : NO_GAP);
-      inked.push(glyph);
+      const ems = last ? (glyph.x - edge) / Math.max(glyph.size, last.size) : 0;
+      const minEms = glyph.kind === 'cjk' || last?.kind === 'cjk' ? MIN_CJK_SPACE_EMS : MIN_SPACE_EMS;
+      steps.push({ glyph, ems, hasSpaceGlyph, isWordGap: hasSpaceGlyph || ems > minEms });
+      last = glyph;
       edge = Math.max(edge, rightOf(glyph));
       hasSpaceGlyph = false;
     }
   }
-  return { inked, gaps };
+  return steps;
 };
 
-/** Which gaps lie inside a  s p a c e d  word: a run of small ones, with no unspaced letter at either end. */
-const findLetterSpacing = (inked: Glyph[], gaps: Gap[], minRun: number): boolean[] => {
-  const isSmall = (gap?: Gap): boolean =>
-    gap !== undefined && !gap.hasSpaceGlyph && gap.ems > MAX_KERNING_EMS && gap.ems < MAX_LETTER_SPACING_EMS;
-  const isWordEdge = (i: number, outer?: Glyph): boolean =>
-    !outer || outer.kind === 'other' || gaps[i].hasSpaceGlyph || gaps[i].ems > MAX_KERNING_EMS;
-  const isSpacing = gaps.map(() => false);
-  for (let first = 1, end = 1; first < gaps.length; first = end + 1) {
+const partsSingleLetters = (steps: Step[], i: number): boolean =>
+  i < steps.length &&
+  !steps[i].hasSpaceGlyph &&
+  steps[i].ems > MIN_LETTER_SPACING_EMS &&
+  steps[i].ems < MAX_LETTER_SPACING_EMS &&
+  steps[i].glyph.text.length === 1 &&
+  steps[i - 1].glyph.text.length === 1;
+
+const isWordEdge = (step: Step | undefined, outer: Step | undefined): boolean =>
+  !step || !outer || outer.glyph.kind === 'other' || step.hasSpaceGlyph || step.ems > MIN_LETTER_SPACING_EMS;
+
+/** Closes up a  s p a c e d  word: a run of small gaps between single letters, from one word edge to the next. */
+const closeLetterSpacing = (steps: Step[], minRun: number): void => {
+  for (let first = 1, end = 1; first < steps.length; first = end + 1) {
     end = first;
-    while (isSmall(gaps[end])) {
+    while (partsSingleLetters(steps, end)) {
       end += 1;
     }
-    if (end - first >= minRun && isWordEdge(first - 1, inked[first - 2]) && isWordEdge(end, inked[end])) {
-      isSpacing.fill(true, first, end);
+    if (end - first >= minRun && isWordEdge(steps[first - 1], steps[first - 2]) && isWordEdge(steps[end], steps[end])) {
+      for (const step of steps.slice(first, end)) {
+        step.isWordGap = false;
+      }
     }
   }
-  return isSpacing;
 };
 
-/** A line's glyphs from left to right, with one space or tab glyph in each gap between words. */
+const isWide = ({ glyph, ems, hasSpaceGlyph }: Step, printsSpaces: boolean): boolean =>
+  ems > (printsSpaces && !hasSpaceGlyph && glyph.kind !== 'cjk' ? MAX_LETTER_SPACING_EMS : MIN_TAB_EMS);
+
+const usualGapOf = (steps: Step[]): number => {
+  const gaps = steps.filter((step) => step.isWordGap).map((step) => step.ems);
+  return gaps.length > 1 ? Math.min(quantile(gaps, 0.3), MAX_USUAL_GAP_EMS) : 0;
+};
+
+/** A line's glyphs from left to right, with one space or tab in each gap between words. */
 export const spaceOut = (glyphs: Glyph[], printsSpaces: boolean): Glyph[] => {
-  const { inked, gaps } = measureGaps(glyphs);
-  const isLetterSpacing = findLetterSpacing(inked, gaps, printsSpaces ? 1 : 3);
-  const isWordGap = gaps.map((gap, i) => {
-    const isCjk = inked[i].kind === 'cjk' || inked[i - 1]?.kind === 'cjk';
-    const isWide = gap.ems > (isCjk ? MIN_CJK_SPACE_EMS : MIN_SPACE_EMS);
-    return gap.hasSpaceGlyph || (isWide && !isLetterSpacing[i]);
-  });
-  const wordGaps = gaps.filter((_, i) => isWordGap[i]).map((gap) => gap.ems);
-  const usualGap = wordGaps.length > 1 ? quantile(wordGaps, 0.3) : 0;
+  const steps = measureSteps(glyphs);
+  closeLetterSpacing(steps, printsSpaces ? 1 : 3);
   const spaced: Glyph[] = [];
-  inked.forEach((glyph, i) => {
-    const { ems, hasSpaceGlyph } = gaps[i];
-    if (isWordGap[i]) {
-      const isJump = printsSpaces && !hasSpaceGlyph && glyph.kind !== 'cjk' && ems > MAX_LETTER_SPACING_EMS;
-      const isTab = (isJump || ems > MIN_TAB_EMS) && ems > MIN_TAB_TO_SPACE * usualGap;
-      spaced.push({ ...glyph, text: isTab ? '\t' : ' ', kind: 'space' });
+  let usualGap: number | undefined;
+  for (const step of steps) {
+    if (step.isWordGap) {
+      const isTab = isWide(step, printsSpaces) && step.ems > MIN_TAB_TO_SPACE * (usualGap ??= usualGapOf(steps));
+      spaced.push(isTab ? TAB : SPACE);
     }
-    spaced.push(glyph);
-  });
+    spaced.push(step.glyph);
+  }
   return spaced;
 };

@@ -1,5 +1,5 @@
 import type { RowLayout, Source } from '../../../core/extraction/source';
-import { Tally, tidyMeasures } from '../measures';
+import { Tally, toRowLayout } from '../measures';
 import { joinPieces } from '../styledText';
 import type { WordRow } from './paragraphs';
 import { DEFAULT_SIZE_POINTS, type WordPiece } from './runs';
@@ -47,22 +47,21 @@ export const wordSource = (rows: WordRow[]): Required<Source> => {
   const texts: string[] = [];
   const layout = rows.map((row, i): RowLayout => {
     const { inked, typedIndent } = trim(row.pieces, em);
-    const { text, ...spans } = joinPieces(inked);
+    const { text, bold, italic } = joinPieces(inked);
     texts.push(text);
     if (text === '') {
       return {};
     }
-    return {
-      ...tidyMeasures({
-        indent: (row.indent + typedIndent) / em,
-        gap: spaceBetween(rows[i - 1], row) / (LINE_EMS * em),
-        size: (commonestSize(inked) ?? em) / em,
-      }),
-      ...(row.align && { align: row.align }),
-      ...spans,
-      ...(row.isSoftBreak && { isSoftBreak: true }),
-      ...(row.style && { style: row.style }),
-    };
+    return toRowLayout({
+      indent: (row.indent + typedIndent) / em,
+      gap: spaceBetween(rows[i - 1], row) / (LINE_EMS * em),
+      size: (commonestSize(inked) ?? em) / em,
+      align: row.align,
+      bold,
+      italic,
+      isSoftBreak: row.isSoftBreak,
+      style: row.style,
+    });
   });
   return { text: texts.join('\n'), layout };
 };
