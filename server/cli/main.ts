@@ -26,6 +26,11 @@ const COMMANDS: Record<string, Command> = {
     summary: 'Copy the database and the recordings into a new folder, also while the server runs',
     load: async () => (await import('./backup')).runBackup,
   },
+  restore: {
+    usage: 'restore FOLDER',
+    summary: 'Fill an empty database and audio store from a backup',
+    load: async () => (await import('./backup')).runRestore,
+  },
   'reset-password': {
     usage: 'reset-password USERNAME',
     summary: 'Print a new password for an account and sign it out everywhere',

@@ -1,0 +1,3 @@
+export const UI_LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'tr', 'ar'] as const;
+
+export type UiLanguage = (typeof UI_LANGUAGES)[number];

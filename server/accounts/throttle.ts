@@ -1,0 +1,89 @@
+import { Problem, type ProblemCode } from '../../core/contract/problems';
+import type { Database } from '../database/database';
+import type { Db } from '../database/tables';
+import { digest } from '../digest';
+
+const WINDOW_MS = 10 * 60 * 1000;
+const FAILURES_PER_ACCOUNT = 10;
+const FAILURES_PER_ADDRESS = 200;
+
+interface Guess {
+  secret: 'password' | 'roomCode';
+  account: string;
+  address: string;
+  /** The refusal for a wrong guess. */
+  wrong: ProblemCode;
+}
+
+interface Counter {
+  key: string;
+  failures: number;
+  endsAt: number;
+}
+
+const accountKey = (secret: Guess['secret'], account: string): string => digest(secret, 'account', account);
+
+const countFailure = (db: Db, keys: string[], now: number): Promise<Counter[]> =>
+  db
+    .insertInto('throttles')
+    .values(keys.map((key) => ({ key, failures: 1, endsAt: now + WINDOW_MS })))
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet((eb) => {
+        const isOver = eb('throttles.endsAt', '<=', now);
+        return {
+          failures: eb
+            .case()
+            .when(isOver)
+            .then(1)
+            .else(eb('throttles.failures', '+', 1))
+            .end(),
+          endsAt: eb.case().when(isOver).then(eb.ref('excluded.endsAt')).else(eb.ref('throttles.endsAt')).end(),
+        };
+      }),
+    )
+    .returningAll()
+    .execute();
+
+/**
+ * Resolves with what `check` finds; finding nothing is a failure. Only failures count, as a whole class signs in and
+ * joins from one address. The count is read again after the check, so that guesses sent at once gain nothing.
+ */
+export const throttled = async <Found>(
+  { db, now }: Database,
+  { secret, account, address, wrong }: Guess,
+  check: () => Promise<Found | undefined>,
+): Promise<Found> => {
+  const limits = {
+    [accountKey(secret, account)]: FAILURES_PER_ACCOUNT,
+    [digest(secret, 'address', address)]: FAILURES_PER_ADDRESS,
+  };
+  const keys = Object.keys(limits);
+  const readCounters = (): Promise<Counter[]> =>
+    db.selectFrom('throttles').selectAll().where('key', 'in', keys).where('endsAt', '>', now()).execute();
+  const refuseIfSpent = (counters: Counter[], ownFailures = 0): void => {
+    const spent = counters.filter(({ key, failures }) => failures - ownFailures >= limits[key]);
+    if (spent.length > 0) {
+      throw new Problem(
+        'too_many_attempts',
+        Math.ceil((Math.max(...spent.map(({ endsAt }) => endsAt)) - now()) / 1000),
+      );
+    }
+  };
+
+  refuseIfSpent(await readCounters());
+  const found = await check();
+  if (found === undefined) {
+    refuseIfSpent(await countFailure(db, keys, now()), 1);
+    throw new Problem(wrong);
+  }
+  refuseIfSpent(await readCounters());
+  return found;
+};
+
+export const forgiveWrongPasswords = async (db: Db, account: string): Promise<void> => {
+  await db.deleteFrom('throttles').where('key', '=', accountKey('password', account)).execute();
+};
+
+export const forgetOldFailures = async ({ db, now }: Database): Promise<void> => {
+  await db.deleteFrom('throttles').where('endsAt', '<=', now()).execute();
+};

@@ -1,0 +1,11 @@
+declare const content: unique symbol;
+
+/**
+ * A value as it is stored. Whatever users write goes in as JSON, whose escapes carry NUL and lone surrogates,
+ * which PostgreSQL refuses and UTF-8 would replace.
+ */
+export type Json<Value> = string & { [content]: Value };
+
+export const toJson = <Value>(value: Value): Json<Value> => JSON.stringify(value) as Json<Value>;
+
+export const fromJson = <Value>(json: Json<Value>): Value => JSON.parse(json) as Value;

@@ -1,0 +1,50 @@
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  Kysely,
+  SqliteAdapter,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type TransactionSettings,
+} from 'kysely';
+import { makePrivateFolder } from '../files';
+import type { Engine } from './engine';
+
+export const DATABASE_FILE = 'rehearsal.sqlite';
+
+/** A write takes its lock at once, and so waits for an operator's command instead of failing halfway. */
+class LockingDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    );
+  }
+}
+
+/** SQLite can roll a half-done migration back; Kysely asks it to only when told so. */
+class AtomicMigrationAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export const openSqlite = async (dataDir: string): Promise<Engine> => {
+  await makePrivateFolder(dataDir);
+  const database = new Sqlite(join(dataDir, DATABASE_FILE));
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  database.pragma('secure_delete = ON');
+  const dialect: Dialect = {
+    createDriver: () => new LockingDriver({ database }),
+    createAdapter: () => new AtomicMigrationAdapter(),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
+  const db: Engine['db'] = new Kysely({ dialect });
+  return { db, isShared: false, tellOthers: async () => {}, hearOthers: async () => {}, close: () => db.destroy() };
+};

@@ -1,0 +1,12 @@
+/** The code that Node, a database driver or Fastify gave an error, or an empty string. */
+export const errorCode = (error: unknown): string =>
+  error instanceof Error && 'code' in error ? String(error.code) : '';
+
+/** For the log. A message can quote a script or a token, so only the kind of error and its place are kept. */
+export const describeError = (error: unknown): { type: string; message: string; stack: string } => {
+  if (!(error instanceof Error)) {
+    return { type: typeof error, message: '', stack: '' };
+  }
+  const [, frames = ''] = (error.stack ?? '').split(error.message ? `${error.message}\n` : /(?<=^.*)\n/, 2);
+  return { type: error.name, message: errorCode(error), stack: frames };
+};

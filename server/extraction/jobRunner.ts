@@ -1,0 +1,101 @@
+import { Problem } from '../../core/contract/problems';
+import type { Services } from '../services';
+import type { Extractor } from './extractor';
+import { type ClaimedJob, claimJob, endJobs, type JobOutcome, recoverJobs, saveProgress } from './jobs';
+
+const PARALLEL_JOBS = 2;
+const PROGRESS_MS = 250;
+/** Many times what the longest text needs. */
+const MAX_JOB_MS = 5 * 60 * 1000;
+
+export interface JobRunner {
+  /** Starts on whatever is queued. */
+  wake: () => void;
+  /** Queues again what a dead instance left running, or this one could not finish storing. */
+  recover: () => Promise<void>;
+  warm: () => void;
+  /** Leaves its running jobs to `recover`, here after a restart or on another instance. */
+  close: () => Promise<void>;
+}
+
+export const createJobRunner = (
+  { database, instanceId, log }: Pick<Services, 'database' | 'instanceId' | 'log'>,
+  createExtractor: () => Extractor,
+): JobRunner => {
+  const extractors = Array.from({ length: PARALLEL_JOBS }, createExtractor);
+  const idle = [...extractors];
+  const running = new Map<string, { stop: AbortController; done: Promise<void> }>();
+  let turn: Promise<void> = Promise.resolve();
+  let isClosed = false;
+
+  const failure = (err: unknown): JobOutcome => {
+    if (!(err instanceof Problem)) {
+      log.error({ err }, 'An extraction failed');
+    }
+    return { state: 'failed', error: err instanceof Problem ? err.code : 'server_error' };
+  };
+
+  const run = async (job: ClaimedJob, extractor: Extractor, stop: AbortController): Promise<void> => {
+    const deadline = setTimeout(() => stop.abort(new Problem('file_too_complex')), MAX_JOB_MS);
+    let progress = 0;
+    // Storing the progress is also how a cancel is noticed, whichever instance took it.
+    const reporter = setInterval(() => {
+      saveProgress(database.db, job.id, instanceId, progress).then(
+        (isMine) => isMine || stop.abort(new Problem('not_found')),
+        (error: unknown) => stop.abort(error),
+      );
+    }, PROGRESS_MS);
+    const outcome = await extractor
+      .extract(job, (reached) => (progress = reached), stop.signal)
+      .then((result): JobOutcome => ({ state: 'done', percent: 100, result }), failure);
+    clearTimeout(deadline);
+    clearInterval(reporter);
+    if (!isClosed || outcome.state === 'done') {
+      await database.write((tx) => endJobs(tx, { id: job.id, instanceId }, outcome));
+    }
+  };
+
+  const fillSlots = async (): Promise<void> => {
+    while (idle.length > 0 && !isClosed) {
+      const job = await claimJob(database.db, instanceId);
+      const extractor = job && idle.shift();
+      if (!job || !extractor) {
+        return;
+      }
+      const stop = new AbortController();
+      const done = run(job, extractor, stop)
+        .catch((err: unknown) => log.error({ err }, "An extraction's outcome could not be stored"))
+        .finally(() => {
+          running.delete(job.id);
+          idle.unshift(extractor);
+          wake();
+        });
+      running.set(job.id, { stop, done });
+    }
+  };
+
+  /** Claiming and recovering take turns, or a job that was just claimed would look forgotten. */
+  const inTurn = (work: () => Promise<void>): Promise<void> =>
+    (turn = turn.then(work).catch((err: unknown) => log.error({ err }, 'The extraction queue could not be read')));
+
+  const wake = (): void => void inTurn(fillSlots);
+
+  return {
+    wake,
+    recover: () =>
+      inTurn(async () => {
+        await recoverJobs(database, (job) =>
+          job.instanceId === instanceId ? !running.has(job.id) : !job.liveInstanceId,
+        );
+        await fillSlots();
+      }),
+    warm: () => extractors[0].warm(),
+    close: async () => {
+      isClosed = true;
+      await turn;
+      running.forEach(({ stop }) => stop.abort(new Problem('busy')));
+      await Promise.all([...running.values()].map(({ done }) => done));
+      await Promise.all(extractors.map(({ close }) => close()));
+    },
+  };
+};

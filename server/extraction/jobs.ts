@@ -1,0 +1,103 @@
+import type { ExtractionJob } from '../../core/contract/extraction';
+import { Problem } from '../../core/contract/problems';
+import type { Database, Tx } from '../database/database';
+import { fromJson } from '../database/json';
+import type { Db, JobRow } from '../database/tables';
+import { refundQuota } from '../plans/quota';
+
+/** A text that has brought down this many runs is not tried again. */
+const MAX_ATTEMPTS = 3;
+
+export type JobOutcome = Pick<JobRow, 'state'> & Partial<Pick<JobRow, 'percent' | 'result' | 'error'>>;
+export type ClaimedJob = Pick<JobRow, 'id' | 'cast'> & { source: NonNullable<JobRow['source']> };
+
+type JobFilter = Partial<Pick<JobRow, 'id' | 'projectId' | 'userId' | 'instanceId'>>;
+
+/** The only way out of `queued` and `running`. Whichever caller's update finds the job there refunds it, so just one does. */
+export const endJobs = async (tx: Tx, filter: JobFilter, outcome: JobOutcome): Promise<void> => {
+  const ended = await tx.db
+    .updateTable('jobs')
+    .set({ ...outcome, source: null, instanceId: null })
+    .where((eb) => eb.and(filter))
+    .where('state', 'in', ['queued', 'running'])
+    .returning(['userId', 'charCount', 'periodStart'])
+    .execute();
+  for (const charge of outcome.state === 'done' ? [] : ended) {
+    await refundQuota(tx, charge);
+  }
+};
+
+export const describeJob = async (db: Db, id: string, userId: string): Promise<ExtractionJob> => {
+  const { state, percent, error, result } = await db
+    .selectFrom('jobs')
+    .select(['state', 'percent', 'error', 'result'])
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow(() => new Problem('not_found'));
+  return {
+    id,
+    state,
+    progress: percent / 100,
+    error: error ?? undefined,
+    result: result === null ? undefined : fromJson(result),
+  };
+};
+
+/** The oldest job of those whose users have none running, so that one user's pile holds nobody else up. */
+export const claimJob = async (db: Db, instanceId: string): Promise<ClaimedJob | undefined> => {
+  const next = await db
+    .selectFrom('jobs')
+    .select('id')
+    .where('state', '=', 'queued')
+    .orderBy((eb) => eb('userId', 'in', eb.selectFrom('jobs').select('userId').where('state', '=', 'running')))
+    .orderBy('createdAt')
+    .limit(1)
+    .executeTakeFirst();
+  if (!next) {
+    return undefined;
+  }
+  const claimed = await db
+    .updateTable('jobs')
+    .set((eb) => ({ state: 'running', instanceId, attempts: eb('attempts', '+', 1) }))
+    .where('id', '=', next.id)
+    .where('state', '=', 'queued')
+    .returning(['id', 'cast', 'source'])
+    .$narrowType<ClaimedJob>()
+    .executeTakeFirst();
+  return claimed ?? claimJob(db, instanceId);
+};
+
+/** False when the job is no longer this instance's to run. */
+export const saveProgress = async (db: Db, id: string, instanceId: string, progress: number): Promise<boolean> => {
+  const { numUpdatedRows } = await db
+    .updateTable('jobs')
+    .set({ percent: Math.floor(progress * 100) })
+    .where('id', '=', id)
+    .where('instanceId', '=', instanceId)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+};
+
+/** Puts the running jobs that `isOrphan` picks back in the queue. */
+export const recoverJobs = async (
+  { db, write }: Database,
+  isOrphan: (job: Pick<JobRow, 'id' | 'instanceId'> & { liveInstanceId: string | null }) => boolean,
+): Promise<void> => {
+  const running = await db
+    .selectFrom('jobs')
+    .leftJoin('instances', 'instances.id', 'jobs.instanceId')
+    .select(['jobs.id', 'instanceId', 'attempts', 'instances.id as liveInstanceId'])
+    .where('state', '=', 'running')
+    .execute();
+  for (const { id, instanceId, attempts } of running.filter(isOrphan)) {
+    if (attempts >= MAX_ATTEMPTS) {
+      await write((tx) => endJobs(tx, { id, instanceId }, { state: 'failed', error: 'server_error' }));
+    } else {
+      await db
+        .updateTable('jobs')
+        .set({ state: 'queued', instanceId: null, percent: 0 })
+        .where((eb) => eb.and({ id, instanceId, attempts }))
+        .execute();
+    }
+  }
+};

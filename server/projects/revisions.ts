@@ -1,0 +1,125 @@
+import { Problem } from '../../core/contract/problems';
+import type { RevisionSummary } from '../../core/contract/projects';
+import { MAX_CAST, MAX_LINES } from '../../core/plans/limits';
+import { summariseChanges } from '../../core/script/changeSummary';
+import { applyPatch } from '../../core/script/patch';
+import type { Script, ScriptPatch } from '../../core/script/script';
+import { characterById, lineById, sceneById } from '../../core/script/selectors';
+import type { Tx } from '../database/database';
+import { toJson } from '../database/json';
+import type { Db } from '../database/tables';
+import { followRevision } from '../live/followRevision';
+import { takesMadeStale } from '../recordings/recordings';
+import { type OpenProject, refuseIfReadOnly, updateProject } from './access';
+import { itemsOfPatch, loadItems, loadKinds, saveItems, scriptOf, type StoredItem } from './scriptItems';
+
+/** Room for the longest text in the most lines, with their ids. */
+const MAX_SCRIPT_SIZE = 30 * 1024 * 1024;
+
+interface Revision {
+  id: string;
+  baseRevision: number;
+  patch: ScriptPatch;
+}
+
+const sizeOf = (items: StoredItem[]): number => items.reduce((sum, { item }) => sum + (item?.length ?? 0), 0);
+
+/** Rewording, recasting, adding and removing lines says nothing about the other lines, so those stay unread. */
+const loadAffectedScript = async (
+  db: Db,
+  projectId: string,
+  patch: ScriptPatch,
+  replaced: StoredItem[],
+): Promise<Script> => {
+  const touchedLines = replaced.filter(({ kind }) => kind === 'lines');
+  const touched = scriptOf([...(await loadKinds(db, projectId, ['characters', 'scenes'])), ...touchedLines]);
+  const movesLines = patch.lines.put.some((line) => {
+    const old = lineById(touched, line.id);
+    return old && (old.sceneId !== line.sceneId || old.order !== line.order);
+  });
+  const changesFrame =
+    patch.scenes.put.length +
+      patch.scenes.remove.length +
+      patch.characters.put.length +
+      patch.characters.remove.length >
+    0;
+  return movesLines || changesFrame
+    ? scriptOf(await loadKinds(db, projectId, ['characters', 'scenes', 'lines']))
+    : touched;
+};
+
+const refuseIfIncoherent = (script: Script): void => {
+  const isCoherent = script.lines.every(
+    (line) => sceneById(script, line.sceneId) && line.characterIds.every((id) => characterById(script, id)),
+  );
+  if (!isCoherent) {
+    throw new Problem('invalid_request');
+  }
+};
+
+const refuseIfTooLarge = (script: Script, lineCount: number, scriptSize: number): void => {
+  if (lineCount > MAX_LINES || script.scenes.length > MAX_LINES) {
+    throw new Problem('too_many_lines');
+  }
+  if (script.characters.length > MAX_CAST) {
+    throw new Problem('cast_too_large');
+  }
+  if (scriptSize > MAX_SCRIPT_SIZE) {
+    throw new Problem('text_too_long');
+  }
+};
+
+const applyRevision = async (tx: Tx, project: OpenProject, { id, patch }: Revision): Promise<number> => {
+  const { db } = tx;
+  const items = itemsOfPatch(patch);
+  if (new Set(items.map((item) => `${item.kind} ${item.id}`)).size < items.length) {
+    throw new Problem('invalid_request');
+  }
+  const replaced = project.revision === 0 ? [] : await loadItems(db, project.id, items);
+  const before = await loadAffectedScript(db, project.id, patch, replaced);
+  const after = applyPatch(before, patch);
+  const lineCount = project.lineCount + after.lines.length - before.lines.length;
+  const scriptSize = project.scriptSize + sizeOf(items) - sizeOf(replaced);
+  refuseIfTooLarge(after, lineCount, scriptSize);
+  refuseIfIncoherent(after);
+
+  const revision = project.revision + 1;
+  const { added, removed, edited, moved } = summariseChanges(before, after);
+  const staleRecordingIds = await takesMadeStale(db, project.id, before, after);
+  const summary: RevisionSummary = {
+    id,
+    fromRevision: project.revision,
+    toRevision: revision,
+    added,
+    removed,
+    edited,
+    moved,
+    staleRecordingIds,
+  };
+  await saveItems(db, project.id, revision, items);
+  await db
+    .insertInto('revisions')
+    .values({ projectId: project.id, id, revision, summary: toJson(summary) })
+    .execute();
+  await updateProject(tx, project.id, { revision, lineCount, scriptSize, updatedAt: tx.now });
+  await followRevision(tx, project.id, before, after);
+  return revision;
+};
+
+/** Resolves with the number of the revision, also when it was made by an earlier copy of this request. */
+export const addRevision = async (tx: Tx, project: OpenProject, revision: Revision): Promise<number> => {
+  const made = await tx.db
+    .selectFrom('revisions')
+    .select('revision')
+    .where('projectId', '=', project.id)
+    .where('id', '=', revision.id)
+    .executeTakeFirst();
+  if (made) {
+    return made.revision;
+  }
+  refuseIfReadOnly(project);
+  if (revision.baseRevision !== project.revision) {
+    throw new Problem('stale_revision');
+  }
+  return applyRevision(tx, project, revision);
+};

@@ -1,0 +1,94 @@
+import { applyPatch, EMPTY_SCRIPT } from '../../core/script/patch';
+import type { Line, Script, ScriptPatch } from '../../core/script/script';
+import { inBatches } from '../database/batches';
+import { fromJson, toJson } from '../database/json';
+import type { Db, ScriptItemRow } from '../database/tables';
+
+// A script is stored as one row an item, stamped with the revision that last changed it. A removed item leaves its row.
+
+type Kind = keyof Script;
+
+export type StoredItem = Pick<ScriptItemRow, 'kind' | 'id' | 'item'>;
+
+const KINDS = Object.keys(EMPTY_SCRIPT) as Kind[];
+
+const itemsOf = (db: Db, projectId: string) =>
+  db.selectFrom('scriptItems').select(['kind', 'id', 'item']).where('projectId', '=', projectId);
+
+const patchOf = (items: StoredItem[]): ScriptPatch => {
+  const changes = KINDS.map((kind) => {
+    const ofKind = items.filter((stored) => stored.kind === kind);
+    const put = ofKind.flatMap(({ item }) => (item === null ? [] : [fromJson(item)]));
+    return [kind, { put, remove: ofKind.filter(({ item }) => item === null).map(({ id }) => id) }];
+  });
+  return Object.fromEntries(changes) as ScriptPatch;
+};
+
+export const scriptOf = (items: StoredItem[]): Script => applyPatch(EMPTY_SCRIPT, patchOf(items));
+
+export const itemsOfPatch = (patch: ScriptPatch): StoredItem[] =>
+  KINDS.flatMap((kind) => [
+    ...patch[kind].put.map((item) => ({ kind, id: item.id, item: toJson(item) })),
+    ...patch[kind].remove.map((id) => ({ kind, id, item: null })),
+  ]);
+
+export const loadPatchSince = async (
+  db: Db,
+  projectId: string,
+  since: number,
+  hasPassages: boolean,
+): Promise<ScriptPatch> =>
+  patchOf(
+    await itemsOf(db, projectId)
+      .where('revision', '>', since)
+      .$if(since === 0, (query) => query.where('item', 'is not', null))
+      .$if(!hasPassages, (query) => query.where('kind', '!=', 'passages'))
+      .execute(),
+  );
+
+export const loadKinds = (db: Db, projectId: string, kinds: Kind[]): Promise<StoredItem[]> =>
+  itemsOf(db, projectId).where('kind', 'in', kinds).where('item', 'is not', null).execute();
+
+/** Those of the given items that the script has now. */
+export const loadItems = async (
+  db: Db,
+  projectId: string,
+  wanted: Pick<StoredItem, 'kind' | 'id'>[],
+): Promise<StoredItem[]> => {
+  const found: StoredItem[] = [];
+  for (const kind of KINDS) {
+    for (const ids of inBatches(wanted.filter((item) => item.kind === kind).map(({ id }) => id))) {
+      found.push(
+        ...(await itemsOf(db, projectId)
+          .where('kind', '=', kind)
+          .where('id', 'in', ids)
+          .where('item', 'is not', null)
+          .execute()),
+      );
+    }
+  }
+  return found;
+};
+
+export const loadLines = async (db: Db, projectId: string, ids: string[]): Promise<Line[]> =>
+  patchOf(
+    await loadItems(
+      db,
+      projectId,
+      ids.map((id) => ({ kind: 'lines', id })),
+    ),
+  ).lines.put;
+
+export const saveItems = async (db: Db, projectId: string, revision: number, items: StoredItem[]): Promise<void> => {
+  for (const batch of inBatches(items)) {
+    await db
+      .insertInto('scriptItems')
+      .values(batch.map((item) => ({ projectId, revision, ...item })))
+      .onConflict((conflict) =>
+        conflict
+          .columns(['projectId', 'kind', 'id'])
+          .doUpdateSet((eb) => ({ revision, item: eb.ref('excluded.item') })),
+      )
+      .execute();
+  }
+};

@@ -1,0 +1,80 @@
+import { Problem } from '../../core/contract/problems';
+import { canDownloadTakes } from '../../core/plans/gates';
+import { tidyAudio } from '../audio/looseAudio';
+import { inBatches } from '../database/batches';
+import type { Tx } from '../database/database';
+import { fromJson } from '../database/json';
+import type { Handlers } from '../http/handlers';
+import { describeProject, findProject, lockAsMember, lockAsOwner, type Locked } from '../projects/access';
+import { loadLines } from '../projects/scriptItems';
+import { CONTENT_TYPES } from './audioFormat';
+import { deleteRecordings, findRecording, storedRecordings } from './recordings';
+import { uploadRecording } from './uploadRecording';
+
+const deleteOwnRecording = async (tx: Tx, id: string, userId: string): Promise<void> => {
+  const recording = await findRecording(tx.db, id);
+  if (!recording) {
+    // Deleting again is done already. Anyone but the author learns nothing of the take.
+    await tx.db
+      .selectFrom('recordings')
+      .select('id')
+      .where('id', '=', id)
+      .where('userId', '=', userId)
+      .executeTakeFirstOrThrow(() => new Problem('not_found'));
+    return;
+  }
+  const project = await lockAsMember(tx, recording.projectId, userId);
+  if (recording.userId !== userId) {
+    throw new Problem('author_only');
+  }
+  await deleteRecordings(tx, project, { ids: [id] });
+};
+
+const purgeDetached = async (tx: Tx, project: Locked, recordingIds: string[]): Promise<void> => {
+  for (const batch of inBatches(recordingIds)) {
+    const takes = await storedRecordings(tx.db).where('projectId', '=', project.id).where('id', 'in', batch).execute();
+    const lines = await loadLines(
+      tx.db,
+      project.id,
+      takes.map(({ lineId }) => lineId),
+    );
+    const lineIds = new Set(lines.map(({ id }) => id));
+    const ids = takes.filter(({ lineId }) => !lineIds.has(lineId)).map(({ id }) => id);
+    if (ids.length > 0) {
+      await deleteRecordings(tx, project, { ids });
+    }
+  }
+};
+
+export const recordingHandlers = {
+  'PUT /recordings/:id': uploadRecording,
+
+  'GET /recordings/:id': async ({ params, userId, reply }, { database: { db, now }, audio }) => {
+    const recording = await findRecording(db, params.id);
+    if (!recording) {
+      throw new Problem('not_found');
+    }
+    const project = describeProject(await findProject(db, recording.projectId, userId), userId, now());
+    if (!canDownloadTakes(project, now())) {
+      throw new Problem('premium_required');
+    }
+    const bytes = await audio.get(recording.audioKey);
+    if (bytes?.length !== recording.byteCount) {
+      throw new Problem('not_found');
+    }
+    reply.type(CONTENT_TYPES[fromJson(recording.details).format]);
+    return bytes;
+  },
+
+  'DELETE /recordings/:id': async ({ params, userId, write }, services) => {
+    await write((tx) => deleteOwnRecording(tx, params.id, userId));
+    await tidyAudio(services);
+    return {};
+  },
+
+  'POST /projects/:id/purge': async ({ params, body, userId, write }, services) => {
+    await write(async (tx) => purgeDetached(tx, await lockAsOwner(tx, params.id, userId), body.recordingIds));
+    await tidyAudio(services);
+    return {};
+  },
+} satisfies Partial<Handlers>;

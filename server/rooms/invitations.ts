@@ -1,0 +1,29 @@
+import { randomInt } from 'node:crypto';
+import type { FastifyRequest } from 'fastify';
+import type { Invitation } from '../../core/contract/rooms';
+import { ROOM_CODE_ALPHABET, ROOM_CODE_LENGTH } from '../../core/rooms/roomCode';
+import type { Tx } from '../database/database';
+import { updateProject } from '../projects/access';
+import type { Settings } from '../settings';
+
+const OWN_MACHINE = /^((.+\.)?localhost\.?|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])$/;
+
+const randomCode = (): string =>
+  Array.from({ length: ROOM_CODE_LENGTH }, () => ROOM_CODE_ALPHABET[randomInt(ROOM_CODE_ALPHABET.length)]).join('');
+
+export const giveNewCode = async (tx: Tx, projectId: string): Promise<string> => {
+  const roomCode = randomCode();
+  if (await tx.db.selectFrom('projects').select('id').where('roomCode', '=', roomCode).executeTakeFirst()) {
+    return giveNewCode(tx, projectId);
+  }
+  await updateProject(tx, projectId, { roomCode });
+  return roomCode;
+};
+
+/** Others cannot reach a loopback address, and the web app needs https on any other. */
+export const invitationFor = (code: string, request: FastifyRequest, { publicUrl }: Settings): Invitation => {
+  const address = publicUrl ?? `${request.protocol}://${request.host}`;
+  const url = URL.canParse(address) ? new URL(address) : null;
+  const isReachable = url?.protocol === 'https:' && !OWN_MACHINE.test(url.hostname);
+  return { code, link: isReachable ? `${url.origin}/join/${code}` : null };
+};
