@@ -27,11 +27,12 @@ export interface CastChange {
   after?: Character;
 }
 
-export interface ChangeSummary {
-  added: number;
-  removed: number;
-  edited: number;
-  moved: number;
+export const CHANGE_KINDS = ['added', 'removed', 'edited', 'moved'] as const;
+
+export type ChangeKind = (typeof CHANGE_KINDS)[number];
+export type ChangeCounts = Record<ChangeKind, number>;
+
+export interface ChangeSummary extends ChangeCounts {
   /** Only those with something to tell, in playing order; removed scenes come last. */
   scenes: SceneChanges[];
   cast: CastChange[];
@@ -104,14 +105,18 @@ const castChanges = (before: Script, after: Script): CastChange[] => [
   ...after.characters.filter(({ id }) => !itemById(before.characters, id)).map((character) => ({ after: character })),
 ];
 
+export const countChanges = (changes: LineChange[]): ChangeCounts => ({
+  added: changes.filter((change) => !change.before).length,
+  removed: changes.filter((change) => !change.after).length,
+  edited: changes.filter((change) => change.isEdited).length,
+  moved: changes.filter((change) => change.isMoved).length,
+});
+
 /** The net change between any two versions of a script, by line id. */
 export const summariseChanges = (before: Script, after: Script): ChangeSummary => {
   const changes = lineChanges(before, after);
   return {
-    added: changes.filter((change) => !change.before).length,
-    removed: changes.filter((change) => !change.after).length,
-    edited: changes.filter((change) => change.isEdited).length,
-    moved: changes.filter((change) => change.isMoved).length,
+    ...countChanges(changes),
     scenes: sceneChanges(before, after, changes),
     cast: castChanges(before, after),
   };

@@ -41,6 +41,21 @@ export const addCharacter = (script: Script, id: string, name: string): Script =
   characters: withOrders([...script.characters, newCharacter(id, name, script.characters.length)]),
 });
 
+/** A speaker as it is picked on screen, where a name can be typed for someone who is not in the cast yet. */
+export type SpeakerChoice = Speaker & { newName?: string };
+
+/** The script with the typed character in its cast, and the speaker that the choice comes to. */
+export const castSpeaker = (script: Script, choice: SpeakerChoice, newId: () => string): [Script, Speaker] => {
+  const name = choice.newName?.trim();
+  if (!name) {
+    return [script, choice];
+  }
+  const known = characterNamed(script, name);
+  const id = known?.id ?? newId();
+  const speaker = { isDirection: false, characterIds: [...choice.characterIds, id] };
+  return [known ? script : addCharacter(script, id, name), speaker];
+};
+
 const editCharacter = (script: Script, id: string, change: (character: Character) => Character): Script => ({
   ...script,
   characters: updated(script.characters, id, change),

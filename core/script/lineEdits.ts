@@ -100,17 +100,6 @@ export const placeOneStep = (script: Script, line: Line, step: -1 | 1): Place | 
   return step === 1 ? { sceneId: scene.id, afterLineId: null } : endOfScene(script, scene.id);
 };
 
-/** The first part keeps the id, and with it the takes. The second has the same speaker unless another is given. */
-export const splitLine = (script: Script, id: string, offset: number, secondId: string, speaker?: Speaker): Script => {
-  const line = lineById(script, id);
-  const [first, second] = [line?.text.slice(0, offset).trim(), line?.text.slice(offset).trim()];
-  if (!line || !first || !second) {
-    return script;
-  }
-  const shortened = editLine(script, id, { ...line, text: first });
-  return addLine(shortened, secondId, { ...(speaker ?? line), text: second }, placeAfter(line));
-};
-
 /** Ends a review. */
 export const withoutDoubts = (script: Script): Script => ({
   ...script,

@@ -58,11 +58,6 @@ export const mergeWithNext = (script: Script, id: string, passageId: string): Sc
   return editLine(cutLines(script, [second], passageId, 'merged'), id, { ...speaker, text });
 };
 
-export const discardPassage = (script: Script, id: string): Script => ({
-  ...script,
-  passages: script.passages.filter((passage) => passage.id !== id),
-});
-
 /** Where an item goes by the order that it had, not before `from`; an unplaced one goes right there. */
 const positionByOrder = (items: Ordered[], item: Ordered, from = 0): number => {
   const position = items.findIndex((other, index) => index >= from && !(other.order < item.order));
@@ -100,5 +95,15 @@ export const restorePassage = (script: Script, id: string): Script => {
   }
   // A new draft will set the same text aside again, so restoring it counts as adding it.
   const lines = passage.reason === 'cut' ? passage.lines : passage.lines.map((line) => ({ ...line, isAdded: true }));
-  return putBack(discardPassage(script, id), { ...passage, lines });
+  const passages = script.passages.filter((other) => other !== passage);
+  return putBack({ ...script, passages }, { ...passage, lines });
+};
+
+const RESTORE_ORDER: Passage['reason'][] = ['cut', 'other', 'frontMatter', 'backMatter', 'pageFurniture'];
+
+/** The likeliest to be wanted back come first: the latest cut, and page numbers last. */
+export const restorablePassages = (script: Script): Passage[] => {
+  const byReason = groupBy(script.passages, (passage) => passage.reason);
+  byReason.get('cut')?.reverse();
+  return RESTORE_ORDER.flatMap((reason) => byReason.get(reason) ?? []);
 };

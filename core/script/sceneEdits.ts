@@ -4,7 +4,7 @@ import { cutLines } from './passages';
 import type { Scene, Script } from './script';
 import { lineById, linesOfScene } from './selectors';
 
-type NewScene = Pick<Scene, 'id' | 'title'>;
+export type NewScene = Pick<Scene, 'id' | 'title'>;
 
 /** An empty scene after the given one, or else at the end. */
 export const addScene = (script: Script, { id, title }: NewScene, afterSceneId?: string): Script => {

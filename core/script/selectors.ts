@@ -79,3 +79,7 @@ export const cueBefore = (script: Script, line: Line): Line | undefined => {
   }
   return cue;
 };
+
+/** What a review has yet to settle, the least certain first. */
+export const doubtfulLines = (script: Script): Line[] =>
+  script.lines.filter((line) => line.doubt).sort((one, other) => (other.doubt ?? 0) - (one.doubt ?? 0));

@@ -67,3 +67,6 @@ export const keepEdit = (current: Script, draft: Script, edit: UndoneEdit, newId
   const scenes = current.scenes.filter((scene) => scene.id === mine.sceneId);
   return putBack(draft, { afterLineId, scenes, lines: [{ ...mine, isAdded: true, order: UNPLACED }] });
 };
+
+export const keepAllEdits = (current: Script, draft: Script, newId: () => string): Script =>
+  undoneEdits(current, draft).reduce((script, edit) => keepEdit(current, script, edit, newId), draft);

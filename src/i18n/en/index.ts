@@ -1,3 +1,6 @@
+import { changes } from './changes';
+import { editor } from './editor';
+import { together } from './together';
 import { account, signIn, upgrade } from './account';
 import { recordings } from './recordings';
 import { join, roles, room } from './room';
@@ -19,9 +22,12 @@ export const en = {
   join,
   roles,
   recordings,
+  together,
   record,
   voices,
   rehearsal,
+  changes,
+  editor,
   common,
   exporting,
   problems,

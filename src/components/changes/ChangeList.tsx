@@ -1,0 +1,124 @@
+import type { TFunction } from 'i18next';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  CHANGE_KINDS,
+  countChanges,
+  type CastChange,
+  type ChangeSummary,
+  type SceneChanges,
+} from '../../../core/script/changeSummary';
+import type { UndoneEdit } from '../../../core/script/draft/undoneEdits';
+import type { Script } from '../../../core/script/script';
+import { isMyLine } from '../../../core/script/selectors';
+import { takeStatus } from '../../../core/script/takeStatus';
+import type { ProjectContent } from '../../store/types';
+import { HeadingRow } from '../editor/HeadingRow';
+import { LongList } from '../editor/LongList';
+import { AppText } from '../kit/AppText';
+import { Badge } from '../kit/Badge';
+import { ChipRow } from '../kit/Chip';
+import { Panel } from '../kit/Panel';
+import { CHANGE_HUES, ChangeCard } from './ChangeCard';
+import { changeRows, type ChangeRow } from './changeRows';
+import { UndoneCard } from './UndoneCard';
+
+interface Props {
+  before: Script;
+  after: Script;
+  summary: ChangeSummary;
+  content: ProjectContent;
+  header?: ReactNode;
+  /** Under the totals. */
+  notice?: ReactNode;
+  /** For a new draft. */
+  undone?: { edits: UndoneEdit[]; onKeep: (edit: UndoneEdit) => unknown };
+}
+
+const castSentence = ({ before, after }: CastChange, t: TFunction): string => {
+  if (before && after) {
+    return t('changes.characterRenamed', { before: before.name, after: after.name });
+  }
+  return after
+    ? t('changes.characterAdded', { name: after.name })
+    : t('changes.characterRemoved', { name: before?.name });
+};
+
+const sceneDetail = ({ before, after, lines }: SceneChanges, t: TFunction): string => {
+  const counts = countChanges(lines);
+  return [
+    !before && t('changes.newScene'),
+    !after && t('changes.removedScene'),
+    before && after && before.title !== after.title && t('changes.renamedScene', { title: before.title }),
+    ...CHANGE_KINDS.map((kind) => counts[kind] > 0 && t(`changes.counts.${kind}`, { total: counts[kind] })),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+};
+
+/** What differs between two versions of a script, with the old and the new wording. */
+export const ChangeList = ({
+  before,
+  after,
+  summary,
+  content: { myCharacterIds, takes },
+  header,
+  notice,
+  undone,
+}: Props) => {
+  const { t } = useTranslation();
+  const undoneEdits = undone?.edits;
+  const rows = useMemo(
+    () =>
+      changeRows(
+        summary,
+        (change) => [change.before, change.after].some((line) => line && isMyLine(after, line, myCharacterIds)),
+        undoneEdits ?? [],
+      ),
+    [summary, after, myCharacterIds, undoneEdits],
+  );
+  const staleLineIds = useMemo(
+    () => new Set(takes.filter((take) => takeStatus(after, take) === 'stale').map((take) => take.lineId)),
+    [takes, after],
+  );
+
+  const renderRow = (row: ChangeRow): ReactElement => {
+    switch (row.kind) {
+      case 'undone':
+        return <UndoneCard edit={row.edit} current={before} draft={after} onKeep={() => undone?.onKeep(row.edit)} />;
+      case 'mine':
+        return <HeadingRow hue="green" title={t('changes.myLines')} detail={t('common.lines', { count: row.count })} />;
+      case 'scene':
+        return <HeadingRow title={row.changes.scene.title} detail={sceneDetail(row.changes, t)} />;
+      case 'line':
+        return (
+          <ChangeCard
+            change={row.change}
+            before={before}
+            after={after}
+            sceneTitle={row.sceneTitle}
+            hasStaleTake={staleLineIds.has(row.change.line.id)}
+          />
+        );
+    }
+  };
+
+  const listHeader = (
+    <>
+      {header}
+      <Panel>
+        <ChipRow>
+          {CHANGE_KINDS.map((kind) => (
+            <Badge key={kind} hue={CHANGE_HUES[kind]} label={t(`changes.counts.${kind}`, { total: summary[kind] })} />
+          ))}
+        </ChipRow>
+        {summary.cast.length > 0 && (
+          <AppText isCentered>{summary.cast.map((change) => castSentence(change, t)).join('\n')}</AppText>
+        )}
+      </Panel>
+      {notice}
+    </>
+  );
+
+  return <LongList rows={rows} renderRow={renderRow} header={listHeader} />;
+};

@@ -1,0 +1,47 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Conflict, Side } from '../../../core/script/conflicts';
+import type { Script } from '../../../core/script/script';
+import { Card } from '../editor/Card';
+import { AppText } from '../kit/AppText';
+import { Button } from '../kit/Button';
+import { LineVersion } from './LineVersion';
+
+interface Props {
+  script: Script;
+  conflict: Conflict;
+  onChoose: (side: Side) => unknown;
+}
+
+const SIDES: Side[] = ['mine', 'theirs'];
+
+export const ConflictCard = ({ script, conflict, onChoose }: Props) => {
+  const { t } = useTranslation();
+
+  const renderVersion = (side: Side): ReactElement => {
+    const version = conflict[side];
+    if (conflict.kind === 'line' && version && typeof version === 'object') {
+      return <LineVersion script={script} line={version} against={side === 'mine' ? conflict.theirs : conflict.mine} />;
+    }
+    return (
+      <AppText variant="reading" isUserText hue={version === null ? 'red' : undefined}>
+        {typeof version === 'string' ? version : t('changes.deleted')}
+      </AppText>
+    );
+  };
+
+  return (
+    <Card hue="amber" testID="conflict">
+      <AppText variant="cardTitle" hue="violet" isUserText>
+        {conflict.kind === 'line' ? conflict.scene.title : t(`changes.conflictKinds.${conflict.kind}`)}
+      </AppText>
+      {SIDES.map((side) => (
+        <Fragment key={side}>
+          <AppText variant="hint">{t(`changes.sides.${side}`)}</AppText>
+          {renderVersion(side)}
+          <Button isSmall label={t(`changes.keepSide.${side}`)} onPress={() => onChoose(side)} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+};

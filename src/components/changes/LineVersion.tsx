@@ -1,0 +1,37 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { changedWords } from '../../../core/script/changedWords';
+import type { Script, Wording } from '../../../core/script/script';
+import { colors, hues, space } from '../../theme/tokens';
+import { LineText } from '../editor/LineText';
+import { AppText } from '../kit/AppText';
+
+interface Props {
+  caption?: string;
+  script: Script;
+  line: Wording;
+  /** The words that this other wording lacks are marked. */
+  against?: Wording | null;
+  /** A wording that no longer holds. */
+  isOld?: boolean;
+}
+
+/** One version of a line, to be compared with another. */
+export const LineVersion = ({ caption, script, line, against, isOld }: Props) => (
+  <View style={[styles.version, { borderColor: isOld ? hues.red.edge : hues.green.edge }]}>
+    {caption ? <AppText variant="caption">{caption}</AppText> : null}
+    <LineText isAlwaysLabelled script={script} line={line}>
+      {against &&
+        changedWords(line.text, against.text).map(({ text, isChanged }, index) => (
+          <Text key={index} style={isChanged && (isOld ? styles.gone : styles.fresh)}>
+            {text}
+          </Text>
+        ))}
+    </LineText>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  version: { paddingStart: space.sm, borderStartWidth: 3 },
+  gone: { color: hues.red.strong, backgroundColor: hues.red.soft, textDecorationLine: 'line-through' },
+  fresh: { color: colors.body, backgroundColor: hues.green.soft, fontWeight: '700' },
+});

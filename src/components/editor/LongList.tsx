@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/tokens';
+
+export interface ListedRow {
+  key: string;
+  /** Views are reused among rows of one kind. */
+  kind: string;
+}
+
+interface Props<Row> {
+  rows: Row[];
+  renderRow: (row: Row) => ReactElement | null;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** The row that the list opens at. */
+  startKey?: string;
+}
+
+/** How far beyond the screen rows are kept ready, so that a fling meets no blank ones. */
+const DRAW_DISTANCE_PX = 1200;
+
+const keyOf = (row: ListedRow): string => row.key;
+const kindOf = (row: ListedRow): string => row.kind;
+
+/** A list of any length, whose rows differ in height. */
+export const LongList = <Row extends ListedRow>({ rows, renderRow, header, footer, startKey }: Props<Row>) => {
+  const start = startKey === undefined ? -1 : rows.findIndex((row) => row.key === startKey);
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item }) => renderRow(item)}
+      initialScrollIndex={start > 0 ? start : undefined}
+      drawDistance={DRAW_DISTANCE_PX}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm },
+  footer: { gap: space.sm, paddingVertical: space.lg },
+});

@@ -1,0 +1,66 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useScriptEdits } from '../../hooks/useScriptEdits';
+import { commitWorkingCopy, discardWorkingCopy } from '../../store/scripts';
+import { Button } from '../kit/Button';
+import { ButtonRow } from '../kit/ButtonRow';
+import { confirm } from '../kit/confirm';
+import type { OpenProject } from '../kit/ProjectGate';
+import { Workbench } from './Workbench';
+
+export const OwnerEditor = ({ project: { id: projectId }, content, lineId }: OpenProject & { lineId?: string }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const edits = useScriptEdits(projectId, content);
+  const isUnsaved = content.workingCopy !== null;
+
+  const handleSave = async (): Promise<void> => {
+    await commitWorkingCopy(projectId);
+    navigation.dispatch(StackActions.replace('ChangeSummary', { projectId }));
+  };
+  const handleDiscard = async (): Promise<void> => {
+    const title = t('editor.discard');
+    if (await confirm({ title, message: t('editor.discardQuestion'), confirmLabel: title, isDestructive: true })) {
+      await discardWorkingCopy(projectId);
+      edits.forgetUndo();
+    }
+  };
+  const handleImport = async (): Promise<void> => {
+    if (isUnsaved) {
+      if (
+        !(await confirm({
+          title: t('editor.saveFirst'),
+          message: t('editor.saveFirstHint'),
+          confirmLabel: t('common.save'),
+        }))
+      ) {
+        return;
+      }
+      await commitWorkingCopy(projectId);
+    }
+    navigation.dispatch(StackActions.replace('Import', { projectId }));
+  };
+
+  return (
+    <Workbench
+      title={t('editor.editTitle')}
+      edits={edits}
+      lineId={lineId}
+      header={
+        <ButtonRow>
+          <Button
+            isSmall
+            variant="link"
+            icon="file-upload-outline"
+            label={t('editor.importDraft')}
+            onPress={handleImport}
+          />
+          {isUnsaved && (
+            <Button isSmall variant="link" hue="red" icon="close" label={t('editor.discard')} onPress={handleDiscard} />
+          )}
+        </ButtonRow>
+      }
+      footer={<Button icon="check" label={t('common.save')} isDisabled={!isUnsaved} onPress={handleSave} />}
+    />
+  );
+};

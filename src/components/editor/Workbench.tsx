@@ -1,0 +1,148 @@
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { linesBetween } from '../../../core/script/passages';
+import type { Line } from '../../../core/script/script';
+import { doubtfulLines, isUnassigned } from '../../../core/script/selectors';
+import type { ScriptEdits } from '../../hooks/useScriptEdits';
+import { useScriptFocus } from '../../hooks/useScriptFocus';
+import { Button } from '../kit/Button';
+import { Chip, ChipRow } from '../kit/Chip';
+import { IconButton } from '../kit/IconButton';
+import { Screen } from '../kit/Screen';
+import { CutBar } from './CutBar';
+import { DoubtfulList } from './DoubtfulList';
+import { ScriptList } from './ScriptList';
+import { Toolbar } from './Toolbar';
+import { ToolSheet, type OpenTool } from './ToolSheet';
+import { UnassignedList } from './UnassignedList';
+
+const VIEWS = ['changes', 'script', 'doubtful', 'unassigned'] as const;
+
+type ScriptView = (typeof VIEWS)[number];
+
+interface Props {
+  title: string;
+  edits: ScriptEdits;
+  /** Opens at this line, ready to split it. */
+  lineId?: string;
+  /** Above the first scene. */
+  header: ReactNode;
+  footer: ReactNode;
+  /** A further view, which comes first: what a new draft would change. */
+  renderChanges?: (header: ReactNode) => ReactElement;
+}
+
+/** The script with all its tools, which Review and the editor share. */
+export const Workbench = ({ title, edits, lineId, header, footer, renderChanges }: Props) => {
+  const { t } = useTranslation();
+  const { script, undo } = edits;
+  const focus = useScriptFocus(lineId);
+  const [tool, setTool] = useState<OpenTool | null>(lineId ? { kind: 'split', id: lineId } : null);
+  const [chosenView, setView] = useState<ScriptView>(renderChanges ? 'changes' : 'script');
+  const [cutEnds, setCutEnds] = useState<[string, string] | null>(null);
+
+  const doubtful = useMemo(() => doubtfulLines(script), [script]);
+  const unassigned = useMemo(() => script.lines.filter(isUnassigned), [script]);
+  const cut = useMemo(() => (cutEnds ? linesBetween(script, ...cutEnds) : []), [script, cutEnds]);
+  const cuttingIds = useMemo(() => new Set(cut.map((line) => line.id)), [cut]);
+  const totals = {
+    changes: renderChanges ? 1 : 0,
+    script: 1,
+    doubtful: doubtful.length,
+    unassigned: unassigned.length,
+  };
+  const views = VIEWS.filter((name) => totals[name] > 0);
+  const view = views.includes(chosenView) ? chosenView : 'script';
+  const isCutting = cut.length > 0;
+
+  const handleLine = useCallback(
+    ({ id }: Line) => (isCutting ? setCutEnds((ends) => ends && [ends[0], id]) : setTool({ kind: 'line', id })),
+    [isCutting],
+  );
+  const handleShow = (id: string): void => {
+    setTool(null);
+    setView('script');
+    focus.show(id);
+  };
+  const handleCutFrom = (id: string): void => {
+    setCutEnds([id, id]);
+    if (view !== 'script') {
+      handleShow(id);
+    }
+  };
+  const handleView = (name: ScriptView): void => {
+    setView(name);
+    focus.show();
+  };
+
+  const listHeader = (
+    <>
+      {header}
+      {views.length > 1 && (
+        <ChipRow>
+          {views.map((name) => (
+            <Chip
+              key={name}
+              role="radio"
+              hue={name === 'unassigned' ? 'red' : 'blue'}
+              label={t(`editor.views.${name}`, { total: totals[name] })}
+              isSelected={name === view}
+              onPress={() => handleView(name)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={title}
+      isScrolling={false}
+      action={<IconButton icon="undo" label={t('editor.undo')} isDisabled={!undo} onPress={() => undo?.()} />}
+      footer={isCutting ? <CutBar edits={edits} lines={cut} onEnd={() => setCutEnds(null)} /> : footer}
+    >
+      <Toolbar tools={['scenes', 'cast', 'find', 'restore']} onOpen={(kind) => setTool({ kind })} />
+      {view === 'changes' && renderChanges?.(listHeader)}
+      {view === 'doubtful' && (
+        <DoubtfulList edits={edits} lines={doubtful} header={listHeader} onLine={handleLine} onShow={handleShow} />
+      )}
+      {view === 'unassigned' && (
+        <UnassignedList edits={edits} lines={unassigned} header={listHeader} onLine={handleLine} />
+      )}
+      {view === 'script' && (
+        <ScriptList
+          key={focus.jump}
+          script={script}
+          focusId={focus.id}
+          cuttingIds={cuttingIds}
+          onLine={handleLine}
+          sceneTools={{
+            onEdit: ({ id }) => setTool({ kind: 'scene', id }),
+            onAddLine: ({ id }) => setTool({ kind: 'addLine', id }),
+          }}
+          header={listHeader}
+          footer={
+            <Button
+              isSmall
+              variant="soft"
+              hue="violet"
+              icon="plus"
+              label={t('editor.addScene')}
+              onPress={() => setTool({ kind: 'addScene' })}
+            />
+          }
+        />
+      )}
+      {tool && (
+        <ToolSheet
+          tool={tool}
+          edits={edits}
+          onShow={handleShow}
+          onCutFrom={handleCutFrom}
+          onClose={() => setTool(null)}
+        />
+      )}
+    </Screen>
+  );
+};

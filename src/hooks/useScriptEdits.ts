@@ -1,0 +1,71 @@
+import { useCallback, useState } from 'react';
+import { Problem } from '../../core/contract/problems';
+import { MAX_CAST, MAX_LINES } from '../../core/plans/limits';
+import { mergeScripts } from '../../core/script/merge';
+import { EMPTY_SCRIPT, isEmptyPatch, patchBetween } from '../../core/script/patch';
+import type { Script } from '../../core/script/script';
+import { editWorkingCopy } from '../store/scripts';
+import type { ProjectContent } from '../store/types';
+
+export type ScriptChange = (script: Script) => Script;
+
+export interface ScriptEdits {
+  /** The working copy, or the saved script while there is none. */
+  script: Script;
+  /** Resolves with the changed script once it is stored. */
+  edit: (change: ScriptChange) => Promise<Script>;
+  /** Null while there is nothing to undo. */
+  undo: (() => Promise<void>) | null;
+  forgetUndo: () => void;
+}
+
+interface Step {
+  before: Script;
+  after: Script;
+}
+
+const UNDO_STEPS = 50;
+
+const checkLimits = ({ lines, characters }: Script): void => {
+  if (lines.length > MAX_LINES) {
+    throw new Problem('too_many_lines');
+  }
+  if (characters.length > MAX_CAST) {
+    throw new Problem('cast_too_large');
+  }
+};
+
+export const useScriptEdits = (projectId: string, content: ProjectContent): ScriptEdits => {
+  const [steps, setSteps] = useState<Step[]>([]);
+
+  const edit = useCallback(
+    async (change: ScriptChange): Promise<Script> => {
+      let step: Step = { before: EMPTY_SCRIPT, after: EMPTY_SCRIPT };
+      await editWorkingCopy(projectId, (before) => {
+        const after = change(before);
+        checkLimits(after);
+        step = { before, after: isEmptyPatch(patchBetween(before, after)) ? before : after };
+        return step.after;
+      });
+      if (step.after !== step.before) {
+        setSteps((earlier) => [...earlier, step].slice(-UNDO_STEPS));
+      }
+      return step.after;
+    },
+    [projectId],
+  );
+
+  // Undoing by a merge leaves alone whatever another device has changed since.
+  const undo = async (step: Step): Promise<void> => {
+    await editWorkingCopy(projectId, (script) => mergeScripts(step.after, step.before, script).script);
+    setSteps((earlier) => earlier.filter((other) => other !== step));
+  };
+
+  const last = steps.at(-1);
+  return {
+    script: content.workingCopy ?? content.script,
+    edit,
+    undo: last ? () => undo(last) : null,
+    forgetUndo: () => setSteps([]),
+  };
+};

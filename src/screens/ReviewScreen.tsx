@@ -1,0 +1,67 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { withoutDoubts } from '../../core/script/lineEdits';
+import { DraftChanges } from '../components/changes/DraftChanges';
+import { Workbench } from '../components/editor/Workbench';
+import { AppText } from '../components/kit/AppText';
+import { Button } from '../components/kit/Button';
+import { confirm } from '../components/kit/confirm';
+import { ProjectGate, type OpenProject } from '../components/kit/ProjectGate';
+import { useScriptEdits } from '../hooks/useScriptEdits';
+import type { ScreenProps } from '../navigation/routes';
+import { giveUpImport } from '../store/importing/giveUpImport';
+import { commitWorkingCopy, editWorkingCopy, markChangesSeen } from '../store/scripts';
+
+const Review = ({ project: { id: projectId }, content }: OpenProject) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const edits = useScriptEdits(projectId, content);
+  const { scenes, characters, lines } = edits.script;
+  // Accepting gives the project its lines, which must not turn a first import into a draft on the way out.
+  const [isNewDraft] = useState(content.script.lines.length > 0);
+  const toOverview = (): void => navigation.dispatch(StackActions.popTo('Overview', { projectId }));
+
+  const handleAccept = async (): Promise<void> => {
+    await editWorkingCopy(projectId, withoutDoubts);
+    await commitWorkingCopy(projectId);
+    await markChangesSeen(projectId);
+    toOverview();
+  };
+  const handleGiveUp = async (): Promise<void> => {
+    const title = t('editor.giveUpDraft');
+    if (await confirm({ title, message: t('editor.giveUpQuestion'), confirmLabel: title, isDestructive: true })) {
+      await giveUpImport(projectId);
+      toOverview();
+    }
+  };
+
+  const totals = [
+    t('common.scenes', { count: scenes.length }),
+    t('common.characters', { count: characters.length }),
+    t('common.lines', { count: lines.length }),
+  ];
+  const header = isNewDraft ? (
+    <Button variant="link" isSmall hue="red" icon="close" label={t('editor.giveUpDraft')} onPress={handleGiveUp} />
+  ) : (
+    <AppText variant="hint" isCentered>
+      {lines.length > 0 ? `${totals.join(' · ')}\n${t('editor.reviewHint')}` : t('editor.blankHint')}
+    </AppText>
+  );
+
+  return (
+    <Workbench
+      title={t('editor.reviewTitle')}
+      edits={edits}
+      header={header}
+      footer={<Button icon="check" label={t('editor.accept')} onPress={handleAccept} />}
+      renderChanges={
+        isNewDraft ? (above) => <DraftChanges content={content} edits={edits} header={above} /> : undefined
+      }
+    />
+  );
+};
+
+export const ReviewScreen = ({ route }: ScreenProps<'Review'>) => (
+  <ProjectGate projectId={route.params.projectId}>{(open) => <Review {...open} />}</ProjectGate>
+);
