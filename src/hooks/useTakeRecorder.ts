@@ -42,7 +42,13 @@ export const useTakeRecorder = (line: Line): TakeRecorder => {
       running.current?.abort();
     }
   }, [isRecording, isInView]);
-  useEffect(() => () => running.current?.abort(), []);
+  useEffect(
+    () => () => {
+      running.current?.abort();
+      running.current = null;
+    },
+    [],
+  );
   useEffect(() => draft?.discard, [draft]);
 
   const recordDraft = async (signal: AbortSignal): Promise<RecordingProblem | null> => {
@@ -52,7 +58,8 @@ export const useTakeRecorder = (line: Line): TakeRecorder => {
     buzz();
     const take = await record(setProgress, signal);
     buzz();
-    if (isEmptyTake(take)) {
+    const isAbandoned = !running.current;
+    if (isAbandoned || isEmptyTake(take)) {
       take.discard();
       return 'empty';
     }

@@ -17,9 +17,9 @@ import type { OpenProject } from '../kit/ProjectGate';
 import { Screen } from '../kit/Screen';
 import { CardView } from './CardView';
 import { DownloadNotice } from './DownloadNotice';
+import { LineProgress } from './LineProgress';
 import { PageView } from './PageView';
 import { RoleOffer } from './RoleOffer';
-import { SceneProgress } from './SceneProgress';
 import { SoundNotice } from './SoundNotice';
 import { StageControls } from './StageControls';
 import { StageHeader, type SheetName } from './StageHeader';
@@ -39,7 +39,7 @@ export const Stage = ({ project, content, sceneId }: OpenProject & { sceneId?: s
     isCovered: sheet !== null,
   });
   const { staging, index, phase, isPlaying } = playback;
-  const { scene } = spanAt(staging.spans, index);
+  const { scene, start, end } = spanAt(staging.spans, index);
   const line = phase === 'title' || phase === 'ended' ? undefined : staging.script.lines[index];
 
   useStayAwake();
@@ -69,15 +69,11 @@ export const Stage = ({ project, content, sceneId }: OpenProject & { sceneId?: s
         onChange={changeOptions}
         onOpen={setSheet}
       />
-      <SceneProgress playback={playback} />
+      <LineProgress number={(phase === 'ended' ? end - 1 : index) - start + 1} total={end - start} />
       <ScrollView style={styles.notices} contentContainerStyle={styles.stack}>
         {roles.isUndecided && <RoleOffer script={staging.script} roles={roles} onOpen={setSheet} />}
         <SoundNotice trouble={player.trouble} />
-        <DownloadNotice
-          projectId={project.id}
-          shortlist={player.shortlist}
-          lines={linesOfScene(staging.script, scene.id)}
-        />
+        <DownloadNotice project={project} shortlist={player.shortlist} lines={linesOfScene(staging.script, scene.id)} />
       </ScrollView>
       {options.view === 'page' && phase !== 'ended' ? (
         <PageView {...shown} onRecord={handleRecord} />

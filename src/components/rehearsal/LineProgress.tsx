@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Playback } from '../../../core/rehearsal/playbackState';
-import { spanAt } from '../../../core/rehearsal/runningOrder';
 import { space } from '../../theme/tokens';
 import { AppText } from '../kit/AppText';
 import { ProgressBar } from '../kit/ProgressBar';
 
-export const SceneProgress = ({ playback: { staging, index, phase } }: { playback: Playback }) => {
+interface Props {
+  number: number;
+  total: number;
+}
+
+export const LineProgress = ({ number, total }: Props) => {
   const { t } = useTranslation();
-  const { start, end } = spanAt(staging.spans, index);
-  const total = end - start;
-  const number = phase === 'ended' ? total : index - start + 1;
   const label = t('rehearsal.progress', { number, total });
   return (
     <View style={styles.row}>
       <View style={styles.bar}>
-        <ProgressBar hue="violet" label={label} share={phase === 'title' ? 0 : number / total} />
+        <ProgressBar hue="violet" label={label} share={number / total} />
       </View>
       <AppText variant="caption">{label}</AppText>
     </View>

@@ -1,0 +1,156 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { createConductor, type Performer } from './conductor';
+import { isSpoken, startPlayback } from './playback';
+import type { Playback, Staging, Task } from './playbackState';
+import { playOf, stagingOf } from './testing/staging';
+
+const row = fc.constantFrom('ANN: Mine.', 'BOB: His.', 'CY: Hers.', 'ALL: Ours.', '(A noise.)', 'BOB: (nods)');
+
+const settings = fc.record({
+  myCharacterIds: fc.subarray(['ANN', 'BOB']),
+  mode: fc.constantFrom('readAlong', 'cue', 'full'),
+  handsFree: fc.constantFrom('off', 'pause', 'listen'),
+  hasEcho: fc.boolean(),
+});
+
+const stagings = fc
+  .tuple(
+    fc.array(fc.array(row, { maxLength: 6 }), { maxLength: 4 }),
+    fc.array(row, { minLength: 1, maxLength: 4 }),
+    settings,
+  )
+  .map(([scenes, last, changes]) => stagingOf(playOf(...scenes, last), changes));
+
+/** `late` answers a task that is already over; `finish` and `cutOff` answer the present one. */
+const forwardMove = fc.constantFrom('finish', 'finish', 'late', 'cutOff', 'togglePlay', 'next', 'hint', 'away', 'back');
+const jump = fc.constantFrom('previous', 'nextCue', 'restart', 'goToLine', 'goToScene', 'loop', 'cut');
+
+type Move = typeof forwardMove | typeof jump extends fc.Arbitrary<infer Name> ? Name : never;
+
+interface Started {
+  task: Task;
+  signal: AbortSignal;
+  answer: (outcome: 'done' | 'interrupted') => void;
+}
+
+const rehearse = (staging: Staging) => {
+  const conductor = createConductor(startPlayback(staging, {}));
+  const { getState, send } = conductor;
+  const started: Started[] = [];
+  const states: Playback[] = [getState()];
+  const heardInFull: string[] = [];
+  const live = () => started.filter(({ signal }) => !signal.aborted);
+
+  const performer: Performer = (task, signal) => {
+    expect(live()).toEqual([]);
+    return new Promise((answer) => started.push({ task, signal, answer }));
+  };
+  conductor.subscribe(() => states.push(getState()));
+  conductor.start(performer);
+
+  const restage = (changes: Partial<Staging>) => {
+    const { script, spans, planned, ...rest } = getState().staging;
+    send({ type: 'restage', staging: stagingOf(changes.script ?? script, { ...rest, ...changes }) });
+  };
+
+  const play = async (move: Move, pick = 0) => {
+    const before = getState();
+    const { script } = before.staging;
+    const [present] = live();
+    if (move === 'finish' || move === 'cutOff') {
+      present?.answer(move === 'finish' ? 'done' : 'interrupted');
+      if (move === 'finish' && present?.task.type === 'say') {
+        heardInFull.push(present.task.line.id);
+      }
+    } else if (move === 'late') {
+      started
+        .filter(({ signal }) => signal.aborted)
+        .at(-1 - (pick % 3))
+        ?.answer('done');
+    } else if (move === 'away' || move === 'back') {
+      send({ type: 'away', isAway: move === 'away' });
+    } else if (move === 'goToLine') {
+      send({ type: move, index: pick });
+    } else if (move === 'goToScene') {
+      send({ type: move, sceneId: `s${pick % 6}` });
+    } else if (move === 'loop') {
+      restage({ isLooping: !before.staging.isLooping });
+    } else if (move === 'cut') {
+      restage({
+        script: { ...script, lines: script.lines.filter((_, index) => index !== pick || script.lines.length === 1) },
+      });
+    } else if (before.phase !== 'ended' || move !== 'togglePlay') {
+      send({ type: move });
+    }
+    await Promise.resolve();
+
+    expect(live().map(({ task }) => task)).toEqual(getState().task ? [getState().task] : []);
+    if (move === 'late') {
+      expect(getState()).toBe(before);
+    }
+  };
+
+  /** As a user who comes back, presses play and taps only when it is their turn. */
+  const playOut = async () => {
+    await play('back');
+    restage({ isLooping: false });
+    if (!getState().isPlaying) {
+      await play('togglePlay');
+    }
+    for (let steps = 0; steps <= 3 * staging.script.lines.length && getState().phase !== 'ended'; steps += 1) {
+      await play(getState().phase === 'myTurn' && !getState().task ? 'next' : 'finish');
+    }
+    expect(getState().phase).toBe('ended');
+  };
+
+  return { play, playOut, states, heardInFull };
+};
+
+const RUNS = { seed: 20270106, numRuns: 400 };
+const movesOf = (move: fc.Arbitrary<Move>) => fc.array(fc.tuple(move, fc.nat(30)), { maxLength: 60, size: 'max' });
+
+it('shows every line once and in order, and finishes none twice, whatever pauses and callbacks come between', async () => {
+  const property = fc.asyncProperty(stagings, movesOf(forwardMove), async (staging, moves) => {
+    const { play, playOut, states, heardInFull } = rehearse(staging);
+    for (const [move, pick] of moves) {
+      await play(move, pick);
+    }
+    await playOut();
+
+    const shown = states.filter(({ phase }) => phase !== 'title').map(({ index }) => index);
+    expect(shown.filter((index, position) => index !== shown[position - 1])).toEqual(
+      staging.script.lines.map((_, index) => index),
+    );
+    expect(new Set(heardInFull).size).toBe(heardInFull.length);
+  });
+  await fc.assert(property, RUNS);
+});
+
+it('never overlaps two sounds, and plays on to the end from wherever jumps and edits leave it', async () => {
+  const property = fc.asyncProperty(stagings, movesOf(fc.oneof(forwardMove, jump)), async (staging, moves) => {
+    const { play, playOut, states, heardInFull } = rehearse({
+      ...staging,
+      myCharacterIds: moves.length % 2 ? staging.myCharacterIds : [],
+    });
+    for (const [move, pick] of moves) {
+      await play(move, pick);
+    }
+    const { index, phase, staging: left } = states.at(-1)!;
+    heardInFull.length = 0;
+    await playOut();
+
+    if (left.myCharacterIds.length === 0) {
+      const remaining = phase === 'ended' ? [] : left.script.lines.slice(index);
+      expect(heardInFull).toEqual(remaining.filter(isSpoken).map(({ id }) => id));
+    }
+  });
+  await fc.assert(property, RUNS);
+});
+
+it('pauses rather than hang when a performer throws', async () => {
+  const conductor = createConductor(startPlayback(stagingOf(playOf(['BOB: Hello.'])), {}));
+  conductor.start(() => Promise.reject(new Error('No sound card')));
+  await Promise.resolve();
+  expect(conductor.getState()).toMatchObject({ isPlaying: false, index: 0 });
+});
