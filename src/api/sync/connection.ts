@@ -1,0 +1,71 @@
+import type { ServerMessage } from '../../../core/contract/live';
+import type { Session, Store } from '../../store/engine/state';
+import { createClient } from '../client';
+import { createDownloads, type Downloads } from './downloads';
+import type { Link } from './link';
+import { trackLiveScenes, type LiveScenes } from './liveScenes';
+import { openLiveSocket } from './liveSocket';
+import { startRounds, type Rounds } from './rounds';
+
+/** Everything that runs while a token is good. */
+export interface Connection extends Link, Rounds {
+  downloads: Downloads;
+  live: LiveScenes;
+  /** The network may be back. */
+  reconnect: () => void;
+  revokeToken: () => Promise<void>;
+  deleteAccount: () => Promise<void>;
+  close: () => void;
+}
+
+export const openConnection = (
+  store: Store,
+  session: Session,
+  token: string,
+  onUnauthorized: () => void,
+): Connection => {
+  const { serverUrl, scope } = session;
+  const lifetime = new AbortController();
+  const { signal } = lifetime;
+  const onReach = (isOnline: boolean): void => store.state.setState({ isOnline });
+  const client = createClient(store.parts, { serverUrl, token, signal, onReach, onUnauthorized });
+  // For the requests that end the token, and so outlive the connection.
+  const farewell = createClient(store.parts, { serverUrl, token });
+  const link: Link = { store, client, scope, userId: session.account.user.id };
+  const downloads = createDownloads(link);
+  const rounds = startRounds(link, downloads, signal);
+
+  const onMessage = (message: ServerMessage): void => {
+    if (message.type === 'ready') {
+      live.rejoin();
+      void rounds.resume();
+    } else if (message.type === 'accountChanged') {
+      void rounds.refresh();
+    } else if (message.type === 'changed') {
+      void rounds.refresh(message.projectId);
+    } else if (message.type === 'scene') {
+      live.show(message.projectId, message.scene);
+    }
+  };
+  const socket = openLiveSocket(store, { serverUrl, token, signal, onMessage, onUnauthorized });
+  const live = trackLiveScenes(store, socket.send, signal);
+
+  return {
+    ...link,
+    ...rounds,
+    downloads,
+    live,
+    reconnect: () => {
+      socket.check();
+      void rounds.resume();
+    },
+    revokeToken: async () => {
+      // Offline, the token is only forgotten.
+      await farewell.request('POST /auth/signout').catch(() => undefined);
+    },
+    deleteAccount: async () => {
+      await farewell.request('DELETE /me');
+    },
+    close: () => lifetime.abort(),
+  };
+};

@@ -1,0 +1,18 @@
+import type { Account } from '../../../core/contract/accounts';
+import { isSame } from '../../../core/script/lists';
+import { editRecord, transact } from '../../store/engine/transaction';
+import type { Link } from './link';
+
+export const storeAccount = ({ store, scope }: Link, account: Account): Promise<void> =>
+  transact(store, (draft) => {
+    const { session } = draft.settings;
+    if (session?.scope !== scope || isSame(session.account, account)) {
+      return;
+    }
+    draft.settings.session = { ...session, account };
+    for (const record of Object.values(draft.records)) {
+      if (record.scope === scope && record.isOnAccount && record.role === 'owner') {
+        editRecord(draft, record).isOwnerPremium = account.user.plan === 'premium';
+      }
+    }
+  });

@@ -1,0 +1,176 @@
+import { Problem } from '../../../core/contract/problems';
+import { itemsOf, retryItems } from '../../store/engine/outbox';
+import type { State } from '../../store/engine/state';
+import { transact } from '../../store/engine/transaction';
+import { OfflineError } from '../offlineError';
+import { coalesce, createQueue, type Queue } from '../queue';
+import { backoffMs } from './backoff';
+import type { Downloads } from './downloads';
+import { recordOf, type Link } from './link';
+import { isNotFound, pullList, pullProject } from './pull';
+import { storeAccount } from './pullAccount';
+import { createSender } from './sender';
+
+/** Catches a missed nudge, and a trial that has run out. */
+const POLL_MS = 60_000;
+
+/** Only `sendUnsent` and `betweenRounds` throw: otherwise what fails is tried again later. */
+export interface Rounds {
+  /** Fetches one project's changes, or without an id the whole account's. */
+  refresh: (projectId?: string) => Promise<void>;
+  sendDue: () => Promise<void>;
+  sendUnsent: (projectId: string) => Promise<void>;
+  /** Like `refresh`, but nothing rests any longer. */
+  resume: () => Promise<void>;
+  /** Like `resume`, but what was refused is tried again too. It resolves when the audio is through. */
+  syncNow: () => Promise<void>;
+  /** Changes are sent and pulled one at a time, so that a pull never overtakes a write. */
+  betweenRounds: Queue;
+}
+
+const hasRenewed = (before: State, after: State): boolean =>
+  before.records !== after.records &&
+  Object.values(after.records).some(
+    ({ key, isOwnerPremium }) => isOwnerPremium && before.records[key]?.isOwnerPremium === false,
+  );
+
+/** Keeps one account in step with its server, until `signal` aborts. */
+export const startRounds = (link: Link, downloads: Downloads, signal: AbortSignal): Rounds => {
+  const { store } = link;
+  const betweenRounds = createQueue();
+  const changedIds = new Set<string>();
+  let isListDue = true;
+  let failures = 0;
+  let cancelTimer = (): void => undefined;
+
+  const sender = createSender(link, downloads, {
+    onAnswer: ({ projectId }) => void refresh(projectId),
+    onDue: () => void syncChanges(),
+  });
+
+  const refreshAfter = (delayMs: number): void => {
+    cancelTimer();
+    if (!signal.aborted) {
+      cancelTimer = store.parts.clock.after(delayMs, () => void refresh());
+    }
+  };
+
+  const pullAccount = async (): Promise<void> => {
+    isListDue = false;
+    (await pullList(link)).forEach((id) => changedIds.add(id));
+    await storeAccount(link, await link.client.request('GET /me'));
+    refreshAfter(POLL_MS);
+  };
+
+  /** One project's trouble does not keep the others back: the next poll comes to it again. */
+  const pullChanged = async (): Promise<void> => {
+    for (const id of [...changedIds]) {
+      changedIds.delete(id);
+      try {
+        await pullProject(link, id);
+      } catch (error) {
+        if (!(error instanceof Problem)) {
+          throw error;
+        }
+        // Only the list can say that a project has ended, and why.
+        if (isNotFound(error)) {
+          void refresh();
+        }
+      }
+    }
+  };
+
+  const guarded = (task: () => Promise<void>) => async (): Promise<void> => {
+    try {
+      if (!signal.aborted) {
+        await task();
+      }
+    } catch (error) {
+      if (!(error instanceof OfflineError || error instanceof Problem || signal.aborted)) {
+        console.error(error);
+      }
+      failures += 1;
+      refreshAfter(backoffMs(failures));
+    }
+  };
+
+  const sendAudio = coalesce(
+    createQueue(),
+    guarded(() => sender.drain('audio')),
+  );
+
+  const fetchOwnTakes = coalesce(createQueue(), async () => {
+    for (const { id, scope, lacksOwnTakes } of Object.values(store.state.getState().records)) {
+      if (scope === link.scope && lacksOwnTakes && !signal.aborted) {
+        // A failure shows on the take, and the next round tries again.
+        await downloads.fetchOwn(id).catch(() => undefined);
+      }
+    }
+  });
+
+  const syncChanges = coalesce(
+    betweenRounds,
+    guarded(async () => {
+      await sender.drain('changes');
+      void sendAudio();
+      if (isListDue) {
+        await pullAccount();
+      }
+      await pullChanged();
+      failures = 0;
+      void sendAudio();
+      void fetchOwnTakes();
+    }),
+  );
+
+  const refresh = (projectId?: string): Promise<void> => {
+    if (projectId !== undefined && recordOf(link, projectId)) {
+      changedIds.add(projectId);
+    } else {
+      isListDue = true;
+    }
+    return syncChanges();
+  };
+
+  const resume = (): Promise<void> => {
+    sender.wakeAll();
+    return refresh();
+  };
+
+  const unsubscribe = store.state.subscribe((state, before) => {
+    if (hasRenewed(before, state)) {
+      void resume();
+    } else if (state.outbox !== before.outbox) {
+      void syncChanges();
+    }
+  });
+  signal.addEventListener('abort', () => {
+    unsubscribe();
+    cancelTimer();
+    sender.wakeAll();
+  });
+  void syncChanges();
+
+  return {
+    refresh,
+    resume,
+    betweenRounds,
+    sendDue: syncChanges,
+    sendUnsent: (id) =>
+      betweenRounds(async () => {
+        sender.wakeAll();
+        await sender.drain('changes');
+        const unsent = itemsOf(store.state.getState(), { scope: link.scope, id }, 'project', 'revision');
+        const problem = unsent.map(sender.reasonFor).find(Boolean);
+        if (problem) {
+          throw problem;
+        }
+      }),
+    syncNow: async () => {
+      await guarded(() => transact(store, (draft) => retryItems(draft, ({ scope }) => scope === link.scope)))();
+      await resume();
+      await Promise.all([sendAudio(), fetchOwnTakes()]);
+      await syncChanges();
+    },
+  };
+};

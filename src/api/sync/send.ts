@@ -1,0 +1,149 @@
+import { Problem } from '../../../core/contract/problems';
+import type { OutboxItem } from '../../store/engine/outbox';
+import { byId, withItems } from '../../store/engine/patches';
+import { fieldsOf } from '../../store/engine/projectActions';
+import { findSyncedRecord } from '../../store/engine/selectors';
+import type { ProjectRecord } from '../../store/engine/state';
+import { withdrawTakes } from '../../store/engine/takeActions';
+import { editRecord, openProject, transact, type Draft } from '../../store/engine/transaction';
+import type { Downloads } from './downloads';
+import { changeIfPresent, recordOf, type Link } from './link';
+import { isNotFound, pullProject } from './pull';
+
+/** What a success changes on the device, in the transaction that takes the item out of the outbox. */
+type Outcome = (draft: Draft, record: ProjectRecord) => void | Promise<void>;
+
+const sendProject = async (link: Link, item: OutboxItem, record: ProjectRecord): Promise<Outcome> => {
+  await link.client.request('PUT /projects/:id', {
+    params: { id: record.id },
+    body: fieldsOf(record),
+    idempotencyKey: item.id,
+  });
+  return (draft, present) => {
+    editRecord(draft, present).cursor ??= 0;
+  };
+};
+
+const sendRevision = async (
+  link: Link,
+  item: OutboxItem<'revision'>,
+  record: ProjectRecord,
+): Promise<Outcome | void> => {
+  const body = { id: item.id, baseRevision: record.revision, patch: item.patch };
+  try {
+    const { revision } = await link.client.request('POST /projects/:id/revisions', { params: { id: record.id }, body });
+    return (draft, present) => {
+      editRecord(draft, present).revision = revision;
+    };
+  } catch (error) {
+    if (error instanceof Problem && error.code === 'stale_revision') {
+      // The merge puts a new item in this one's place.
+      await pullProject(link, record.id, true);
+      if (!link.store.state.getState().outbox.some(({ id }) => id === item.id)) {
+        return;
+      }
+    }
+    throw error;
+  }
+};
+
+const sendUpload = async (link: Link, item: OutboxItem<'upload'>): Promise<Outcome | void> => {
+  const take = await changeIfPresent(link, item.projectId, ({ content }) =>
+    content.takes.find(({ id }) => id === item.takeId),
+  );
+  if (!take?.file) {
+    return;
+  }
+  const bytes = await link.store.parts.takeFiles.read(take.file);
+  if (!bytes) {
+    throw new Problem('damaged_file');
+  }
+  await link.client.uploadTake(item.projectId, take, bytes, item.id);
+  return async (draft, record) => {
+    const { content } = await openProject(draft, record);
+    const uploaded = content.takes.filter(({ id }) => id === take.id).map((same) => ({ ...same, isUploaded: true }));
+    content.takes = withItems(content.takes, uploaded, byId);
+  };
+};
+
+const sendWithdrawal = async (downloads: Downloads, item: OutboxItem<'withdraw'>): Promise<Outcome> => {
+  await downloads.fetch(item.projectId, [item.takeId]);
+  return async (draft, record) => {
+    const project = await openProject(draft, record);
+    if (!record.sharesTakes) {
+      withdrawTakes(
+        project,
+        project.content.takes.filter(({ id, file }) => id === item.takeId && file),
+      );
+    }
+  };
+};
+
+const unlessGone = async (removal: Promise<unknown>): Promise<void> => {
+  try {
+    await removal;
+  } catch (error) {
+    if (!isNotFound(error)) {
+      throw error;
+    }
+  }
+};
+
+const deliver = async (link: Link, downloads: Downloads, item: OutboxItem): Promise<Outcome | void> => {
+  const { request } = link.client;
+  const { id: idempotencyKey, projectId: id } = item;
+  const record = recordOf(link, id);
+  switch (item.kind) {
+    case 'project':
+      return record && sendProject(link, item, record);
+    case 'revision':
+      return record && sendRevision(link, item, record);
+    case 'upload':
+      return sendUpload(link, item);
+    case 'withdraw':
+      return sendWithdrawal(downloads, item);
+    case 'delete':
+      return unlessGone(request('DELETE /projects/:id', { params: { id }, idempotencyKey }));
+    case 'leave':
+      return unlessGone(
+        request('DELETE /rooms/:id/members/:userId', { params: { id, userId: link.userId }, idempotencyKey }),
+      );
+    case 'deleteTake':
+      return unlessGone(request('DELETE /recordings/:id', { params: { id: item.takeId }, idempotencyKey }));
+    case 'purge':
+      await request('POST /projects/:id/purge', {
+        params: { id },
+        body: { recordingIds: item.takeIds },
+        idempotencyKey,
+      });
+      return;
+    case 'roles':
+      await request('PUT /rooms/:id/roles', {
+        params: { id },
+        body: { characterIds: item.characterIds },
+        idempotencyKey,
+      });
+      return;
+    case 'voice': {
+      const { characterId, ...body } = item.voice;
+      await request('PUT /projects/:id/voices/:characterId', { params: { id, characterId }, body, idempotencyKey });
+      return;
+    }
+    case 'note': {
+      const { id: noteId, ...body } = item.note;
+      await request('PUT /projects/:id/notes/:noteId', { params: { id, noteId }, body, idempotencyKey });
+    }
+  }
+};
+
+/** Sends one item, which leaves the outbox only once the server has confirmed it. */
+export const sendItem = async (link: Link, downloads: Downloads, item: OutboxItem): Promise<void> => {
+  const outcome = await deliver(link, downloads, item);
+  await transact(link.store, async (draft) => {
+    draft.outbox = draft.outbox.filter(({ id }) => id !== item.id);
+    const record = findSyncedRecord(draft, link.scope, item.projectId);
+    if (record && outcome) {
+      await outcome(draft, record);
+    }
+  });
+};

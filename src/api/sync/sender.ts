@@ -1,0 +1,140 @@
+import { Problem, PROBLEM_STATUS } from '../../../core/contract/problems';
+import { canUploadTakes } from '../../../core/plans/gates';
+import { subjectOf, type OutboxItem } from '../../store/engine/outbox';
+import { transact } from '../../store/engine/transaction';
+import { OfflineError } from '../offlineError';
+import { backoffMs } from './backoff';
+import type { Downloads } from './downloads';
+import { recordOf, type Link } from './link';
+import { sendItem } from './send';
+
+const MAX_ATTEMPTS = 5;
+/** How long a parked item rests when the server names no time. */
+const PARKED_MS = 60_000;
+
+/** Audio has a lane of its own, so that no revision waits behind it. */
+export type Lane = 'changes' | 'audio';
+
+export interface Sender {
+  /** Sends a lane's items until none is due. It throws when the server cannot be reached. */
+  drain: (lane: Lane) => Promise<void>;
+  /** Why an item is resting. */
+  reasonFor: (item: OutboxItem) => Problem | undefined;
+  wakeAll: () => void;
+}
+
+interface Listeners {
+  /** The server has answered, one way or the other. */
+  onAnswer: (item: OutboxItem, problem?: Problem) => void;
+  /** An item's rest is over. */
+  onDue: () => void;
+}
+
+const laneOf = ({ kind }: OutboxItem): Lane => (kind === 'upload' || kind === 'withdraw' ? 'audio' : 'changes');
+
+const isParked = ({ code }: Problem): boolean => [402, 429].includes(PROBLEM_STATUS[code]);
+
+/** A fault of the server's may pass, so it is tried again: five times for an upload, and for the rest without end. */
+const afterFailure = (item: OutboxItem, { code }: Problem): OutboxItem => {
+  const attempts = item.attempts + 1;
+  const mayPass = PROBLEM_STATUS[code] >= 500;
+  const hasFailed = !mayPass || attempts >= MAX_ATTEMPTS;
+  return {
+    ...item,
+    attempts,
+    problem: hasFailed ? code : null,
+    isRefused: hasFailed && (!mayPass || item.kind === 'upload'),
+  };
+};
+
+export const createSender = (link: Link, downloads: Downloads, { onAnswer, onDue }: Listeners): Sender => {
+  const { store } = link;
+  const resting = new Map<string, { problem?: Problem; cancel: () => void }>();
+  /** An item can leave the outbox while it is being sent, and what follows it must still wait. */
+  const inFlight = new Set<OutboxItem>();
+
+  const rest = ({ id }: OutboxItem, delayMs: number, problem?: Problem): void => {
+    const cancel = store.parts.clock.after(delayMs, () => {
+      resting.delete(id);
+      onDue();
+    });
+    resting.set(id, { problem, cancel });
+  };
+
+  const isReady = (item: OutboxItem, earlier: Set<string>): boolean => {
+    const record = recordOf(link, item.projectId);
+    const follows = (subject: string): boolean => earlier.has(`${item.projectId} ${subject}`);
+    if (item.isRefused || resting.has(item.id) || follows(subjectOf(item))) {
+      return false;
+    }
+    if (record?.cursor === null) {
+      return item.kind === 'project';
+    }
+    return item.kind !== 'upload' || (record !== undefined && canUploadTakes(record));
+  };
+
+  const nextDue = (lane: Lane): OutboxItem | undefined => {
+    const earlier = new Set([...inFlight].map((item) => `${item.projectId} ${subjectOf(item)}`));
+    return store.state.getState().outbox.find((item) => {
+      if (item.scope !== link.scope) {
+        return false;
+      }
+      if (laneOf(item) === lane && isReady(item, earlier)) {
+        return true;
+      }
+      // A revision builds on the one before it; nothing else waits for a refused item.
+      if (!item.isRefused || item.kind === 'revision') {
+        earlier.add(`${item.projectId} ${subjectOf(item)}`);
+      }
+      return false;
+    });
+  };
+
+  const noteProblem = async (item: OutboxItem, problem: Problem): Promise<void> => {
+    const askedMs = problem.retryAfterSeconds && problem.retryAfterSeconds * 1000;
+    if (isParked(problem)) {
+      rest(item, askedMs ?? PARKED_MS, problem);
+      return;
+    }
+    const failed = afterFailure(item, problem);
+    if (!failed.isRefused) {
+      rest(item, askedMs ?? backoffMs(failed.attempts), problem);
+    }
+    await transact(store, (draft) => {
+      draft.outbox = draft.outbox.map((other) => (other.id === item.id ? failed : other));
+    });
+  };
+
+  const attempt = async (item: OutboxItem): Promise<Problem | undefined> => {
+    inFlight.add(item);
+    try {
+      await sendItem(link, downloads, item);
+      return undefined;
+    } catch (error) {
+      if (error instanceof Problem && error.code !== 'unauthorized') {
+        await noteProblem(item, error);
+        return error;
+      }
+      if (error instanceof OfflineError && laneOf(item) === 'audio') {
+        // A take too long for this connection lets the shorter ones past.
+        rest(item, backoffMs(MAX_ATTEMPTS));
+      }
+      throw error;
+    } finally {
+      inFlight.delete(item);
+    }
+  };
+
+  return {
+    drain: async (lane) => {
+      for (let item = nextDue(lane); item; item = nextDue(lane)) {
+        onAnswer(item, await attempt(item));
+      }
+    },
+    reasonFor: ({ id, problem }) => resting.get(id)?.problem ?? (problem ? new Problem(problem) : undefined),
+    wakeAll: () => {
+      resting.forEach(({ cancel }) => cancel());
+      resting.clear();
+    },
+  };
+};

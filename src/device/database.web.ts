@@ -1,0 +1,46 @@
+import type { OpenDatabase } from '../store/engine/parts';
+import { openSqlite } from './sqlite';
+
+/** Stolen by each new tab, which is how the tab before it learns that it must let go. */
+const TURN_LOCK = 'database-turn';
+/** Held for as long as a page lives, as its SQLite worker keeps the files open for that long. */
+const FILES_LOCK = 'database-files';
+const TAKEN_OVER_FLAG = 'database-taken-over';
+
+let hasStartedWorker = false;
+
+const forever = (): Promise<never> => new Promise(() => undefined);
+
+const hold = (name: string, options: LockOptions, onStolen?: () => void): Promise<void> =>
+  new Promise((resolve) => {
+    navigator.locks
+      .request(name, options, () => {
+        resolve();
+        return forever();
+      })
+      .catch(onStolen);
+  });
+
+/** Only one tab can hold the database. expo-sqlite never ends its worker, so letting go takes a reload. */
+export const openDatabase: OpenDatabase = async (onLost) => {
+  if (!window.isSecureContext) {
+    return 'insecure';
+  }
+  if (sessionStorage.getItem(TAKEN_OVER_FLAG)) {
+    sessionStorage.removeItem(TAKEN_OVER_FLAG);
+    return 'takenOver';
+  }
+  if (hasStartedWorker) {
+    location.reload();
+    return forever();
+  }
+  await hold(TURN_LOCK, { steal: true }, async () => {
+    await onLost();
+    sessionStorage.setItem(TAKEN_OVER_FLAG, 'yes');
+    location.reload();
+  });
+  await hold(FILES_LOCK, {});
+  hasStartedWorker = true;
+  void navigator.storage.persist();
+  return openSqlite();
+};

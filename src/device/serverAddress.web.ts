@@ -1,0 +1,2 @@
+/** The backend serves the web build. */
+export const defaultServerUrl = (): string => location.origin;

@@ -1,0 +1,29 @@
+import { useStore } from 'zustand';
+import { openDatabase } from '../device/database';
+import { newId } from '../device/ids';
+import { watchNetwork } from '../device/network';
+import { secrets } from '../device/secrets';
+import { defaultServerUrl } from '../device/serverAddress';
+import { takeFiles } from '../device/takeFiles';
+import { createStore, SYSTEM_CLOCK } from './engine/lifecycle';
+import type { State, Store } from './engine/state';
+
+/** The app's one store, on this device's own parts. */
+export const appStore = createStore({
+  openDatabase,
+  takeFiles,
+  secrets,
+  newId,
+  watchNetwork,
+  defaultServerUrl: defaultServerUrl(),
+  clock: SYSTEM_CLOCK,
+  fetch: (url, init) => fetch(url, init),
+  openSocket: (url) => new WebSocket(url),
+});
+
+export const useAppState = <Value>(select: (state: State) => Value): Value => useStore(appStore.state, select);
+
+export const bind =
+  <Args extends unknown[], Result>(action: (store: Store, ...args: Args) => Result) =>
+  (...args: Args): Result =>
+    action(appStore, ...args);

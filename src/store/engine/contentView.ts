@@ -1,0 +1,111 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { canUploadTakes } from '../../../core/plans/gates';
+import type { Script } from '../../../core/script/script';
+import { characterById, presentCharacterIds } from '../../../core/script/selectors';
+import type { ProjectContent, Take } from '../types';
+import { itemsOf, type OutboxItem } from './outbox';
+import { findRecord } from './selectors';
+import type { ProjectRecord, State, StoredContent, StoredTake } from './state';
+
+/** Each character's own value, or else that of one merged into it. */
+const byPresentCharacter = <Value>(script: Script, values: Map<string, Value>): [string, Value][] =>
+  script.characters.flatMap(({ id, formerIds }) => {
+    const value = [id, ...formerIds].map((candidate) => values.get(candidate)).find(Boolean);
+    return value ? [[id, value] as [string, Value]] : [];
+  });
+
+const syncStateOf = (take: StoredTake, upload: OutboxItem | undefined, record: ProjectRecord): Take['syncState'] => {
+  if (take.isUploaded) {
+    return 'uploaded';
+  }
+  if (!upload || !canUploadTakes(record)) {
+    return 'local';
+  }
+  return upload.problem ? 'failed' : 'uploading';
+};
+
+const viewTakes = (state: State, record: ProjectRecord, { script, takes }: StoredContent, earlier: Take[]): Take[] => {
+  const uploads = new Map(itemsOf(state, record, 'upload').map((item) => [item.takeId, item]));
+  const earlierById = new Map(earlier.map((take) => [take.id, take]));
+  const views = takes.map((take) => {
+    const { file, isUploaded: _isUploaded, ...recording } = take;
+    const view: Take = {
+      ...recording,
+      characterId: characterById(script, take.characterId)?.id ?? take.characterId,
+      isMine: take.userId === record.userId,
+      syncState: syncStateOf(take, uploads.get(take.id), record),
+      downloadState: file ? 'ready' : (state.downloads[take.id] ?? 'notDownloaded'),
+    };
+    const same = earlierById.get(take.id);
+    return same && shallow(same, view) ? same : view;
+  });
+  return shallow(views, earlier) ? earlier : views;
+};
+
+type ContentSelector = (state: State) => ProjectContent | undefined;
+
+/** Selects a project's content as the screens see it. Each part keeps its identity until it changes. */
+const createProjectSelector = (id: string): ContentSelector => {
+  const memos = new Map<string, { inputs: unknown[]; value: unknown }>();
+  const memo = <Value>(name: string, inputs: unknown[], compute: (earlier?: Value) => Value): Value => {
+    const earlier = memos.get(name);
+    if (earlier && shallow(earlier.inputs, inputs)) {
+      return earlier.value as Value;
+    }
+    const value = compute(earlier?.value as Value | undefined);
+    memos.set(name, { inputs, value });
+    return value;
+  };
+
+  return (state) => {
+    const record = findRecord(state, id);
+    const content = record && state.contents[record.key];
+    if (!content) {
+      memos.clear();
+      return undefined;
+    }
+    const { script, myCharacterIds, members, voices, heardUserIds, conflicts, workingConflicts, takes } = content;
+    const { characters } = script;
+    const view: ProjectContent = {
+      script,
+      workingCopy: content.workingCopy,
+      seenScript: content.seenScript,
+      removedMembers: content.removedMembers,
+      notes: content.notes,
+      conflicts: memo('conflicts', [conflicts, workingConflicts], () => [...conflicts, ...workingConflicts]),
+      myCharacterIds: memo('roles', [characters, myCharacterIds], () => presentCharacterIds(script, myCharacterIds)),
+      members: memo('members', [characters, members, myCharacterIds], () =>
+        members.map((member) => ({
+          ...member,
+          characterIds: presentCharacterIds(
+            script,
+            member.userId === record.userId ? myCharacterIds : member.characterIds,
+          ),
+        })),
+      ),
+      voices: memo('voices', [characters, voices], () =>
+        byPresentCharacter(script, new Map(voices.map((voice) => [voice.characterId, voice]))).map(
+          ([characterId, voice]) => ({ ...voice, characterId }),
+        ),
+      ),
+      heardUserIds: memo('heard', [characters, heardUserIds], () =>
+        Object.fromEntries(byPresentCharacter(script, new Map(Object.entries(heardUserIds)))),
+      ),
+      takes: memo<Take[]>(
+        'takes',
+        [characters, takes, state.outbox, state.downloads, record.isOwnerPremium],
+        (earlier) => viewTakes(state, record, content, earlier ?? []),
+      ),
+    };
+    return memo('view', Object.values(view), () => view);
+  };
+};
+
+export const createContentSelector = (): ((state: State, id: string) => ProjectContent | undefined) => {
+  const selectors = new Map<string, ContentSelector>();
+  return (state, id) => {
+    const select = selectors.get(id) ?? createProjectSelector(id);
+    selectors.set(id, select);
+    return select(state);
+  };
+};

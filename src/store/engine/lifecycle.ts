@@ -1,0 +1,83 @@
+import { createStore as createState } from 'zustand/vanilla';
+import { createQueue } from '../../api/queue';
+import { migrate } from './migrations';
+import type { Clock, Database, Parts } from './parts';
+import { DEFAULT_SETTINGS, readData, readFilesInUse } from './reading';
+import { disconnect, resumeSession } from './session';
+import type { State, Store } from './state';
+import { databaseOf, transact } from './transaction';
+
+export const SYSTEM_CLOCK: Clock = {
+  now: () => Date.now(),
+  after: (delayMs, task) => {
+    const timer = setTimeout(task, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+export const createStore = (parts: Parts): Store => ({
+  parts,
+  inTurn: createQueue(),
+  database: null,
+  connection: null,
+  state: createState<State>(() => ({
+    status: 'opening',
+    settings: DEFAULT_SETTINGS,
+    records: {},
+    contents: {},
+    outbox: [],
+    isOnline: true,
+    downloads: {},
+    isLiveConnected: false,
+    liveScenes: {},
+  })),
+});
+
+/** Lets the actions that were already asked for commit, and takes no more. */
+export const closeStore = async (store: Store): Promise<void> => {
+  disconnect(store);
+  await store.inTurn(async () => {
+    store.database = null;
+  });
+};
+
+/** Removes audio that a crash left without a row. It is listed before any action can write more. */
+const sweepFiles = async (store: Store): Promise<void> => {
+  const { takeFiles } = store.parts;
+  const [files, inUse] = await Promise.all([takeFiles.list(), store.inTurn(() => readFilesInUse(databaseOf(store)))]);
+  await Promise.all(files.filter((file) => !inUse.has(file)).map(takeFiles.remove));
+};
+
+const load = async (store: Store, database: Database): Promise<void> => {
+  await migrate(database);
+  store.state.setState(await readData(database));
+  store.database = database;
+  await transact(store, ({ settings }) => {
+    settings.deviceId ||= store.parts.newId();
+  });
+  sweepFiles(store).catch(console.warn);
+  await resumeSession(store);
+  store.parts.watchNetwork((isConnected) => {
+    store.state.setState({ isOnline: isConnected });
+    if (isConnected) {
+      store.connection?.reconnect();
+    }
+  });
+};
+
+export const openStore = async (store: Store): Promise<void> => {
+  store.state.setState({ status: 'opening' });
+  try {
+    const opened = await store.parts.openDatabase(async () => {
+      await closeStore(store);
+      store.state.setState({ status: 'takenOver' });
+    });
+    if (typeof opened !== 'string') {
+      await load(store, opened);
+    }
+    store.state.setState({ status: typeof opened === 'string' ? opened : 'ready' });
+  } catch (error) {
+    console.error(error);
+    store.state.setState({ status: 'failed' });
+  }
+};

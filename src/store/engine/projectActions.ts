@@ -1,0 +1,164 @@
+import { Problem } from '../../../core/contract/problems';
+import type { EndReason } from '../../../core/contract/projects';
+import type { Source } from '../../../core/extraction/source';
+import { isSame } from '../../../core/script/lists';
+import { EMPTY_SCRIPT } from '../../../core/script/patch';
+import type { Script } from '../../../core/script/script';
+import type { ImportState, Project } from '../types';
+import { dequeue, enqueue, enqueueLatest } from './outbox';
+import { EMPTY_CONTENT, readSource } from './reading';
+import { checkLimits, enqueueRevision } from './scriptActions';
+import { requireRecord } from './selectors';
+import { DEVICE, type ProjectRecord, type Session, type Store } from './state';
+import { enqueueUploads, ownTakes } from './takeActions';
+import {
+  changeProject,
+  databaseOf,
+  editRecord,
+  timestamp,
+  transact,
+  type Draft,
+  type ProjectDraft,
+} from './transaction';
+import { writeSource } from './writing';
+
+export type ProjectFields = Pick<Project, 'title' | 'scriptLanguage' | 'sourceType'>;
+export type NewProject = ProjectFields & { script?: Script; source?: Source; importing?: ImportState | null };
+export type ProjectUpdate = Partial<ProjectFields & Pick<Project, 'importing' | 'place' | 'endReason'>>;
+
+/** A project that no server knows. */
+const UNSYNCED = {
+  isOnAccount: false,
+  role: 'owner',
+  shared: false,
+  roomCode: null,
+  invitationLink: null,
+  isOwnerPremium: false,
+  downloadsEndAt: null,
+  sharesTakes: null,
+  cursor: null,
+  revision: 0,
+} as const;
+
+export const fieldsOf = ({ title, scriptLanguage, sourceType }: ProjectFields): ProjectFields => ({
+  title,
+  scriptLanguage,
+  sourceType,
+});
+
+export const addProject = (draft: Draft, id: string, fields: ProjectFields): ProjectDraft => {
+  const record: ProjectRecord = {
+    ...UNSYNCED,
+    ...fieldsOf(fields),
+    id,
+    key: draft.store.parts.newId(),
+    scope: DEVICE,
+    userId: DEVICE,
+    endReason: null,
+    formerId: null,
+    sceneCount: 0,
+    myRoleNames: [],
+    lacksOwnTakes: false,
+    updatedAt: timestamp(draft.store),
+    importing: null,
+    place: null,
+    preferences: {},
+  };
+  draft.records[record.key] = record;
+  return { draft, record, content: (draft.contents[record.key] = { ...EMPTY_CONTENT }) };
+};
+
+const moveToAccount = (project: ProjectDraft, { scope, account: { user } }: Session): void => {
+  const { record, content } = project;
+  Object.assign(record, { scope, userId: user.id, isOnAccount: true, isOwnerPremium: user.plan === 'premium' });
+  content.takes = content.takes.map((take) => ({ ...take, userId: user.id }));
+  enqueue(project, [{ kind: 'project' }]);
+  enqueueRevision(project, EMPTY_SCRIPT);
+  if (content.myCharacterIds.length > 0) {
+    enqueue(project, [{ kind: 'roles', characterIds: content.myCharacterIds }]);
+  }
+  enqueue(
+    project,
+    content.voices.map((voice) => ({ kind: 'voice', voice })),
+  );
+  enqueue(
+    project,
+    content.notes.map((note) => ({ kind: 'note', note })),
+  );
+  enqueueUploads(project, content.takes);
+};
+
+export const createProject = (store: Store, { script, source, importing, ...fields }: NewProject): Promise<string> =>
+  transact(store, (draft) => {
+    const project = addProject(draft, store.parts.newId(), fields);
+    project.record.importing = importing ?? null;
+    project.content.script = checkLimits(script ?? EMPTY_SCRIPT);
+    if (source) {
+      draft.statements.push(writeSource(project.record.key, source));
+    }
+    if (draft.settings.session) {
+      moveToAccount(project, draft.settings.session);
+    }
+    return project.record.id;
+  });
+
+export const adoptProject = (store: Store, id: string): Promise<void> =>
+  changeProject(store, id, (project) => {
+    const { session } = project.draft.settings;
+    if (!session) {
+      throw new Problem('unauthorized');
+    }
+    if (!project.record.isOnAccount) {
+      moveToAccount(project, session);
+    }
+  });
+
+export const updateProject = (store: Store, id: string, update: ProjectUpdate): Promise<void> =>
+  transact(store, (draft) => {
+    const before = requireRecord(draft, id);
+    const record = editRecord(draft, before);
+    Object.assign(record, Object.fromEntries(Object.entries(update).filter(([, value]) => value !== undefined)));
+    if (isSame(fieldsOf(record), fieldsOf(before))) {
+      return;
+    }
+    if (record.role !== 'owner') {
+      throw new Problem('owner_only');
+    }
+    record.updatedAt = timestamp(store);
+    enqueueLatest({ draft, record }, { kind: 'project' });
+  });
+
+/** Removes a project from this device, along with whatever it had yet to send. */
+export const forgetProject = (project: ProjectDraft): void => {
+  const { draft, record } = project;
+  dequeue(project, () => true);
+  delete draft.records[record.key];
+  delete draft.contents[record.key];
+};
+
+export const deleteProject = (store: Store, id: string): Promise<void> =>
+  changeProject(store, id, (project) => {
+    forgetProject(project);
+    enqueue(project, [{ kind: project.record.role === 'owner' ? 'delete' : 'leave' }]);
+  });
+
+/** Turns a room's project into one of the user's own, on this device and still hidden from other accounts. */
+export const keepPrivateCopy = (project: ProjectDraft, endReason: EndReason): void => {
+  const { draft, record, content } = project;
+  dequeue(project, () => true);
+  Object.assign(record, UNSYNCED, { id: draft.store.parts.newId(), formerId: record.id, endReason });
+  content.takes = ownTakes(project)
+    .filter((take) => take.file)
+    .map((take) => ({ ...take, id: draft.store.parts.newId(), isUploaded: false }));
+  Object.assign(content, { members: [], removedMembers: [], heardUserIds: {} });
+};
+
+export const saveSource = (store: Store, id: string, source: Source | null): Promise<void> =>
+  transact(store, (draft) => {
+    draft.statements.push(writeSource(requireRecord(draft, id).key, source));
+  });
+
+export const loadSource = (store: Store, id: string): Promise<Source | null> =>
+  store.inTurn(() => readSource(databaseOf(store), requireRecord(store.state.getState(), id).key));
+
+export const loadContent = (store: Store, id: string): Promise<void> => changeProject(store, id, () => undefined);

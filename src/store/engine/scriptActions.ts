@@ -1,0 +1,130 @@
+import { Problem } from '../../../core/contract/problems';
+import { MAX_CAST, MAX_LINES } from '../../../core/plans/limits';
+import { isSame } from '../../../core/script/lists';
+import { mergeScripts, resolveConflict, type Conflict } from '../../../core/script/merge';
+import { isEmptyPatch, patchBetween } from '../../../core/script/patch';
+import type { Script } from '../../../core/script/script';
+import { dequeue, enqueue, itemsOf } from './outbox';
+import { applyPatches } from './patches';
+import type { Store } from './state';
+import { changeProject, timestamp, type ProjectDraft } from './transaction';
+import { writeSource } from './writing';
+
+export const checkLimits = (script: Script): Script => {
+  if (script.lines.length > MAX_LINES) {
+    throw new Problem('too_many_lines');
+  }
+  if (script.characters.length > MAX_CAST) {
+    throw new Problem('cast_too_large');
+  }
+  return script;
+};
+
+const isSameScript = (a: Script, b: Script): boolean => a === b || isEmptyPatch(patchBetween(a, b));
+
+/** Queues what leads from `base` to the present script. */
+export const enqueueRevision = (project: ProjectDraft, base: Script): void => {
+  if (!project.record.isOnAccount) {
+    return;
+  }
+  const { script } = project.content;
+  const patch = patchBetween(base, script);
+  if (!isEmptyPatch(patch)) {
+    enqueue(project, [{ kind: 'revision', patch, undo: patchBetween(script, base) }]);
+  }
+};
+
+/** Takes the unsent revisions out of the outbox, and gives the script as it was before them. */
+export const takeBackRevisions = (project: ProjectDraft): Script => {
+  const undos = itemsOf(project.draft, project.record, 'revision').map(({ undo }) => undo);
+  dequeue(project, ({ kind }) => kind === 'revision');
+  return applyPatches(project.content.script, undos.reverse());
+};
+
+/** Remembers the script as it was last seen, unless this is its first text or the changes cancel out. */
+const replaceScript = ({ content }: ProjectDraft, script: Script): void => {
+  const seen = content.seenScript ?? content.script;
+  content.seenScript = seen.lines.length === 0 || isSameScript(seen, script) ? null : seen;
+  content.script = script;
+};
+
+/** Replaces the script, and carries the working copy over to it. */
+export const receiveScript = (project: ProjectDraft, script: Script): void => {
+  const { content } = project;
+  if (content.workingCopy) {
+    const merged = mergeScripts(content.script, content.workingCopy, script);
+    content.workingCopy = merged.script;
+    content.workingConflicts = [...content.workingConflicts, ...merged.conflicts];
+  }
+  replaceScript(project, script);
+};
+
+const saveRevision = (project: ProjectDraft, script: Script): void => {
+  // Nothing can follow a revision that the server has refused, so this one takes its place.
+  const isStuck = itemsOf(project.draft, project.record, 'revision').some(({ isRefused }) => isRefused);
+  const base = isStuck ? takeBackRevisions(project) : project.content.script;
+  receiveScript(project, checkLimits(script));
+  enqueueRevision(project, base);
+  project.record.updatedAt = timestamp(project.draft.store);
+};
+
+const changeAsOwner = (store: Store, id: string, action: (project: ProjectDraft) => void): Promise<void> =>
+  changeProject(store, id, (project) => {
+    if (project.record.role !== 'owner') {
+      throw new Problem('owner_only');
+    }
+    action(project);
+  });
+
+export const editWorkingCopy = (store: Store, id: string, edit: (script: Script) => Script): Promise<void> =>
+  changeAsOwner(store, id, ({ record, content }) => {
+    const edited = edit(content.workingCopy ?? content.script);
+    content.workingCopy = !record.importing && isSameScript(content.script, edited) ? null : edited;
+  });
+
+export const commitWorkingCopy = (store: Store, id: string): Promise<void> =>
+  changeAsOwner(store, id, (project) => {
+    const { draft, record, content } = project;
+    const { workingCopy } = content;
+    content.workingCopy = null;
+    if (workingCopy && !isSameScript(content.script, workingCopy)) {
+      saveRevision(project, workingCopy);
+    }
+    content.conflicts = [...content.conflicts, ...content.workingConflicts];
+    content.workingConflicts = [];
+    record.importing = null;
+    draft.statements.push(writeSource(record.key, null));
+  });
+
+export const discardWorkingCopy = (store: Store, id: string): Promise<void> =>
+  changeProject(store, id, ({ content }) => {
+    content.workingCopy = null;
+    content.workingConflicts = [];
+  });
+
+export const finishExtraction = (store: Store, id: string, script: Script, deviceCharsCharged: number): Promise<void> =>
+  changeAsOwner(store, id, ({ draft, record, content }) => {
+    content.workingCopy = script;
+    record.importing = record.importing && { ...record.importing, stage: 'review', jobId: null };
+    draft.settings.deviceCharsUsed += deviceCharsCharged;
+  });
+
+export const markChangesSeen = (store: Store, id: string): Promise<void> =>
+  changeProject(store, id, ({ content }) => {
+    content.seenScript = null;
+  });
+
+export const chooseConflict = (store: Store, id: string, conflict: Conflict, side: 'mine' | 'theirs'): Promise<void> =>
+  changeAsOwner(store, id, (project) => {
+    const { content } = project;
+    const isOther = (other: Conflict): boolean => !isSame(other, conflict);
+    if (!content.conflicts.every(isOther)) {
+      const hadUnseenChanges = content.seenScript !== null;
+      saveRevision(project, resolveConflict(content.script, conflict, side));
+      content.seenScript = hadUnseenChanges ? content.seenScript : null;
+    } else if (!content.workingConflicts.every(isOther)) {
+      content.workingCopy = resolveConflict(content.workingCopy ?? content.script, conflict, side);
+    }
+    content.conflicts = content.conflicts.filter(isOther);
+    content.workingConflicts = content.workingConflicts.filter(isOther);
+  });

@@ -1,0 +1,72 @@
+import type { Account } from '../../../core/contract/accounts';
+import { Problem } from '../../../core/contract/problems';
+import { openConnection, type Connection } from '../../api/sync/connection';
+import type { Session, Store } from './state';
+import { transact, type Draft } from './transaction';
+
+const TOKEN_KEY = 'session';
+
+/** The token is kept with its scope, so that no crash can pair it with another account or server. */
+interface KeptToken {
+  scope: string;
+  token: string;
+}
+
+export const connectionOf = (store: Store): Connection => {
+  if (!store.connection) {
+    throw new Problem('unauthorized');
+  }
+  return store.connection;
+};
+
+export const disconnect = (store: Store): void => {
+  store.connection?.close();
+  store.connection = null;
+};
+
+const expire = (store: Store, { scope }: Session): Promise<void> =>
+  transact(store, ({ settings }) => {
+    if (settings.session?.scope === scope) {
+      settings.session = { ...settings.session, isExpired: true };
+    }
+  });
+
+const connect = (store: Store, session: Session, token: string): void => {
+  disconnect(store);
+  store.connection = openConnection(store, session, token, () => {
+    disconnect(store);
+    expire(store, session).catch(console.warn);
+  });
+};
+
+export const resumeSession = async (store: Store): Promise<void> => {
+  const { session } = store.state.getState().settings;
+  if (!session || session.isExpired) {
+    return;
+  }
+  // A keychain that came from another phone's backup cannot be read, which only calls for a new sign-in.
+  const kept = JSON.parse((await store.parts.secrets.get(TOKEN_KEY).catch(() => null)) ?? 'null') as KeptToken | null;
+  if (kept?.scope === session.scope) {
+    connect(store, session, kept.token);
+  } else {
+    await expire(store, session);
+  }
+};
+
+export const beginSession = async (store: Store, serverUrl: string, account: Account, token: string): Promise<void> => {
+  const session: Session = { scope: `${account.user.id} ${serverUrl}`, serverUrl, account, isExpired: false };
+  await store.parts.secrets.set(TOKEN_KEY, JSON.stringify({ scope: session.scope, token } satisfies KeptToken));
+  await transact(store, ({ settings }) => {
+    settings.session = session;
+  });
+  connect(store, session, token);
+};
+
+export const endSession = async (store: Store, action?: (draft: Draft) => void | Promise<void>): Promise<void> => {
+  await transact(store, async (draft) => {
+    await action?.(draft);
+    draft.settings.session = null;
+  });
+  disconnect(store);
+  await store.parts.secrets.remove(TOKEN_KEY);
+};

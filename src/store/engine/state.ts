@@ -1,0 +1,88 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Account } from '../../../core/contract/accounts';
+import type { LiveScene } from '../../../core/contract/live';
+import type { Recording } from '../../../core/contract/recordings';
+import type { Conflict } from '../../../core/script/merge';
+import type { Connection } from '../../api/sync/connection';
+import type { Queue } from '../../api/queue';
+import type { Project, ProjectContent } from '../types';
+import type { OutboxItem } from './outbox';
+import type { Database, Parts } from './parts';
+
+/** The scope of what belongs to no account, and the author of its takes. */
+export const DEVICE = 'device';
+
+export type StoreStatus = 'opening' | 'ready' | 'takenOver' | 'insecure' | 'failed';
+
+export interface Session {
+  /** Names one account on one server. */
+  scope: string;
+  serverUrl: string;
+  account: Account;
+  isExpired: boolean;
+}
+
+export interface Settings {
+  deviceId: string;
+  deviceCharsUsed: number;
+  /** Null leaves the address to the build. */
+  serverUrl: string | null;
+  session: Session | null;
+  preferences: Record<string, unknown>;
+}
+
+export interface ProjectRecord extends Project {
+  /** Names its rows on this device, where two accounts may hold one project and an id may change. */
+  key: string;
+  scope: string;
+  /** The author of the takes that are recorded here. */
+  userId: string;
+  /** How much of the server's project this device has; null until the server is known to hold it. */
+  cursor: number | null;
+  revision: number;
+  /** Some take of mine is on the server only. */
+  lacksOwnTakes: boolean;
+  preferences: Record<string, unknown>;
+}
+
+export interface StoredTake extends Recording {
+  /** Null while the audio is not on this device. */
+  file: string | null;
+  isUploaded: boolean;
+}
+
+/** As it is stored: character ids may be those of characters since merged. */
+export interface StoredContent extends Omit<ProjectContent, 'takes'> {
+  takes: StoredTake[];
+  /** Between the working copy and what another device saved meanwhile. */
+  workingConflicts: Conflict[];
+}
+
+/** What the database holds. Projects go by their `key`, and their contents are loaded on demand. */
+export interface Data {
+  settings: Settings;
+  records: Record<string, ProjectRecord>;
+  contents: Record<string, StoredContent>;
+  outbox: OutboxItem[];
+}
+
+export interface State extends Data {
+  status: StoreStatus;
+  isOnline: boolean;
+  /** By take id. */
+  downloads: Record<string, 'downloading' | 'failed'>;
+  isLiveConnected: boolean;
+  /** By project id. */
+  liveScenes: Record<string, LiveScene | null>;
+}
+
+/** One device's data layer. */
+export interface Store {
+  parts: Parts;
+  state: StoreApi<State>;
+  /** Everything that touches the database takes its turn here. */
+  inTurn: Queue;
+  database: Database | null;
+  /** Null while nobody is signed in, and after a 401. */
+  connection: Connection | null;
+}

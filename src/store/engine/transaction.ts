@@ -1,0 +1,116 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { characterById, presentCharacterIds } from '../../../core/script/selectors';
+import type { Database } from './parts';
+import { readContent } from './reading';
+import { requireRecord } from './selectors';
+import type { Data, ProjectRecord, Store, StoredContent } from './state';
+import { runStatements, type Statement } from './statements';
+import { writeChanges } from './writing';
+
+/** A copy of the data for one action to change. The values inside stay immutable: assign new ones. */
+export interface Draft extends Data {
+  store: Store;
+  /** For what is never held in memory. */
+  statements: Statement[];
+}
+
+/** One project of a draft. The fields of both parts may be assigned. */
+export interface ProjectDraft {
+  draft: Draft;
+  record: ProjectRecord;
+  content: StoredContent;
+}
+
+export const databaseOf = (store: Store): Database => {
+  if (!store.database) {
+    throw new Error('The database is not open.');
+  }
+  return store.database;
+};
+
+export const timestamp = (store: Store): string => new Date(store.parts.clock.now()).toISOString();
+
+export const editRecord = (draft: Draft, { key }: ProjectRecord): ProjectRecord =>
+  (draft.records[key] = { ...draft.records[key] });
+
+export const openProject = async (draft: Draft, record: ProjectRecord): Promise<ProjectDraft> => {
+  const { key } = record;
+  if (!draft.contents[key]) {
+    const stored = await readContent(databaseOf(draft.store), key);
+    draft.store.state.setState(({ contents }) => ({ contents: { ...contents, [key]: stored } }));
+    draft.contents[key] = stored;
+  }
+  return { draft, record: editRecord(draft, record), content: (draft.contents[key] = { ...draft.contents[key] }) };
+};
+
+/** Keeps in a record what is wanted without loading its content. */
+const summarise = (draft: Draft, key: string): void => {
+  const { script, myCharacterIds, takes } = draft.contents[key];
+  const record = editRecord(draft, draft.records[key]);
+  const roleNames = presentCharacterIds(script, myCharacterIds).flatMap((id) => characterById(script, id)?.name ?? []);
+  record.sceneCount = script.scenes.length;
+  record.myRoleNames = shallow(roleNames, record.myRoleNames) ? record.myRoleNames : roleNames;
+  record.lacksOwnTakes = takes.some((take) => take.userId === record.userId && !take.file);
+};
+
+const earlierIfSame = <Value>(before: Value, after: Value): Value => (shallow(before, after) ? before : after);
+
+const keepUnchanged = <Value>(before: Record<string, Value>, after: Record<string, Value>): Record<string, Value> =>
+  earlierIfSame(
+    before,
+    Object.fromEntries(Object.entries(after).map(([key, value]) => [key, earlierIfSame(before[key], value)])),
+  );
+
+/** Whatever the action left alone keeps its identity, so it is neither written nor rendered again. */
+const finish = (before: Data, draft: Draft): Data => {
+  const contents = keepUnchanged(before.contents, draft.contents);
+  Object.keys(contents)
+    .filter((key) => contents[key] !== before.contents[key])
+    .forEach((key) => summarise(draft, key));
+  return {
+    settings: earlierIfSame(before.settings, draft.settings),
+    records: keepUnchanged(before.records, draft.records),
+    contents,
+    outbox: draft.outbox,
+  };
+};
+
+const releasedFiles = (before: Data, after: Data): string[] =>
+  Object.entries(before.contents).flatMap(([key, { takes }]) => {
+    const present = after.contents[key]?.takes ?? [];
+    if (present === takes) {
+      return [];
+    }
+    const kept = new Set(present.map(({ file }) => file));
+    return takes.flatMap(({ file }) => (file && !kept.has(file) ? [file] : []));
+  });
+
+/** Runs one action as one transaction. Memory changes, and audio is removed, only once it has committed. */
+export const transact = <Result>(store: Store, action: (draft: Draft) => Result | Promise<Result>): Promise<Result> =>
+  store.inTurn(async () => {
+    const database = databaseOf(store);
+    const { settings, records, contents, outbox } = store.state.getState();
+    const draft: Draft = {
+      store,
+      settings: { ...settings },
+      records: { ...records },
+      contents: { ...contents },
+      outbox,
+      statements: [],
+    };
+    const result = await action(draft);
+    const before = store.state.getState();
+    const after = finish(before, draft);
+    await runStatements(database, [...writeChanges(before, after), ...draft.statements]);
+    store.state.setState(after);
+    // A file that stays behind is swept at the next start.
+    await Promise.allSettled(releasedFiles(before, after).map(store.parts.takeFiles.remove));
+    return result;
+  });
+
+/** A transaction on one of the projects that the present user can see. */
+export const changeProject = <Result>(
+  store: Store,
+  id: string,
+  action: (project: ProjectDraft) => Result,
+): Promise<Result> => transact(store, async (draft) => action(await openProject(draft, requireRecord(draft, id))));

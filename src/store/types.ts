@@ -1,0 +1,75 @@
+import type { EndReason, Member, Note, SourceType, VoiceSetting } from '../../core/contract/projects';
+import type { Recording } from '../../core/contract/recordings';
+import type { SuggestedCastMember } from '../../core/extraction/result';
+import type { Conflict } from '../../core/script/merge';
+import type { Script } from '../../core/script/script';
+
+/** What the project list needs, with no script loaded. */
+export interface Project {
+  id: string;
+  title: string;
+  scriptLanguage: string;
+  sourceType: SourceType;
+  /** False for a project of the device, which never reaches a server. */
+  isOnAccount: boolean;
+  role: 'owner' | 'member';
+  shared: boolean;
+  roomCode: string | null;
+  invitationLink: string | null;
+  isOwnerPremium: boolean;
+  downloadsEndAt: string | null;
+  /** Set on the private copy of a lost room, until the user has read why. */
+  endReason: EndReason | null;
+  /** On the private copy of a lost room: the room's id. */
+  formerId: string | null;
+  sceneCount: number;
+  myRoleNames: string[];
+  updatedAt: string;
+  /** An import that has been neither accepted nor given up. */
+  importing: ImportState | null;
+  /** "Share with team"; null until the user has been asked. */
+  sharesTakes: boolean | null;
+  /** Null before the first rehearsal. */
+  place: RehearsalPlace | null;
+}
+
+export interface ImportState {
+  stage: 'cast' | 'extracting' | 'review';
+  charCount: number;
+  imagePages: number[];
+  cast: SuggestedCastMember[];
+  /** The server's job; null while there is none, or the device extracts. */
+  jobId: string | null;
+}
+
+export interface RehearsalPlace {
+  lineId: string;
+  sceneTitle: string;
+  rehearsedAt: string;
+}
+
+export interface Take extends Recording {
+  isMine: boolean;
+  syncState: 'local' | 'uploading' | 'uploaded' | 'failed';
+  downloadState: 'notDownloaded' | 'downloading' | 'ready' | 'failed';
+}
+
+/** Everything in one project, loaded when it is opened. */
+export interface ProjectContent {
+  script: Script;
+  /** Edits under review or in the editor: stored, but not yet a revision. */
+  workingCopy: Script | null;
+  /** The script as the user last acknowledged it, while it differs from the present one. */
+  seenScript: Script | null;
+  /** What two of the owner's devices both changed. */
+  conflicts: Conflict[];
+  /** Always ids of the present script, as are the characters of members, voices and takes. */
+  myCharacterIds: string[];
+  members: Member[];
+  removedMembers: Pick<Member, 'userId' | 'displayName'>[];
+  takes: Take[];
+  voices: VoiceSetting[];
+  notes: Note[];
+  /** By character: the user whose takes I hear. */
+  heardUserIds: Record<string, string>;
+}
