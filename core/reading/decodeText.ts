@@ -1,5 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { chardet } from 'jschardet';
+import { MAX_FILE_BYTES } from '../plans/limits';
 
 /** The encodings that scripts are saved in: the detector's name for each, and the decoder's. */
 const DECODER_LABELS: Record<string, string> = {
@@ -34,7 +35,7 @@ const DECODER_LABELS: Record<string, string> = {
   big5hkscs: 'big5',
 };
 
-const OPTIONS = { includeEncodings: Object.keys(DECODER_LABELS), compatNames: false };
+const OPTIONS = { includeEncodings: Object.keys(DECODER_LABELS), compatNames: false, maxBytes: MAX_FILE_BYTES };
 
 export const decodeText = (bytes: Uint8Array): string =>
   legacyHookDecode(bytes, DECODER_LABELS[chardet.detect(bytes, OPTIONS).encoding ?? 'utf-8']);

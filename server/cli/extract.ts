@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
 import { Problem, type ProblemCode } from '../../core/contract/problems';
@@ -40,18 +39,15 @@ const parseCommandLine = (args: string[]): { files: string[]; cast?: CastMember[
 const codeOf = (error: unknown): ProblemCode => (error instanceof Problem ? error.code : 'server_error');
 
 /** Stops one byte past the limit, which is enough to refuse the file. */
-const readBytes = (file: string): Promise<Buffer> => {
-  // `npm run` moves to the package's folder, and says where the user was.
-  const folder = process.env.npm_lifecycle_event === 'extract' ? process.env.INIT_CWD : undefined;
-  return buffer(createReadStream(resolve(folder ?? '', file), { end: MAX_FILE_BYTES })).catch(() => {
+const readBytes = (file: string): Promise<Buffer> =>
+  buffer(createReadStream(file, { end: MAX_FILE_BYTES })).catch(() => {
     throw new Problem('not_found');
   });
-};
 
 const read = async (pool: ReaderPool, file: string): Promise<Reading> => {
   try {
     const bytes = await readBytes(file);
-    if (fileKindOf(bytes) !== 'text' || /\.pdf$/i.test(file)) {
+    if (fileKindOf(bytes, file) !== 'text') {
       return await pool.read(bytes, file);
     }
     const { readText } = await import('../importing/readText');

@@ -17,7 +17,7 @@ const compoundFileProblem = (file: Buffer): Problem => {
 };
 
 /** Goes by content, since files get renamed, and refuses what can be refused without reading it. */
-export const fileKindOf = (bytes: Uint8Array): FileKind => {
+export const fileKindOf = (bytes: Uint8Array, fileName: string): FileKind => {
   if (bytes.length === 0) {
     throw new Problem('empty_file');
   }
@@ -32,5 +32,12 @@ export const fileKindOf = (bytes: Uint8Array): FileKind => {
   if (opening.startsWith(ZIP_SIGNATURE)) {
     return 'word';
   }
-  return /%PDF-\d/.test(opening) ? 'pdf' : 'text';
+  if (/%PDF-\d/.test(opening)) {
+    return 'pdf';
+  }
+  // A failed download or copy often leaves zeros where the document should be.
+  if (/\.(pdf|docx)$/i.test(fileName) && opening.startsWith('\0\0\0\0')) {
+    throw new Problem('damaged_file');
+  }
+  return 'text';
 };

@@ -15,7 +15,7 @@ export interface ReaderPool {
 }
 
 const LIMITS = { readMs: MAX_READ_MS, memoryBytes: MAX_READ_MEMORY_BYTES, waitingFiles: 32 };
-const POOL_SIZE = 3;
+export const POOL_SIZE = 3;
 /** Fewer than the pool has, so that one huge file leaves a process for everyone else. */
 const MAX_PROCESSES_PER_FILE = 2;
 const MIN_SHARED_FILE_BYTES = 64 * 1024;
@@ -26,14 +26,8 @@ const readWith = async (readers: ReaderProcess[], kind: FileKind, bytes: Uint8Ar
     return { ...(await readers[0].run(kind, bytes)), pageCount: 1, imagePages: [] };
   }
   const shares = await Promise.all(readers.map((reader, i) => reader.run('pdfPages', bytes, i, readers.length)));
-  return pdfSource(shares.flat().sort((one, other) => one.number - other.number));
+  return pdfSource(shares.flat());
 };
-
-/** Something that is called a PDF or a Word file, and is no file we know, has been damaged. */
-const blameDamage = (error: unknown, kind: FileKind, fileName: string): unknown =>
-  kind === 'text' && /\.pdf$/i.test(fileName) && error instanceof Problem && error.code === 'unsupported_file'
-    ? new Problem('damaged_file')
-    : error;
 
 export const createReaderPool = (limits: Partial<typeof LIMITS> = {}): ReaderPool => {
   const { readMs, memoryBytes, waitingFiles } = { ...LIMITS, ...limits };
@@ -110,7 +104,7 @@ export const createReaderPool = (limits: Partial<typeof LIMITS> = {}): ReaderPoo
   };
 
   const read: ReaderPool['read'] = async (bytes, fileName, signal) => {
-    const kind = fileKindOf(bytes);
+    const kind = fileKindOf(bytes, fileName);
     const readers = await acquire(kind === 'pdf' && bytes.length >= MIN_SHARED_FILE_BYTES, signal);
     const stop = (): void => readers.forEach((reader) => reader.kill());
     const deadline = setTimeout(stop, readMs);
@@ -120,7 +114,7 @@ export const createReaderPool = (limits: Partial<typeof LIMITS> = {}): ReaderPoo
       return await readWith(readers, kind, bytes);
     } catch (error) {
       signal?.throwIfAborted();
-      throw isClosed ? new Problem('busy', RETRY_AFTER_SECONDS) : blameDamage(error, kind, fileName);
+      throw isClosed ? new Problem('busy', RETRY_AFTER_SECONDS) : error;
     } finally {
       clearTimeout(deadline);
       signal?.removeEventListener('abort', stop);

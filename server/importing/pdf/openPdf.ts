@@ -30,9 +30,18 @@ const parse = async (document: PdfDocument, isRecovering: boolean): Promise<void
 
 const isNamed = (error: unknown, name: string): boolean => error instanceof Error && error.name === name;
 
+/** A file made for the web has an index at its start too, and would open without its last pages. */
+const isCutOff = (file: Buffer): boolean =>
+  Math.max(file.lastIndexOf('%%EOF'), file.lastIndexOf('trailer')) < file.lastIndexOf('endobj');
+
 export const openPdf = async (bytes: Uint8Array): Promise<OpenPdf> => {
   const source = new Uint8Array(bytes);
-  const document = new pdfjs.LocalPdfManager({ source, evaluatorOptions: { ...OPTIONS } }).pdfDocument;
+  if (isCutOff(Buffer.from(source.buffer))) {
+    throw new Problem('damaged_file');
+  }
+  // A font may be patched up, but a page with a broken part is not read without it.
+  const evaluatorOptions = { ...OPTIONS, ignoreErrors: false };
+  const document = new pdfjs.LocalPdfManager({ source, evaluatorOptions }).pdfDocument;
   await parse(document, false)
     .catch((error: unknown) => (isNamed(error, 'XRefParseException') ? parse(document, true) : Promise.reject(error)))
     .catch((error: unknown) => {

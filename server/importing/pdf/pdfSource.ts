@@ -80,7 +80,8 @@ const layoutOf = (pages: PrintedPage[]): RowLayout[] => {
 };
 
 /** Joins the pages of a whole PDF, or says why its text is of no use. */
-export const pdfSource = (pages: PrintedPage[]): ReadFile => {
+export const pdfSource = (unsorted: PrintedPage[]): ReadFile => {
+  const pages = unsorted.toSorted((one, other) => one.number - other.number);
   const text = pages.flatMap((page) => page.rows.map((row) => row.text)).join('\n');
   if (text === '' || pages.reduce((sum, page) => sum + printableCount(page), 0) < MIN_CHARS_PER_PAGE * pages.length) {
     throw new Problem('no_selectable_text');

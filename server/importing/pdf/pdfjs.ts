@@ -41,7 +41,11 @@ pdfjs.DecodeStream.prototype.ensureBuffer = function (bytes: number): Uint8Array
     hasStreamOverflowed = true;
     throw new Problem('unpacked_too_large');
   }
-  return ensureBuffer.call(this, bytes);
+  // Callers ask again only once they have filled the buffer, which grows by doubling.
+  if (ensureBuffer.call(this, bytes).length > MAX_UNPACKED_BYTES) {
+    this.buffer = this.buffer.subarray(0, MAX_UNPACKED_BYTES);
+  }
+  return this.buffer;
 };
 
 /** pdf.js swallows many errors and reads on, so an overflow is remembered until the read ends. */

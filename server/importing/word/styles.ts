@@ -38,7 +38,8 @@ export const readStyles = (root: XmlElement | undefined): Styles => {
       const base = resolve(valueOf(element, 'basedOn'));
       resolved.set(id, {
         id,
-        name: id === defaultId ? undefined : (valueOf(element, 'name') ?? id).slice(0, MAX_NAME_CHARS),
+        name:
+          id === defaultId || id === 'Normal' ? undefined : (valueOf(element, 'name') ?? id).slice(0, MAX_NAME_CHARS),
         run: { ...base.run, ...readRunFormat(childOf(element, 'rPr')) },
         paragraph: { ...base.paragraph, ...readParagraphFormat(childOf(element, 'pPr')) },
       });

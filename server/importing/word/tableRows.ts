@@ -4,6 +4,7 @@ import { toPiece } from './runs';
 /** A cell with more text than this holds speeches of its own, as in a page laid out in columns. */
 const MAX_LABEL_CHARS = 80;
 const MAX_LABEL_ROWS = 3;
+const MAX_NAME_CHARS = 30;
 
 const hasInk = (row: WordRow): boolean => row.pieces.some((piece) => piece.text.trim() !== '');
 
@@ -16,15 +17,16 @@ const join = (first: WordRow, separator: string, second: WordRow): WordRow => ({
   spaceAfter: second.spaceAfter,
 });
 
-const isLabel = (rows: WordRow[]): boolean =>
-  rows.length <= MAX_LABEL_ROWS &&
-  rows.flatMap((row) => row.pieces).reduce((length, piece) => length + piece.text.length, 0) <= MAX_LABEL_CHARS;
+const lengthOf = (rows: WordRow[]): number =>
+  rows.flatMap((row) => row.pieces).reduce((length, piece) => length + piece.text.length, 0);
+
+const isLabel = (rows: WordRow[]): boolean => rows.length <= MAX_LABEL_ROWS && lengthOf(rows) <= MAX_LABEL_CHARS;
 
 /** Some people keep all the names in one cell, and line them up with the speeches by blank paragraphs. */
 const areLinedUp = (labels: WordRow[], speeches: WordRow[]): boolean =>
   labels.length <= speeches.length &&
   labels.filter(hasInk).length > MAX_LABEL_ROWS &&
-  labels.every((label, i) => isLabel([label]) && (!hasInk(label) || hasInk(speeches[i])));
+  labels.every((label, i) => lengthOf([label]) <= MAX_NAME_CHARS && (!hasInk(label) || hasInk(speeches[i])));
 
 const joinCells = (before: WordRow[], cell: WordRow[]): WordRow[] => {
   const inked = before.filter(hasInk);
