@@ -4,7 +4,7 @@ import { changed, distinct, isSame } from './lists';
 import { mergeCast } from './mergeCast';
 import { isClash, isRemoved, mapSides, mergeFields, versionsOf, type Sides, type Versions } from './mergeItems';
 import { mergeOrder } from './mergeOrder';
-import { arranged, withOrders } from './order';
+import { arranged, byOrder, withOrders } from './order';
 import type { Line, Passage, Scene, Script, Speaker } from './script';
 import { isSameSpeaker, linesOfScene } from './selectors';
 
@@ -90,7 +90,8 @@ const mergePassages = (lists: Sides<Passage[]>): Passage[] =>
     distinct([...lists.theirs, ...lists.mine].map((passage) => passage.id))
       .map((id) => versionsOf(lists, id))
       .filter((versions) => !isRemoved(versions))
-      .map(mergeFields),
+      .map(mergeFields)
+      .sort(byOrder),
   );
 
 /**

@@ -2,7 +2,7 @@ import { withAliases } from './characterEdits';
 import type { Conflict } from './conflicts';
 import { changed, distinct } from './lists';
 import { isClash, isRemoved, mergeFields, versionsOf, type Sides } from './mergeItems';
-import { withOrders } from './order';
+import { byOrder, withOrders } from './order';
 import type { Character } from './script';
 
 /** `speakingIds` are the characters that the merged lines name: one of those stays even if a side deleted it. */
@@ -47,5 +47,5 @@ export const mergeCast = (
       const character = withAliases(mergeFields(versions), myAliases);
       return changed(character, { formerIds: formerIds.get(id) });
     });
-  return { characters: withOrders(characters), conflicts };
+  return { characters: withOrders(characters.sort(byOrder)), conflicts };
 };

@@ -64,6 +64,19 @@ const positionByOrder = (items: Ordered[], item: Ordered, from = 0): number => {
   return position < 0 ? items.length : position;
 };
 
+/** The run stays together, except around the lines of an earlier cut from its midst that are back already. */
+const woven = (present: Line[], position: number, run: Line[]): Line[] => {
+  const lines = present.slice(0, position);
+  let next = position;
+  for (const line of run) {
+    for (; line !== run[0] && present[next]?.order < line.order && !present[next].isAdded; next += 1) {
+      lines.push(present[next]);
+    }
+    lines.push(line);
+  }
+  return lines.concat(present.slice(next));
+};
+
 /** Puts lines back with their ids: after the line that they followed, else in their own scenes, revived if need be. */
 export const putBack = (script: Script, passage: Pick<Passage, 'afterLineId' | 'scenes' | 'lines'>): Script => {
   const byScene = groupBy(script.lines, (line) => line.sceneId);
@@ -82,7 +95,7 @@ export const putBack = (script: Script, passage: Pick<Passage, 'afterLineId' | '
     // Old orders say something only in the scene that they were given in.
     const position = sceneId === ownSceneId ? positionByOrder(present, run[0], next) : next;
     const restored = run.map((line) => changed(line, { sceneId, ...validSpeaker(script, line) }));
-    byScene.set(sceneId, inserted(present, position, restored));
+    byScene.set(sceneId, woven(present, position, restored));
     anchor = undefined;
   }
   return arranged(script, [...byScene.values()].flat(), scenes);

@@ -1,0 +1,168 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { deleteCharacter, mergeCharacters, renameCharacter } from './characterEdits';
+import { scriptFromExtraction } from './fromExtraction';
+import { addLine, DIRECTION, editLine, placeAfter } from './lineEdits';
+import { mergeScripts, resolveConflict } from './merge';
+import { cutLines, restorePassage } from './passages';
+import { deleteScene, joinWithPrevious, moveScene, renameScene, startSceneAt } from './sceneEdits';
+import type { Script, Wording } from './script';
+import { characterById, lineById } from './selectors';
+import { expectWhole } from './testing/expectWhole';
+import { idOf, inventPlay, lineOf, rowsOf, scriptOf } from './testing/plays';
+import { randomEdits } from './testing/randomEdit';
+import { diceOf } from './testing/seeded';
+
+const base = scriptOf('# A', 'MARA: one', 'OTTO: two', '# B', 'PIP: three');
+const [sceneA, sceneB] = base.scenes.map(({ id }) => id);
+const [mara, otto, pip] = ['MARA', 'OTTO', 'PIP'].map((name) => idOf(base, name));
+
+const change = (opening: string, wording: Partial<Wording>): Script =>
+  editLine(base, lineOf(base, opening).id, { ...lineOf(base, opening), ...wording });
+const add = (opening: string, text: string, script = base): Script =>
+  addLine(script, text, { ...DIRECTION, text }, placeAfter(lineOf(script, opening)));
+const merged = (mine: Script, theirs: Script): string[] => {
+  const { script, conflicts } = mergeScripts(base, mine, theirs);
+  expect(conflicts).toEqual([]);
+  expectWhole(script);
+  return rowsOf(script);
+};
+const outcomes = (mine: Script, theirs: Script): string[][] => {
+  const { script, conflicts } = mergeScripts(base, mine, theirs);
+  expect(conflicts).toHaveLength(1);
+  const stored = JSON.parse(JSON.stringify(conflicts[0]));
+  return (['mine', 'theirs'] as const).map((side) => rowsOf(resolveConflict(script, stored, side)));
+};
+
+describe('merging two devices', () => {
+  it('takes the text from one and the speaker from the other', () => {
+    expect(merged(change('one', { text: 'first' }), change('one', { characterIds: [pip] }))[1]).toBe('PIP: first');
+    expect(merged(change('one', DIRECTION), change('one', { text: 'first' }))[1]).toBe('first');
+  });
+
+  it('does not interleave what both added in one place', () => {
+    const [mine, theirs] = [add('m1', 'm2', add('one', 'm1')), add('t1', 't2', add('one', 't1'))];
+    expect(merged(mine, theirs).slice(1, 7)).toEqual(['MARA: one', 't1', 't2', 'm1', 'm2', 'OTTO: two']);
+  });
+
+  it('keeps a new line with its neighbour when the scene is moved, split or joined', () => {
+    const theirs = add('three', 'new', add('two', 'also'));
+    const started = startSceneAt(base, { id: 'c', title: 'C' }, lineOf(base, 'two').id);
+    expect(merged(moveScene(base, sceneB, -1), theirs)).toEqual([
+      '# B',
+      'PIP: three',
+      'new',
+      '# A',
+      'MARA: one',
+      'OTTO: two',
+      'also',
+    ]);
+    expect(merged(started, theirs).slice(2, 5)).toEqual(['# C', 'OTTO: two', 'also']);
+    expect(merged(joinWithPrevious(base, sceneB), theirs)).toEqual([
+      '# A',
+      'MARA: one',
+      'OTTO: two',
+      'also',
+      'PIP: three',
+      'new',
+    ]);
+  });
+
+  it('keeps a deleted scene for the line that the other put in it', () => {
+    expect(merged(deleteScene(base, sceneB, 'cut'), add('three', 'new')).slice(3)).toEqual(['# B', 'new']);
+  });
+
+  it('follows characters through crossing merges, and keeps one that was given a line', () => {
+    const chained = mergeScripts(base, mergeCharacters(base, mara, otto), mergeCharacters(base, otto, pip)).script;
+    expect(characterById(chained, mara)?.name).toBe('PIP');
+    const crossed = mergeScripts(base, mergeCharacters(base, mara, otto), mergeCharacters(base, otto, mara)).script;
+    expect(crossed.lines[0].characterIds).toEqual(crossed.lines[1].characterIds);
+    expect(crossed.characters).toHaveLength(2);
+    expect(merged(deleteCharacter(base, pip), change('one', { characterIds: [pip] }))[1]).toBe('PIP: one');
+  });
+
+  it('sees no conflict in the same edit made twice', () => {
+    expect(merged(change('one', { text: 'first' }), change('one', { text: 'first' }))[1]).toBe('MARA: first');
+  });
+
+  it('lets the owner pick between two wordings, titles or names', () => {
+    expect(outcomes(change('one', { text: 'mine' }), change('one', { text: 'theirs' })).map((rows) => rows[1])).toEqual(
+      ['MARA: mine', 'MARA: theirs'],
+    );
+    expect(outcomes(change('one', DIRECTION), change('one', { characterIds: [pip] })).map((rows) => rows[1])).toEqual([
+      'one',
+      'PIP: one',
+    ]);
+    expect(outcomes(renameScene(base, sceneA, 'X'), renameScene(base, sceneA, 'Y')).map((rows) => rows[0])).toEqual([
+      '# X',
+      '# Y',
+    ]);
+    expect(outcomes(renameCharacter(base, mara, 'X'), renameCharacter(base, mara, 'Y')).map((rows) => rows[1])).toEqual(
+      ['X: one', 'Y: one'],
+    );
+  });
+
+  it('lets the owner pick between an edit and a deletion, and never restores the line twice', () => {
+    const [mine, theirs] = [change('one', { text: 'first' }), cutLines(base, [base.lines[0]], 'cut')];
+    expect(outcomes(mine, theirs).map((rows) => rows[1])).toEqual(['MARA: first', 'OTTO: two']);
+    expect(rowsOf(restorePassage(mergeScripts(base, mine, theirs).script, 'cut'))).toEqual(rowsOf(mine));
+  });
+});
+
+describe('any two runs of edits', () => {
+  const forks = fc.tuple(fc.nat(), fc.nat(12), fc.nat(12)).map(([seed, myCount, theirCount]) => {
+    const dice = diceOf(seed);
+    const common = randomEdits(scriptFromExtraction(inventPlay(dice, 14, 4), dice.newId), dice, 3);
+    return { common, mine: randomEdits(common, dice, myCount), theirs: randomEdits(common, dice, theirCount) };
+  });
+  const RUNS = { seed: 1, numRuns: 500 };
+
+  it('merge into a whole script, whichever side the owner picks', () => {
+    fc.assert(
+      fc.property(forks, fc.constantFrom('mine', 'theirs'), ({ common, mine, theirs }, side) => {
+        const { script, conflicts } = mergeScripts(common, mine, theirs);
+        expectWhole(script);
+        expectWhole(conflicts.reduce((picked, conflict) => resolveConflict(picked, conflict, side), script));
+      }),
+      RUNS,
+    );
+  });
+
+  it('lose no new wording: it is in the script or in a conflict', () => {
+    fc.assert(
+      fc.property(forks, ({ common, mine, theirs }) => {
+        const { script, conflicts } = mergeScripts(common, mine, theirs);
+        const offered = conflicts.flatMap((conflict) =>
+          conflict.kind === 'line' ? [conflict.mine, conflict.theirs] : [],
+        );
+        const kept = [...script.lines, ...offered].map((line) => `${line?.id} ${line?.text}`);
+        const written = [...mine.lines, ...theirs.lines].filter(
+          (line) => lineById(common, line.id)?.text !== line.text,
+        );
+        expect(kept).toEqual(expect.arrayContaining(written.map((line) => `${line.id} ${line.text}`)));
+      }),
+      RUNS,
+    );
+  });
+
+  it('come out as they are when the other side changed nothing, or the same', () => {
+    fc.assert(
+      fc.property(forks, ({ common, mine }) => {
+        const expected = { script: mine, conflicts: [] };
+        expect(mergeScripts(common, mine, structuredClone(common))).toEqual(expected);
+        expect(mergeScripts(common, structuredClone(common), mine)).toEqual(expected);
+        expect(mergeScripts(common, mine, structuredClone(mine))).toEqual(expected);
+      }),
+      RUNS,
+    );
+  });
+
+  it('can be undone by a merge', () => {
+    fc.assert(
+      fc.property(forks, ({ common, mine }) => {
+        expect(mergeScripts(mine, common, structuredClone(mine)).script).toEqual(common);
+      }),
+      RUNS,
+    );
+  });
+});
