@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import type { HandsFree, RehearsalMode } from '../../core/rehearsal/playbackState';
 import type { SceneScope } from '../../core/rehearsal/runningOrder';
 import { setPreference, setProjectPreference, usePreference, useProjectPreference } from '../store/preferences';
+import { useEagerValue } from './useEagerValue';
 
 export interface StageOptions {
   mode: RehearsalMode;
@@ -35,12 +36,13 @@ const DEFAULTS: StageOptions = {
 
 /** How this device rehearses one project. */
 export const useStageOptions = (projectId: string): [StageOptions, ChangeOptions] => {
-  const stored = useProjectPreference(projectId, OPTIONS_KEY, DEFAULTS);
-  const options = useMemo(() => ({ ...DEFAULTS, ...stored }), [stored]);
-  const changeOptions = useCallback<ChangeOptions>(
-    (change) => setProjectPreference(projectId, OPTIONS_KEY, { ...options, ...change }),
-    [projectId, options],
+  const save = useCallback(
+    (changed: StageOptions) => setProjectPreference(projectId, OPTIONS_KEY, changed),
+    [projectId],
   );
+  const [stored, store] = useEagerValue(useProjectPreference(projectId, OPTIONS_KEY, DEFAULTS), save);
+  const options = useMemo(() => ({ ...DEFAULTS, ...stored }), [stored]);
+  const changeOptions = useCallback<ChangeOptions>((change) => store({ ...options, ...change }), [store, options]);
   return [options, changeOptions];
 };
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HandsFree } from '../../../core/rehearsal/playbackState';
 import { askForMicrophone } from '../../device/microphone/permission';
+import { useEagerValue } from '../../hooks/useEagerValue';
 import { setTextScale, useTextScale, type ChangeOptions, type StageOptions } from '../../hooks/useStageOptions';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
@@ -23,7 +24,7 @@ const HANDS_FREE = ['off', 'pause', 'listen'] as const;
 
 export const OptionsSheet = ({ options, onChange, onVoices, onClose }: Props) => {
   const { t } = useTranslation();
-  const scale = useTextScale();
+  const [scale, changeScale] = useEagerValue(useTextScale(), setTextScale);
   const [isDenied, setIsDenied] = useState(false);
 
   const handleHandsFree = async (handsFree: HandsFree): Promise<void> => {
@@ -93,7 +94,7 @@ export const OptionsSheet = ({ options, onChange, onVoices, onClose }: Props) =>
         min={0.7}
         max={2}
         format={(share) => t('rehearsal.percent', { share })}
-        onChange={setTextScale}
+        onChange={changeScale}
       />
     </Sheet>
   );

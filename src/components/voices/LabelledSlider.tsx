@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../kit/AppText';
 import { Slider } from '../kit/Slider';
@@ -17,32 +16,24 @@ interface Props {
 const STEP = 0.05;
 
 export const LabelledSlider = ({ label, accessibilityLabel, value, min, max, format, onChange }: Props) => {
-  // The thumb follows the finger while the value is still being stored.
-  const [unsaved, setUnsaved] = useState<number | null>(null);
-  const shown = unsaved ?? value;
-
-  const handleChange = async (moved: number): Promise<void> => {
-    const rounded = Number(moved.toFixed(2));
-    setUnsaved(rounded);
-    await runHandler(() => onChange(rounded));
-    setUnsaved((latest) => (latest === rounded ? null : latest));
-  };
+  // A phone's slider reports single-precision numbers, such as 1.2000000476.
+  const handleChange = (moved: number): void => void runHandler(() => onChange(Number(moved.toFixed(2))));
 
   return (
     <View>
       <View style={styles.head}>
         <AppText variant="label">{label}</AppText>
         <AppText variant="label" hue="berry">
-          {format(shown)}
+          {format(value)}
         </AppText>
       </View>
       <Slider
         label={accessibilityLabel ?? label}
-        value={shown}
+        value={value}
         min={min}
         max={max}
         step={STEP}
-        onChange={(moved) => void handleChange(moved)}
+        onChange={handleChange}
       />
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { VoiceSetting } from '../../../core/contract/projects';
 import { deliveryOf, type VoiceChoice } from '../../../core/rehearsal/voices';
 import type { Character } from '../../../core/script/script';
+import { useEagerValue } from '../../hooks/useEagerValue';
 import { setVoice } from '../../store/personal';
 import { characterHue, space } from '../../theme/tokens';
 import { AppText } from '../kit/AppText';
@@ -35,11 +36,14 @@ const Row = ({ projectId, character, castIndex, choice, saved, isPlaying, hasFai
   const [isPicking, setIsPicking] = useState(false);
   const { name } = character;
   const { voices, pitch, rate } = deliveryOf(choice, castIndex);
-  const setting = saved ?? { characterId: character.id, voiceId: null, pitch, rate };
+  const [setting, save] = useEagerValue<VoiceSetting>(
+    saved ?? { characterId: character.id, voiceId: null, pitch, rate },
+    (changed) => setVoice(projectId, changed),
+  );
   const picked = choice.matching.find(({ id }) => id === setting.voiceId);
   const automatic = voices[0] ? t('voices.automaticVoice', { name: voices[0].name }) : t('voices.automatic');
 
-  const change = (part: Partial<VoiceSetting>): Promise<void> => setVoice(projectId, { ...setting, ...part });
+  const change = (part: Partial<VoiceSetting>): Promise<void> => save({ ...setting, ...part });
   const format = (value: number): string => t('voices.factor', { value });
 
   return (
