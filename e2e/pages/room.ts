@@ -1,0 +1,78 @@
+import { expect, type Page } from '@playwright/test';
+import type { DeviceOptions } from '../support/device';
+import { LIGHTHOUSE } from '../support/plays';
+import { createAccount, field, signUpWithTrial } from './account';
+import { button, importPlay } from './importing';
+import { recordTake } from './rehearsal';
+
+type NewDevice = (options?: DeviceOptions) => Promise<Page>;
+
+export const TITLE = 'The Lighthouse';
+
+/** Screens further down the stack stay in the page, hidden. */
+export const shown = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true });
+
+export const goBack = (page: Page): Promise<void> => button(page, 'Back').click();
+
+export const answer = (page: Page, label: string): Promise<void> =>
+  page.getByRole('dialog').last().getByRole('button', { name: label, exact: true }).click();
+
+/** On Share. */
+export const roomCode = (page: Page) => page.getByTestId('room-code');
+
+/** From Projects, signed out, to the Overview of a shared play. */
+export const openRoom = async (owner: Page, play = LIGHTHOUSE): Promise<{ code: string; username: string }> => {
+  const username = await signUpWithTrial(owner, 'Dana');
+  await importPlay(owner, play, `${TITLE}.txt`);
+  await button(owner, 'Share').click();
+  const code = await roomCode(owner).innerText();
+  await goBack(owner);
+  return { code, username };
+};
+
+/** On Join. */
+export const sendCode = async (page: Page, code: string): Promise<void> => {
+  await field(page, 'Room code').fill(code);
+  await button(page, 'Join').click();
+};
+
+/** From the Role Picker to Overview. */
+export const claim = async (page: Page, ...roles: string[]): Promise<void> => {
+  for (const name of roles) {
+    await page.getByRole('checkbox', { name }).click();
+    await expect(page.getByRole('checkbox', { name })).toBeChecked();
+  }
+  await button(page, 'Done').click();
+  await expect(button(page, 'Rehearse')).toBeVisible();
+};
+
+/** A newcomer follows the invitation on a phone of their own, and ends on Overview with a role. */
+export const joinAs = async (
+  newDevice: NewDevice,
+  code: string,
+  name: string,
+  role: string,
+): Promise<{ page: Page; username: string }> => {
+  const page = await newDevice({ path: `/join/${code}` });
+  const username = await createAccount(page, name);
+  await claim(page, role);
+  return { page, username };
+};
+
+export const showView = (page: Page, name: 'By scene' | 'My takes' | 'Progress'): Promise<void> =>
+  page.getByRole('radio', { name }).click();
+
+/** On Recordings and back there: records the first missing line. An answer is given where the app asks about sharing. */
+export const recordMissingLine = async (
+  page: Page,
+  sharing?: 'Share with team' | 'Keep on this device',
+): Promise<void> => {
+  await button(page, /^Record my missing lines/).click();
+  await recordTake(page);
+  await button(page, 'Save and go on').click();
+  if (sharing) {
+    await answer(page, sharing);
+  }
+  await expect(shown(page, /^Line 2 of/)).toBeVisible();
+  await goBack(page);
+};

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Recordings } from '../../hooks/useRecordings';
+import { AppText } from '../kit/AppText';
+import { Button } from '../kit/Button';
+import { EmptyState } from '../kit/EmptyState';
+import { ShareTakesSwitch } from '../recording/ShareTakesSwitch';
+import { TakeList } from './TakeList';
+
+interface Props {
+  recordings: Recordings;
+  children: ReactNode;
+}
+
+/** My own takes through the whole play, and whether they are shared. */
+export const MyTakes = ({ recordings, children }: Props) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { project, content, recordedLines } = recordings;
+  const hasRole = content.myCharacterIds.length > 0;
+  const lines = recordedLines
+    .map(({ line, takes }) => ({ line, takes: takes.filter((take) => take.isMine) }))
+    .filter(({ takes }) => takes.length > 0);
+  const localCount = content.takes.filter((take) => take.syncState === 'local').length;
+
+  const empty = (
+    <EmptyState
+      icon="microphone-outline"
+      title={t('recordings.noneMine')}
+      message={t(hasRole ? 'recordings.noneMineHint' : 'recordings.noRoleHint')}
+    >
+      {!hasRole && (
+        <Button
+          hue="navy"
+          label={t('roles.title')}
+          onPress={() => navigation.navigate('RolePicker', { projectId: project.id })}
+        />
+      )}
+    </EmptyState>
+  );
+
+  return (
+    <TakeList lines={lines} recordings={recordings} empty={empty}>
+      {children}
+      <ShareTakesSwitch project={project} />
+      {!project.sharesTakes && localCount > 0 && (
+        <AppText variant="hint" isCentered>
+          {t('recordings.shareEarlier', { count: localCount })}
+        </AppText>
+      )}
+    </TakeList>
+  );
+};

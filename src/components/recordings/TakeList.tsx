@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { characterById, speakerNames } from '../../../core/script/selectors';
+import type { RecordedLine, Recordings } from '../../hooks/useRecordings';
+import { characterHue, space } from '../../theme/tokens';
+import { AppText } from '../kit/AppText';
+import { Panel } from '../kit/Panel';
+import { TakeRow } from './TakeRow';
+
+interface Props {
+  lines: RecordedLine[];
+  recordings: Recordings;
+  empty: ReactElement;
+  /** Scrolls away above the lines. */
+  children: ReactNode;
+}
+
+const SHOWN_ROWS_OF_TEXT = 3;
+/** In screens. Every finished download draws the list again, so little is kept beyond what shows. */
+const WINDOW_SIZE = 5;
+
+/** Lines, each with its takes. */
+export const TakeList = ({ lines, recordings, empty, children }: Props) => {
+  const { t } = useTranslation();
+  const { script } = recordings.content;
+
+  const renderLine = ({ item: { line, takes } }: { item: RecordedLine }) => (
+    <Panel style={styles.line}>
+      <View>
+        <AppText variant="label" isUserText hue={characterHue(characterById(script, line.characterIds[0])?.color)}>
+          {speakerNames(script, line).join(t('common.listSeparator'))}
+        </AppText>
+        <AppText variant="reading" isUserText numberOfLines={SHOWN_ROWS_OF_TEXT}>
+          {line.text}
+        </AppText>
+      </View>
+      {takes.map((take) => (
+        <TakeRow key={take.id} take={take} recordings={recordings} />
+      ))}
+    </Panel>
+  );
+
+  return (
+    <FlatList
+      data={lines}
+      keyExtractor={({ line }) => line.id}
+      renderItem={renderLine}
+      windowSize={WINDOW_SIZE}
+      ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      ListEmptyComponent={empty}
+      contentContainerStyle={styles.list}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { gap: space.md, paddingBottom: space.lg },
+  header: { gap: space.sm },
+  line: { gap: space.sm, padding: space.md },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sceneSpans } from '../../../core/rehearsal/runningOrder';
+import { positionOf } from '../../../core/script/lists';
+import type { Line, Script } from '../../../core/script/script';
+import { linesOfScene, sceneById } from '../../../core/script/selectors';
+import { space } from '../../theme/tokens';
+import { IconButton } from '../kit/IconButton';
+import { PickerSheet } from '../kit/Picker';
+import { LineProgress } from '../rehearsal/LineProgress';
+import { Selector } from '../rehearsal/Selector';
+import { startScene } from './startScene';
+
+interface Props {
+  projectId: string;
+  script: Script;
+  line: Line;
+}
+
+export const LiveHeader = ({ projectId, script, line }: Props) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const title = sceneById(script, line.sceneId)?.title ?? '';
+  const lines = linesOfScene(script, line.sceneId);
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
+        <Selector
+          hue="violet"
+          value={title}
+          label={t('rehearsal.sceneButton', { title })}
+          onPress={() => setIsChoosing(true)}
+        />
+      </View>
+      <LineProgress number={positionOf(lines, line.id) + 1} total={lines.length} />
+      {isChoosing && (
+        <PickerSheet
+          label={t('together.chooseScene')}
+          options={sceneSpans(script).map(({ scene }) => ({ value: scene.id, label: scene.title }))}
+          value={line.sceneId}
+          onChange={(sceneId) => startScene(projectId, script, sceneId)}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ header: { gap: space.sm, paddingTop: space.sm }, row: { flexDirection: 'row' } });

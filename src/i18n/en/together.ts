@@ -1,0 +1,20 @@
+export const together = {
+  title: 'Rehearse together',
+  chooseScene: 'Start a scene',
+  chooseHint:
+    'Everyone in the room can join, and every phone shows the same line. Roles whose actors are absent are played on your phone. No live audio is sent, so meet in person or on a call.',
+  nextScene: 'Next scene: {{title}}',
+  ended: 'End of the scene',
+  present: 'Here: {{names}}',
+  offline: 'Rehearsing together needs a connection',
+  offlineHint: 'The app keeps trying, and goes on by itself once it is connected.',
+  alone: 'Rehearse on my own',
+  reconnecting: 'Connection lost. You rejoin at the right line as soon as it is back.',
+  catchingUp: 'Fetching the latest script',
+  notShared: 'This project is not shared',
+  waitingFor: 'Waiting for {{names}}',
+  playedOn: 'Played on {{name}}’s phone',
+  held: 'Start when everyone is here',
+  soundOn: 'Turn sound on',
+  soundOff: 'Turn sound off',
+};

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { missingLines } from '../../core/rooms/coverage';
+import { Button } from '../components/kit/Button';
+import { Chip, ChipRow } from '../components/kit/Chip';
+import { ProjectGate, type OpenProject } from '../components/kit/ProjectGate';
+import { Screen } from '../components/kit/Screen';
+import { SyncNotices } from '../components/projects/SyncNotices';
+import { CoverageList } from '../components/recordings/CoverageList';
+import { MyTakes } from '../components/recordings/MyTakes';
+import { SceneTakes } from '../components/recordings/SceneTakes';
+import { FailedUploadsNotice } from '../components/room/FailedUploadsNotice';
+import { LapseNotice } from '../components/room/LapseNotice';
+import { useRecordings } from '../hooks/useRecordings';
+import type { ScreenProps } from '../navigation/routes';
+
+const VIEWS = { owner: ['scene', 'mine', 'coverage'], member: ['scene', 'mine'] } as const;
+
+const RecordingsOfProject = ({ project, content, sceneId }: OpenProject & { sceneId?: string }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const recordings = useRecordings(project, content);
+  const [view, setView] = useState<(typeof VIEWS.owner)[number]>('scene');
+  const { script, takes, myCharacterIds } = content;
+  const lineIds = useMemo(
+    () =>
+      missingLines(
+        script,
+        takes.filter((take) => take.isMine),
+        myCharacterIds,
+      ).map((line) => line.id),
+    [script, takes, myCharacterIds],
+  );
+
+  const header = (
+    <>
+      <ChipRow>
+        {VIEWS[project.role].map((name) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={t(`recordings.views.${name}`)}
+            isSelected={name === view}
+            onPress={() => setView(name)}
+          />
+        ))}
+      </ChipRow>
+      {project.isOnAccount && <SyncNotices projectId={project.id} />}
+      <LapseNotice project={project} />
+      <FailedUploadsNotice projectId={project.id} />
+    </>
+  );
+
+  const footer = lineIds.length > 0 && (
+    <Button
+      hue="berry"
+      icon="microphone-outline"
+      label={t('recordings.recordMissing', { number: lineIds.length })}
+      onPress={() => navigation.navigate('Record', { projectId: project.id, lineIds })}
+    />
+  );
+
+  return (
+    <Screen title={t('recordings.title')} isScrolling={false} footer={footer}>
+      {view === 'scene' && (
+        <SceneTakes recordings={recordings} firstSceneId={sceneId}>
+          {header}
+        </SceneTakes>
+      )}
+      {view === 'mine' && <MyTakes recordings={recordings}>{header}</MyTakes>}
+      {view === 'coverage' && <CoverageList content={content}>{header}</CoverageList>}
+    </Screen>
+  );
+};
+
+export const RecordingsScreen = ({ route: { params } }: ScreenProps<'Recordings'>) => (
+  <ProjectGate projectId={params.projectId}>
+    {(open) => <RecordingsOfProject {...open} sceneId={params.sceneId} />}
+  </ProjectGate>
+);

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { Character } from '../../core/script/script';
+import { lineCounts } from '../../core/script/selectors';
+import { AppText } from '../components/kit/AppText';
+import { Button } from '../components/kit/Button';
+import { EmptyState } from '../components/kit/EmptyState';
+import { ProjectGate, type OpenProject } from '../components/kit/ProjectGate';
+import { Screen } from '../components/kit/Screen';
+import { CheckRow } from '../components/kit/ToggleRow';
+import { LapseNotice } from '../components/room/LapseNotice';
+import { useMembers } from '../hooks/useMembers';
+import { useRoleChoice } from '../hooks/useRoleChoice';
+import type { ScreenProps } from '../navigation/routes';
+import { space } from '../theme/tokens';
+
+const RolePicker = ({ project, content }: OpenProject) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [myIds, choose] = useRoleChoice(project.id, content.myCharacterIds);
+  const others = useMembers(content).filter((member) => !member.isMe);
+  const counts = lineCounts(content.script);
+  const countOf = ({ id }: Character): number => counts.get(id) ?? 0;
+  const cast = content.script.characters
+    .filter((character) => !character.isEveryone)
+    .sort((a, b) => countOf(b) - countOf(a));
+
+  const describe = (character: Character, isMine: boolean): string => {
+    const lines = t('common.lines', { count: countOf(character) });
+    const claimants = others.filter((member) => member.characterIds.includes(character.id));
+    if (claimants.length > 0) {
+      const names = claimants.map((member) => member.displayName).join(t('common.listSeparator'));
+      return t(isMine ? 'roles.mineWith' : 'roles.claimed', { lines, names });
+    }
+    return project.shared ? t(isMine ? 'roles.mine' : 'roles.free', { lines }) : lines;
+  };
+
+  const renderRole = ({ item }: { item: Character }) => {
+    const isMine = myIds.includes(item.id);
+    return (
+      <CheckRow
+        label={item.name}
+        detail={describe(item, isMine)}
+        isOn={isMine}
+        onChange={(isOn) => choose(item.id, isOn)}
+      />
+    );
+  };
+
+  const header = (
+    <View style={styles.list}>
+      <LapseNotice project={project} />
+      <AppText variant="cardTitle" isCentered isUserText>
+        {project.title}
+      </AppText>
+      <AppText variant="hint" isCentered>
+        {t(project.shared ? 'roles.hintShared' : 'roles.hint')}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('roles.title')}
+      isScrolling={false}
+      isNarrow
+      footer={<Button icon="check" label={t('common.done')} onPress={() => navigation.goBack()} />}
+    >
+      <FlatList
+        data={cast}
+        renderItem={renderRole}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<EmptyState icon="drama-masks" title={t('roles.empty')} message={t('roles.emptyHint')} />}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+};
+
+export const RolePickerScreen = ({ route }: ScreenProps<'RolePicker'>) => (
+  <ProjectGate projectId={route.params.projectId}>{(open) => <RolePicker {...open} />}</ProjectGate>
+);
+
+const styles = StyleSheet.create({ list: { gap: space.sm, paddingBottom: space.sm } });
