@@ -16,10 +16,10 @@ export interface Backend {
 }
 
 /** The real server, as `npm start` runs it, on a free port and an empty data folder. */
-export const startBackend = async (settings: Record<string, string> = {}): Promise<Backend> => {
+export const startBackend = async (settings: Record<string, string> = {}, bin = BIN): Promise<Backend> => {
   const dataDir = mkdtempSync(join(tmpdir(), 'rehearsal-e2e-'));
   const env = { ...process.env, HOST: '127.0.0.1', PORT: '0', DATA_DIR: dataDir, ...settings };
-  const server = spawn(process.execPath, [BIN, 'serve'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const server = spawn(process.execPath, [bin, 'serve'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(server, 'exit');
   const url = await new Promise<string>((resolve, reject) => {
     server.stdout.on('data', (printed: Buffer) => {
@@ -32,7 +32,7 @@ export const startBackend = async (settings: Record<string, string> = {}): Promi
   });
   return {
     url,
-    command: async (...args) => (await promisify(execFile)(process.execPath, [BIN, ...args], { env })).stdout,
+    command: async (...args) => (await promisify(execFile)(process.execPath, [bin, ...args], { env })).stdout,
     stop: async () => {
       server.kill();
       await exited;
