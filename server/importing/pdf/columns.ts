@@ -1,5 +1,5 @@
-import { Tally } from '../measures';
-import { groupIntoLines, type Phrase } from './phrases';
+import { quantile, Tally } from '../measures';
+import { groupIntoLines, mirrored, type Phrase } from './phrases';
 
 /** A stretch of a page that reads from top to bottom. */
 export interface Block {
@@ -178,6 +178,21 @@ const cut = (block: Block, bounds: Bounds): Block[] => {
   return best.blocks;
 };
 
+const usualStartOf = (phrases: Phrase[]): number =>
+  quantile(
+    phrases.map((phrase) => phrase.start),
+    0.5,
+  );
+
 /** A page's blocks in reading order. */
-export const findBlocks = (phrases: Phrase[], pageWidth: number): Block[] =>
-  cut({ phrases, column: '' }, { start: 0, end: pageWidth });
+export const findBlocks = (phrases: Phrase[], pageWidth: number, isRightToLeft: boolean): Block[] => {
+  const bounds = { start: 0, end: pageWidth };
+  // Word processors fill columns from the left, even with Arabic, unless the section itself is set right to left.
+  const isFilledFromLeft =
+    isRightToLeft && usualStartOf(phrases.slice(0, 9)) - usualStartOf(phrases.slice(-5)) > pageWidth / 5;
+  if (!isFilledFromLeft) {
+    return cut({ phrases, column: '' }, bounds);
+  }
+  const blocks = cut({ phrases: mirrored(phrases, pageWidth), column: '' }, bounds);
+  return blocks.map((block) => ({ ...block, phrases: mirrored(block.phrases, pageWidth) }));
+};

@@ -46,7 +46,10 @@ const BY_NAME: Record<string, Operator> = {
   transform: (pen, operands) => {
     pen.state.transform = pdfjs.Util.transform(pen.state.transform, toMatrix(operands));
   },
-  beginText: (pen) => pen.startLine(IDENTITY),
+  beginText: (pen) => {
+    pen.trail.cut();
+    pen.startLine(IDENTITY);
+  },
   setTextMatrix: (pen, operands) => pen.startLine(toMatrix(operands)),
   moveText: (pen, [x, y]) => pen.moveLine(Number(x), Number(y)),
   setLeadingMoveText: (pen, [x, y]) => {

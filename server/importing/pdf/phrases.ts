@@ -50,6 +50,9 @@ const raiseDropCap = (glyph: Glyph, next: Glyph | undefined): Glyph => {
   return isBeside ? { ...glyph, y: next.y, size: next.size, width: next.x - glyph.x } : glyph;
 };
 
+export const mirrored = (phrases: Phrase[], pageWidth: number): Phrase[] =>
+  phrases.map((phrase) => ({ ...phrase, start: pageWidth - phrase.end, end: pageWidth - phrase.start }));
+
 /** In the order of printing. Edges are mirrored on a right-to-left page, so that later steps need not care. */
 export const findPhrases = (page: UprightPage, isRightToLeft: boolean): Phrase[] => {
   const phrases: Phrase[] = [];
@@ -76,9 +79,7 @@ export const findPhrases = (page: UprightPage, isRightToLeft: boolean): Phrase[]
   }
   const isCjkPage = page.glyphs.filter((glyph) => glyph.kind === 'cjk').length > page.glyphs.length / 5;
   const kept = phrases.filter((each) => !isRuby(each, page.bodySize, isCjkPage));
-  return isRightToLeft
-    ? kept.map((each) => ({ ...each, start: page.width - each.end, end: page.width - each.start }))
-    : kept;
+  return isRightToLeft ? mirrored(kept, page.width) : kept;
 };
 
 /** Top to bottom, each line's phrases in reading order. */

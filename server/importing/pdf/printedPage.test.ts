@@ -22,6 +22,13 @@ describe('words', () => {
     expect(await rowsOf(content)).toEqual(['MARA\tIs it lit?', 'It went out long ago']);
   });
 
+  it('are parted by a tab where a long name all but reaches the speech', async () => {
+    const content = ['PIP', 'OTTO', 'KEEPER'].map(
+      (name, i) => textAt(60, 80 + 12 * i, name) + textAt(96.3, 80 + 12 * i, 'Yes.'),
+    );
+    expect(await rowsOf(content.join(''))).toEqual(['PIP\tYes.', 'OTTO\tYes.', 'KEEPER\tYes.']);
+  });
+
   it('take the accents that are printed over their letters', async () => {
     expect(await rowsOf(shown('[(caf\\264) 390 (e noir)] TJ'))).toEqual(['café noir']);
   });

@@ -9,7 +9,7 @@ import type { PageInk } from './pageInk';
 import { findPhrases, groupIntoLines, type Phrase } from './phrases';
 import { runsRightToLeft, toReadingOrder, unmirrorBrackets } from './readingOrder';
 import { turnUpright } from './uprightPage';
-import { spaceOut } from './wordGaps';
+import { spaceOut, spacingOf, type Spacing } from './wordGaps';
 
 /** A row as it stands on its page, in points from the side where reading starts. */
 export interface PrintedRow extends StyledText {
@@ -28,17 +28,13 @@ export interface PrintedPage {
   rows: PrintedRow[];
 }
 
-/** Pages print their spaces as glyphs, or leave them as gaps; a stray few don't count. */
-const MIN_SPACE_GLYPH_SHARE = 0.08;
-
-interface Printing {
+interface Printing extends Spacing {
   isRightToLeft: boolean;
-  printsSpaces: boolean;
 }
 
-const readPhrases = (phrases: Phrase[], { isRightToLeft, printsSpaces }: Printing): Glyph[] => {
+const readPhrases = (phrases: Phrase[], printing: Printing): Glyph[] => {
   const glyphs = phrases.length === 1 ? phrases[0].glyphs : phrases.flatMap((phrase) => phrase.glyphs);
-  return toReadingOrder(spaceOut(glyphs, printsSpaces), isRightToLeft);
+  return toReadingOrder(spaceOut(glyphs, printing), printing.isRightToLeft);
 };
 
 const readLine = (line: Phrase[], printing: Printing): Glyph[] => {
@@ -63,12 +59,13 @@ export const toPrintedPage = (ink: PageInk, view: Box, number: number): PrintedP
   const page = turnUpright(ink.glyphs, view);
   const glyphs = settleUnreadable(attachMarks(page.glyphs));
   const isRightToLeft = runsRightToLeft(glyphs);
-  const printsSpaces = glyphs.filter((glyph) => glyph.kind === 'space').length > MIN_SPACE_GLYPH_SHARE * glyphs.length;
-  const lines = findBlocks(findPhrases({ ...page, glyphs }, isRightToLeft), page.width).flatMap(({ phrases, column }) =>
-    groupIntoLines(gatherLabelCells(phrases)).map((line) => ({
+  const phrases = findPhrases({ ...page, glyphs }, isRightToLeft);
+  const printing = { ...spacingOf(glyphs, isRightToLeft ? [] : phrases), isRightToLeft };
+  const lines = findBlocks(phrases, page.width, isRightToLeft).flatMap((block) =>
+    groupIntoLines(gatherLabelCells(block.phrases)).map((line) => ({
       line,
-      column,
-      ordered: readLine(line, { isRightToLeft, printsSpaces }),
+      column: block.column,
+      ordered: readLine(line, printing),
     })),
   );
   unmirrorBrackets(lines.map(({ ordered }) => ordered));

@@ -1,5 +1,6 @@
-import { quantile } from '../measures';
+import { quantile, roundTo, Tally } from '../measures';
 import { rightOf, SPACE, TAB, type Glyph } from './glyph';
+import type { Phrase } from './phrases';
 
 const MIN_LETTER_SPACING_EMS = 0.05;
 const MAX_LETTER_SPACING_EMS = 0.45;
@@ -10,6 +11,19 @@ const MIN_TAB_EMS = 1.25;
 const MIN_TAB_TO_SPACE = 1.8;
 const MAX_USUAL_GAP_EMS = 2;
 
+/** A stray few space glyphs don't count. */
+const MIN_SPACE_GLYPH_SHARE = 0.08;
+const MIN_TAB_STOP_GAP_EMS = 0.01;
+const MIN_TAB_STOP_USES = 2;
+
+/** How a page sets its words apart. */
+export interface Spacing {
+  /** Its spaces are glyphs, and not mere gaps. */
+  printsSpaces: boolean;
+  /** Where text goes on after a wide gap, again and again. */
+  tabStops: Set<number>;
+}
+
 /** A glyph with the gap before it. */
 interface Step {
   glyph: Glyph;
@@ -17,6 +31,17 @@ interface Step {
   hasSpaceGlyph: boolean;
   isWordGap: boolean;
 }
+
+const toStop = (x: number): number => roundTo(x, 10);
+
+export const spacingOf = (glyphs: Glyph[], phrases: Phrase[]): Spacing => {
+  const stops = new Tally<number>();
+  phrases.filter((phrase, i) => phrase.y === phrases[i - 1]?.y).forEach((phrase) => stops.add(toStop(phrase.start)));
+  return {
+    printsSpaces: glyphs.filter((glyph) => glyph.kind === 'space').length > MIN_SPACE_GLYPH_SHARE * glyphs.length,
+    tabStops: new Set([...stops.weights].filter(([, uses]) => uses >= MIN_TAB_STOP_USES).map(([x]) => x)),
+  };
+};
 
 const byPlace = (one: Glyph, other: Glyph): number => one.x - other.x;
 
@@ -83,16 +108,22 @@ const usualGapOf = (steps: Step[]): number => {
   return gaps.length > 1 ? Math.min(quantile(gaps, 0.3), MAX_USUAL_GAP_EMS) : 0;
 };
 
+/** A long name may leave next to no gap before the tab stop where its speech starts. */
+const isAtTabStop = ({ glyph, ems, hasSpaceGlyph }: Step, { tabStops }: Spacing): boolean =>
+  !hasSpaceGlyph && ems > MIN_TAB_STOP_GAP_EMS && tabStops.has(toStop(glyph.x));
+
 /** A line's glyphs from left to right, with one space or tab in each gap between words. */
-export const spaceOut = (glyphs: Glyph[], printsSpaces: boolean): Glyph[] => {
+export const spaceOut = (glyphs: Glyph[], spacing: Spacing): Glyph[] => {
   const steps = measureSteps(glyphs);
-  closeLetterSpacing(steps, printsSpaces ? 1 : 3);
+  closeLetterSpacing(steps, spacing.printsSpaces ? 1 : 3);
   const spaced: Glyph[] = [];
   let usualGap: number | undefined;
   for (const step of steps) {
-    if (step.isWordGap) {
-      const isTab = isWide(step, printsSpaces) && step.ems > MIN_TAB_TO_SPACE * (usualGap ??= usualGapOf(steps));
-      spaced.push(isTab ? TAB : SPACE);
+    const isWideGap = step.isWordGap && isWide(step, spacing.printsSpaces);
+    if (isAtTabStop(step, spacing) || (isWideGap && step.ems > MIN_TAB_TO_SPACE * (usualGap ??= usualGapOf(steps)))) {
+      spaced.push(TAB);
+    } else if (step.isWordGap) {
+      spaced.push(SPACE);
     }
     spaced.push(step.glyph);
   }
