@@ -1,0 +1,60 @@
+import { nameKey } from '../names';
+import { CONJUNCTIONS, wordSet } from '../profile/keywords';
+
+const ARTICLES = wordSet('the le la l les der die das el los las il lo de het');
+const JOINING_SIGN = /\s*[&+/,、，・،]\s*|\s+-\s+/;
+const UNSPACED_CONJUNCTION = /(?<=.)[と和与與及](?=.)| و(?=\S)/;
+
+export const nameWords = (name: string): string[] =>
+  name
+    .split(/[\s.'’-]+/)
+    .filter(Boolean)
+    .map(nameKey);
+
+/** The names in `Tom & Sue`, `Tom, Sue and Ann` or `N1,2`; a plain name gives itself. */
+export const jointParts = (label: string): string[] => {
+  const parts = label.split(JOINING_SIGN).flatMap((piece) => {
+    const words = piece.split(' ');
+    const place = words.findIndex((word, index) => index > 0 && CONJUNCTIONS.has(nameKey(word)) && !word.endsWith('.'));
+    return place > 0 && (place < words.length - 1 || piece !== label)
+      ? [words.slice(0, place).join(' '), words.slice(place + 1).join(' ')]
+      : piece.replace(/^(?:and|und|et) /i, '').split(UNSPACED_CONJUNCTION);
+  });
+  const names = parts.map((part) => part.replace(/\.$/, '')).filter(Boolean);
+  const stem = /^(\D+)\d+$/.exec(names[0] ?? '')?.[1] ?? '';
+  return names.length > 1 ? names.map((name) => (/^\d+$/.test(name) ? stem + name : name)) : [label];
+};
+
+/** Whether one slip of the fingers, a letter changed, added, dropped or swapped, turns one key into the other. */
+export const isOneSlipApart = (a: string, b: string): boolean => {
+  if (a === b || Math.abs(a.length - b.length) > 1) {
+    return false;
+  }
+  let start = 0;
+  while (a[start] === b[start]) {
+    start++;
+  }
+  const [restA, restB] = [a.slice(start + 1), b.slice(start + 1)];
+  const isSwap = a[start] === b[start + 1] && a[start + 1] === b[start] && restA.slice(1) === restB.slice(1);
+  return restA === restB || restA === b.slice(start) || restB === a.slice(start) || isSwap;
+};
+
+/** `Mrs. W.` for `Mrs. Watmuff`: word for word, each the start of the other's. Numbers and `Mr`/`Mrs` are never cut short. */
+export const abbreviates = (short: string[], long: string[]): boolean =>
+  short.length === long.length &&
+  short.every((word, index) => {
+    const full = long[index];
+    return (
+      word === full ||
+      (full.startsWith(word) &&
+        !/\d|^[ivx]+$/.test(full) &&
+        (index === short.length - 1 || full.length - word.length > 1))
+    );
+  });
+
+export const withoutArticle = (words: string[]): string[] =>
+  words.length > 1 && ARTICLES.has(words[0]) ? words.slice(1) : words;
+
+/** Whether all the words of `some` are in `all`, as `Lopakhin` is in `Ermolai Lopakhin`. */
+export const isAmong = (some: string[], all: string[]): boolean =>
+  some.length < all.length && some.every((word) => all.includes(word));

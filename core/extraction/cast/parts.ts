@@ -1,0 +1,73 @@
+import { addTo, memoize } from '../counting';
+import { nameKey } from '../names';
+import { jointParts } from './likeness';
+
+/** One printed label, in the order of the script. */
+export interface LabelUse {
+  name: string;
+  /** A full stop follows the name, so it may be cut short. */
+  hasStop: boolean;
+  /** Nothing stands between this speech and the one before. */
+  isReply: boolean;
+}
+
+/** All the labels that fold to one key. */
+export interface Part {
+  key: string;
+  spellings: Map<string, number>;
+  count: number;
+  stops: number;
+  /** Its first use, counted in speeches. */
+  first: number;
+  /** How often it answers, or is answered by, each other key. */
+  exchanges: Map<string, number>;
+}
+
+export interface Parts {
+  byKey: Map<string, Part>;
+  /** The names in a label: several for a joint one. */
+  namesIn(label: string): string[];
+}
+
+/** A label is joint when its pieces speak alone elsewhere, since `Bread and Butter` may be one character. */
+const splitLabel = (label: string, isKnown: (name: string) => boolean, count: number): string[] => {
+  const pieces = jointParts(label);
+  const surname = pieces[pieces.length - 1].replace(/^.*\s/, '');
+  // `Mr and Mrs Hill`
+  const names = pieces.map((piece) =>
+    !isKnown(piece) && isKnown(`${piece} ${surname}`) ? `${piece} ${surname}` : piece,
+  );
+  const known = names.filter(isKnown).length;
+  const isList = /[,、，/-]/.test(label) || !label.includes(' ');
+  return names.length > 1 && (known >= (isList ? 2 : 1) || (/[&+]/.test(label) && count < 4)) ? names : [label];
+};
+
+export const gatherParts = (uses: LabelUse[]): Parts => {
+  const keyOf = memoize(nameKey);
+  const counts = new Map<string, number>();
+  uses.forEach(({ name }) => addTo(counts, keyOf(name)));
+  const namesIn = memoize((label: string) =>
+    splitLabel(label, (name) => counts.has(keyOf(name)), counts.get(keyOf(label)) ?? 0),
+  );
+
+  const byKey = new Map<string, Part>();
+  let before: Part[] = [];
+  uses.forEach(({ name: label, hasStop, isReply }, first) => {
+    const parts = namesIn(label).map((name) => {
+      const key = keyOf(name);
+      const part = byKey.get(key) ?? { key, spellings: new Map(), count: 0, stops: 0, first, exchanges: new Map() };
+      byKey.set(key, part);
+      addTo(part.spellings, name);
+      part.count++;
+      part.stops += hasStop ? 1 : 0;
+      return part;
+    });
+    const [one, other] = parts.length > 1 ? parts : isReply && before.length === 1 ? [parts[0], before[0]] : [];
+    if (one && one !== other) {
+      addTo(one.exchanges, other.key);
+      addTo(other.exchanges, one.key);
+    }
+    before = parts;
+  });
+  return { byKey, namesIn };
+};

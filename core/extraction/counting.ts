@@ -1,0 +1,51 @@
+/** How many of the rising `edges` the value reaches. */
+export const bucket = (value: number, edges: number[]): number => {
+  let index = 0;
+  while (index < edges.length && value >= edges[index]) {
+    index++;
+  }
+  return index;
+};
+
+export const percentile = (values: number[], share: number): number =>
+  Float64Array.from(values).sort()[Math.floor((values.length - 1) * share)] ?? 0;
+
+export const addTo = <K>(counts: Map<K, number>, key: K, amount = 1): void => {
+  counts.set(key, (counts.get(key) ?? 0) + amount);
+};
+
+export const pushTo = <K, V>(groups: Map<K, V[]>, key: K, value: V): void => {
+  const group = groups.get(key);
+  if (group) {
+    group.push(value);
+  } else {
+    groups.set(key, [value]);
+  }
+};
+
+/** The key with the highest count; the earliest wins a tie. */
+export const commonest = <K>(counts: Map<K, number>): K | undefined => {
+  let best: K | undefined;
+  let most = 0;
+  counts.forEach((count, key) => {
+    if (count > most) {
+      best = key;
+      most = count;
+    }
+  });
+  return best;
+};
+
+export const shareOf = <T>(items: T[], test: (item: T, index: number) => boolean): number =>
+  items.filter(test).length / Math.max(1, items.length);
+
+/** Remembers one answer for each key. */
+export const memoize = <K, V>(compute: (key: K) => V): ((key: K) => V) => {
+  const known = new Map<K, V>();
+  return (key) => {
+    if (!known.has(key)) {
+      known.set(key, compute(key));
+    }
+    return known.get(key) as V;
+  };
+};

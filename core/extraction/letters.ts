@@ -1,0 +1,45 @@
+/** Chinese and Japanese, which are printed twice as wide and without spaces. */
+export const WIDE_LETTERS = '\\u2e80-\\u9fff\\uf900-\\ufaff\\uff01-\\uff60';
+
+const WIDE_LETTER = new RegExp(`[${WIDE_LETTERS}]`);
+const SENTENCE_END = /[.!?…。！？؟।۔:;)\]）〕】」』"”»’]$/;
+const SPACED_OUT = /^(?:\p{L} {1,3}){2,}\p{L}(?!\p{L})/u;
+
+export const hasWideLetter = (text: string): boolean => WIDE_LETTER.test(text);
+
+export const hasLetter = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
+
+export const endsSentence = (text: string): boolean => SENTENCE_END.test(text.slice(-1));
+
+export const startsLower = (text: string): boolean => text.charAt(0) !== text.charAt(0).toUpperCase();
+
+export const startsUpper = (text: string): boolean => text.charAt(0) !== text.charAt(0).toLowerCase();
+
+export const isCapitals = (text: string): boolean =>
+  text !== text.toLowerCase() && text.replace('ß', 'SS') === text.toUpperCase();
+
+export const squeeze = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
+/** Undoes the spacing that stands for emphasis in typescripts: `L a d y  A n n e`. */
+export const closeUp = (text: string): string =>
+  text[1] === ' '
+    ? text.replace(SPACED_OUT, (run) => run.replace(/ (?! )/g, '').replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
+    : text;
+
+export const LETTER_CASES = ['capitals', 'title', 'sentence', 'lower', 'caseless', 'digits'] as const;
+
+export type LetterCase = (typeof LETTER_CASES)[number];
+
+export const letterCaseOf = (text: string): LetterCase => {
+  const lower = text.toLowerCase();
+  if (lower === text.toUpperCase()) {
+    return /\p{L}/u.test(text) ? 'caseless' : 'digits';
+  }
+  if (isCapitals(text)) {
+    return 'capitals';
+  }
+  if (startsLower(text) || lower === text) {
+    return 'lower';
+  }
+  return startsLower(text.slice(text.lastIndexOf(' ') + 1)) ? 'sentence' : 'title';
+};

@@ -1,0 +1,117 @@
+/**
+ * What a row can be. A `setting` is a direction before its scene's first speech, a `label` a name with no words
+ * after it, a `cue` a direction between that name and its words, and `more` any further row of a speech.
+ */
+export const KINDS = ['front', 'heading', 'setting', 'label', 'cue', 'speech', 'more', 'direction', 'back'] as const;
+
+export type Kind = (typeof KINDS)[number];
+
+export const KIND_COUNT = KINDS.length;
+
+const FOLLOWERS: Record<Kind, Kind[]> = {
+  front: ['front', 'heading', 'setting', 'label', 'speech'],
+  heading: ['heading', 'setting', 'label', 'speech', 'more', 'back'],
+  setting: ['heading', 'setting', 'label', 'speech', 'more', 'back'],
+  label: ['heading', 'label', 'cue', 'speech', 'more', 'back'],
+  cue: ['heading', 'label', 'cue', 'speech', 'more', 'back'],
+  speech: ['heading', 'label', 'speech', 'more', 'direction', 'back'],
+  more: ['heading', 'label', 'speech', 'more', 'direction', 'back'],
+  direction: ['heading', 'label', 'speech', 'more', 'direction', 'back'],
+  back: ['back'],
+};
+
+const IS_ALLOWED = KINDS.flatMap((from) => KINDS.map((to) => FOLLOWERS[from].includes(to)));
+
+/** The odds of each kind after each other, for every way in which rows join. */
+export const stepOdds = (weights: Float64Array): Float64Array =>
+  weights.map((weight, index) => (IS_ALLOWED[index % IS_ALLOWED.length] ? Math.exp(weight) : 0));
+
+const normalise = (values: Float64Array, at: number): void => {
+  let sum = 0;
+  for (let kind = 0; kind < KIND_COUNT; kind++) {
+    sum += values[at + kind];
+  }
+  for (let kind = 0; kind < KIND_COUNT; kind++) {
+    // The floor keeps a path alive through hundreds of pages that speak against it.
+    values[at + kind] = Math.max(values[at + kind] / sum, 1e-140);
+  }
+};
+
+/** A linear-chain CRF over a script's rows, stepped a row at a time so that work can stop between chunks. */
+export class Chain {
+  /** Row `r` is at `r + 1`; the script starts as if after front matter. */
+  readonly before: Float64Array;
+  readonly after: Float64Array;
+  private readonly best: Float64Array;
+  private readonly cameFrom: Uint8Array;
+
+  /** `odds` comes in as each row's scores, and `forward` turns them into odds. */
+  constructor(
+    readonly odds: Float64Array,
+    readonly steps: Float64Array,
+    readonly joins: Uint8Array,
+  ) {
+    this.before = new Float64Array(odds.length + KIND_COUNT);
+    this.best = new Float64Array(odds.length + KIND_COUNT);
+    this.after = new Float64Array(odds.length).fill(1);
+    this.cameFrom = new Uint8Array(odds.length);
+    this.before[0] = this.best[0] = 1;
+  }
+
+  /** One step of both the forward algorithm and Viterbi's. */
+  forward(row: number): void {
+    const { before, best, odds, steps } = this;
+    const at = row * KIND_COUNT;
+    const table = this.joins[row] * KIND_COUNT * KIND_COUNT;
+    for (let to = 0; to < KIND_COUNT; to++) {
+      let sum = 0;
+      let most = 0;
+      for (let from = 0; from < KIND_COUNT; from++) {
+        const step = steps[table + from * KIND_COUNT + to];
+        sum += before[at + from] * step;
+        if (best[at + from] * step > most) {
+          most = best[at + from] * step;
+          this.cameFrom[at + to] = from;
+        }
+      }
+      odds[at + to] = Math.exp(odds[at + to]);
+      before[at + KIND_COUNT + to] = sum * odds[at + to];
+      best[at + KIND_COUNT + to] = most * odds[at + to];
+    }
+    normalise(before, at + KIND_COUNT);
+    normalise(best, at + KIND_COUNT);
+  }
+
+  /** Call from the last row to the first. Gives the chance of each kind for the row, in `chances`. */
+  backward(row: number, chances: Float64Array): void {
+    const { after, odds, steps } = this;
+    const at = row * KIND_COUNT;
+    const next = at + KIND_COUNT;
+    if (next < odds.length) {
+      const table = this.joins[row + 1] * KIND_COUNT * KIND_COUNT;
+      for (let from = 0; from < KIND_COUNT; from++) {
+        let sum = 0;
+        for (let to = 0; to < KIND_COUNT; to++) {
+          sum += steps[table + from * KIND_COUNT + to] * odds[next + to] * after[next + to];
+        }
+        after[at + from] = sum;
+      }
+      normalise(after, at);
+    }
+    for (let kind = 0; kind < KIND_COUNT; kind++) {
+      chances[at + kind] = this.before[next + kind] * after[at + kind];
+    }
+    normalise(chances, at);
+  }
+
+  likeliestKinds(): Kind[] {
+    const last = this.best.subarray(-KIND_COUNT);
+    const kinds = new Array<Kind>(this.joins.length);
+    let kind = last.indexOf(Math.max(...last));
+    for (let row = kinds.length - 1; row >= 0; row--) {
+      kinds[row] = KINDS[kind];
+      kind = this.cameFrom[row * KIND_COUNT + kind];
+    }
+    return kinds;
+  }
+}

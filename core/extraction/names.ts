@@ -1,0 +1,19 @@
+/** Accents, Hebrew points and Arabic vowel marks. Indic vowel signs and kana voicing make another name, so they stay. */
+const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|\u0670|\u0640/g;
+const NOT_SPELLING = /[^\p{L}\p{M}\p{N}]/gu;
+const PLAIN_WORD = /^[A-Za-z]+$/;
+
+/** The same for every way of printing one name: case, accents, vowel marks, spacing and punctuation are left out. */
+export const nameKey = (name: string): string => {
+  if (PLAIN_WORD.test(name)) {
+    return name.toLowerCase();
+  }
+  // Going through capitals joins the Turkish ı and i, ß and ss, and the two Greek sigmas.
+  const folded = name
+    .normalize('NFKD')
+    .replace(OPTIONAL_MARKS, '')
+    .replace(NOT_SPELLING, '')
+    .toUpperCase()
+    .toLowerCase();
+  return folded || name.trim();
+};

@@ -1,0 +1,114 @@
+import { closeUp, hasWideLetter } from '../letters';
+import { nameKey } from '../names';
+
+/** These lists are hints that the model weighs. A language that is missing here is read by its layout. */
+export const wordSet = (words: string): Set<string> => new Set(words.trim().split(/\s+/).map(nameKey));
+
+const DIVISIONS = wordSet(`
+  act scene sc part episode acte tableau partie akt aufzug auftritt szene bild teil abteilung uftritt acto escena
+  cuadro jornada parte atto scena quadro ato cena quadre bedrijf bedryf toneel tooneel tafereel uytkomst handeling
+  actus scaena scoena scœna scen akten scenen optrin tablå näytös kohtaus kuvaelma vaatus etteaste stseen pilt
+  felvonás jelenet jelenés szín kép rész odsłona obraz sprawa część jednání dějství výstup scéna dejstvo čin prizor
+  pojava slika dejanje actul tabloul perde sahne tablo bölüm meclis veiksmas cēliens aina babak adegan onyesho hồi cảnh
+  màn þáttur atriði akto sceno yugto tagpo действие явление сцена картина акт часть дія ява дзея з'ява чин појава слика
+  призор пәрдә күренеш мәҗлес πράξη σκηνή πράξις εικόνα μέρος მოქმედება სურათი გამოსვლა სცენა արար տեսարան
+  الفصل المشهد فصل مشهد المنظر اللوحة پرده صحنه ایکٹ منظر מערכה תמונה סצנה אַקט סצענע בילד अंक दृश्य অঙ্ক দৃশ্য காட்சி ฉาก องก์ 막 장
+`);
+
+const NAMED_DIVISIONS = wordSet(`
+  prologue epilogue induction interlude prolog epilog vorspiel nachspiel zwischenspiel prólogo epílogo proloog epiloog
+  intermezzo intermède prologi epilogi prológus előjáték пролог эпилог епілог πρόλογος επίλογος
+  プロローグ エピローグ 序幕 序章 終幕 尾声 尾聲 楔子 프롤로그 에필로그
+`);
+
+const ORDINAL_STEMS =
+  /^(?:one$|two$|three$|four|five$|six|seven|eight|nine|ten$|first|second|third|fifth|last$|premi|deux|trois|quatr|cinq|sept|huit|neuv|dix|derni|erst|zweit|dritt|viert|funft|sechst|sieb|acht|neunt|zehnt|letzt|prim|segund|secund|ter[cztț]|[cq]uart|quint|se[sx]t|sett|o[ct]tav|nov?en|non[ao]$|decim|ultim|unic[ao]|eerst|tweed|derd|vierd|v[iy]j?fd|forst|and(?:ra|en|re)|tredj|fj[ae]rd|femt|ensim|toinen|kolma|nelja|viide|els[oő]|masod|harmad|negyed|pierw|drug|trze|czwar|prv|druh|tret|birinci|ikinci|ucuncu|dorduncu|перв|перш|втор|друг|трет|четв|пят|шест|седь|вось|девя|деся|πρωτ|δευτ|τριτ|الاول|الثان|الثالث|الرابع|الخامس)/;
+
+const CAST_HEADINGS = wordSet(`
+  cast characters persons people personae personæ dramatis roles personnages acteurs distribution personen rollen personajes
+  personas reparto personaggi persone interlocutori personagens personatges personer personerna personerne henkilöt
+  tegelased személyek szereplők osoby osobe lica personaje persoanele kişiler şahıslar vertooners personages лица особи
+  πρόσωπα პირნი الشخصيات الأشخاص הדמויות פּערזאָנען पात्र 人物 登場人物 登场人物 人物表 配役 등장인물 contents
+`);
+
+const ENDINGS = wordSet(`
+  end finis curtain blackout fin rideau ende vorhang telón fine sipario fim pano einde doek gordijn slut ridå tæppe teppe
+  loppu esirippu väliverho lõpp eesriie vége függöny koniec kurtyna zasłona konec opona kraj zavjesa sfârșit cortina son
+  конец занавес кінець завіса край τέλος αυλαία ფარდა ستار النهاية סוף מסך समाप्त 幕 終 完 剧终 幕落 끝
+`);
+
+const TECHNICAL_CUES = wordSet(`
+  sfx fx sound lx lights light lighting music song cue props setting time place note scene video projection
+  musique chanson lumière décor musik lied licht música canción luz sonido musica luci muziek музыка песня 音乐 音楽 se bgm
+`);
+
+const CONTINUATIONS = wordSet(`
+  more contd cont continued continuing suite forts fortsetzung weiter sigue continúa continuación continua vervolg
+  продолжение
+`);
+
+export const CONJUNCTIONS = wordSet('and et und y e i en och og ja és a și si ve ir un dan и і й та και და و און और');
+
+const WIDE_HEADING =
+  /^[第제]\s*[\d０-９一二三四五六七八九十百〇]+\s*[幕場场景折出齣章部막장]|^(?:シーン|場面|场景|場景|その)\s*[\d０-９一二三四五六七八九十]|^[\d０-９一二三四五六七八九十]+\s*[幕場场景막장](?:\s|$)/;
+const SLUG_LINE = /^(?:\d+\s+)?(?:INT|EXT|I\/E|INT\.?\/EXT)[. ]|^S#\s*\d/;
+const NUMERAL = /^(?:\p{Nd}+\p{L}{0,4}|[IVXLІХ]{1,7}|[ivx]{2,5}|[一二三四五六七八九十]{1,3})$/u;
+const WORD = /[\p{L}\p{M}\p{N}]+/gu;
+const MAX_HEADING_LEAD_CHARS = 48;
+
+export const KEYWORDS = [
+  'none',
+  'numberedHeading',
+  'namedHeading',
+  'heading',
+  'lateHeading',
+  'numeral',
+  'leadingNumeral',
+  'trailingNumeral',
+  'cast',
+  'ending',
+  'technicalCue',
+] as const;
+
+export type Keyword = (typeof KEYWORDS)[number];
+
+const isOrdinal = (word: string | undefined): boolean =>
+  word !== undefined && (NUMERAL.test(word) || ORDINAL_STEMS.test(nameKey(word)));
+
+/** What the first few words of a row say that it might be. */
+export const keywordOf = (text: string, keyOf: (word: string) => string = nameKey): Keyword => {
+  const lead = closeUp(text.slice(0, MAX_HEADING_LEAD_CHARS));
+  const words = lead.match(WORD) ?? [];
+  const keys = words.slice(0, 4).map((word) => keyOf(word));
+  const isShort = words.length <= 4;
+  if (SLUG_LINE.test(lead) || WIDE_HEADING.test(lead.replace(/^[【〔［○●■◆#\s]+/, ''))) {
+    return 'numberedHeading';
+  }
+  if (isShort && keys.slice(0, 2).some((key) => ENDINGS.has(key))) {
+    return 'ending';
+  }
+  const place = keys.findIndex((key) => DIVISIONS.has(key));
+  if (place >= 0) {
+    const isNumbered = (place === 0 && isOrdinal(words[1])) || (place < 3 && isOrdinal(words[place - 1]));
+    return isNumbered ? 'numberedHeading' : place === 0 || words.length <= 2 ? 'heading' : 'lateHeading';
+  }
+  if (NAMED_DIVISIONS.has(keys[0])) {
+    return 'namedHeading';
+  }
+  if (
+    (words.length <= 6 && keys.some((key) => CAST_HEADINGS.has(key))) ||
+    (hasWideLetter(lead) && CAST_HEADINGS.has(keys.join('')))
+  ) {
+    return 'cast';
+  }
+  if (NUMERAL.test(words[0] ?? '') && (words.length === 1 || words[0] !== 'I' || lead[1] === '.')) {
+    return words.length === 1 ? 'numeral' : 'leadingNumeral';
+  }
+  if (TECHNICAL_CUES.has(keys[0]) && /^[^:：]{0,16}[:：]/.test(lead)) {
+    return 'technicalCue';
+  }
+  return isShort && NUMERAL.test(words.at(-1) ?? '') ? 'trailingNumeral' : 'none';
+};
+
+/** `(MORE)`, `(CONT'D)` and their like. */
+export const isContinuationNote = (text: string): boolean => CONTINUATIONS.has(nameKey(text));

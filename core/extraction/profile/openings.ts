@@ -1,0 +1,189 @@
+import {
+  closeUp,
+  hasLetter,
+  hasWideLetter,
+  isCapitals,
+  type LetterCase,
+  letterCaseOf,
+  squeeze,
+  startsLower,
+  startsUpper,
+} from '../letters';
+import { CLOSING_BRACKETS, OPENING_BRACKETS } from '../rows/brackets';
+import { BOLD, BRACKETED, ITALIC, markEnd, type Row } from '../rows/row';
+
+export const SEPARATORS = ['none', 'colon', 'stop', 'stopDash', 'dash', 'gap', 'quote', 'other', 'unseen'] as const;
+export const CUES = ['none', 'brackets', 'italic', 'comma', 'bare'] as const;
+export const LEADS = ['none', 'dash', 'bracket', 'bullet'] as const;
+
+/** One way to read the start of a row as a speaker's label. */
+export interface Opening {
+  name: string;
+  letterCase: LetterCase;
+  lead: (typeof LEADS)[number];
+  separator: (typeof SEPARATORS)[number];
+  /** The punctuation straight after the name. */
+  signs: string;
+  cue: (typeof CUES)[number];
+  /** A cue that only its place marks, and that needs brackets. One in brackets or italics stays in the text. */
+  cueText: string;
+  nameStart: number;
+  nameEnd: number;
+  textStart: number;
+  /** Where the spoken words begin: the row's length when the label stands alone. */
+  wordsStart: number;
+}
+
+const MAX_NAME_CHARS = 60;
+const MAX_NAME_WORDS = 7;
+const MAX_CUE_CHARS = 160;
+
+const LEAD = /^(?:([-–—]{1,2})|([[(<【〔［（])|[•●○◯■◆▶*@>])\s*/;
+const BOUNDARY = /[:：([（〔【［{「『\t\u3000)\]】〕］）>?!？！]|[.;,，“"«„–—―=/]|--| - |- | -(?=\S)| {2,}|$/g;
+const LAST_BOUNDARY = /[:：([（〔【［{「『\t)\]】〕］）>?!？！]/;
+const SEPARATOR = /^[\s)\]】〕］）>]*(?:[:：]|(?:\.(?!\.)|[;,=/])?\s*(?:[:：]|[-–—―]{1,2})?)\s*/;
+const CUE_END = /[:：\t]|\.(?!\.)(?<!\b(?:M|Mr|Mrs|Mme|Dr|St|D)\.)| [-–—]|$/;
+
+const separatorOf = (signs: string, next: string): Opening['separator'] => {
+  if (/[:：]/.test(signs)) {
+    return 'colon';
+  }
+  if (/[-–—―]/.test(signs)) {
+    return signs.includes('.') ? 'stopDash' : 'dash';
+  }
+  if (/[.;,=/>)]/.test(signs)) {
+    return signs.includes('.') ? 'stop' : 'other';
+  }
+  if (next && /[\t\u3000]| {2}/.test(signs)) {
+    return 'gap';
+  }
+  return next && '「『“"«„'.includes(next) ? 'quote' : 'none';
+};
+
+const signsAt = (text: string, offset: number): string => SEPARATOR.exec(text.slice(offset, offset + 80))?.[0] ?? '';
+
+type Tail = Pick<Opening, 'separator' | 'cue' | 'cueText' | 'textStart' | 'wordsStart'>;
+
+/** What follows a name: a separator, before or after a cue in brackets or italics. */
+const markedTail = (row: Row, nameEnd: number): Tail => {
+  const { text, marks } = row;
+  const before = signsAt(text, nameEnd);
+  const textStart = nameEnd + before.length;
+  const isBracketed = textStart < text.length && OPENING_BRACKETS.includes(text[textStart]);
+  const isItalic = (marks[textStart] & ITALIC) > 0 && !(marks[nameEnd - 1] & ITALIC);
+  if (!isBracketed && !isItalic) {
+    return {
+      separator: separatorOf(before, text.charAt(textStart)),
+      cue: 'none',
+      cueText: '',
+      textStart,
+      wordsStart: textStart,
+    };
+  }
+  const cueEnd = markEnd(row, isBracketed ? BRACKETED : ITALIC, textStart);
+  const after = signsAt(text, cueEnd);
+  const wordsStart = cueEnd + after.length;
+  const own = separatorOf(before.replace(',', ''), text.charAt(wordsStart));
+  const inside = isBracketed ? '' : (/[.:]$/.exec(text.slice(cueEnd - 1, cueEnd))?.[0] ?? '');
+  const later = separatorOf(inside + after, text.charAt(wordsStart));
+  const runsOn = wordsStart >= text.length && later === 'none' && !CLOSING_BRACKETS.includes(text[cueEnd - 1]);
+  const separator = own !== 'none' && (own !== 'stop' || later === 'none') ? own : runsOn ? 'unseen' : later;
+  return { separator, cue: isBracketed ? 'brackets' : 'italic', cueText: '', textStart, wordsStart };
+};
+
+/** `ALCESTE, à part.` and `TOM angrily:`, where nothing but its place marks the cue. */
+const unmarkedTail = ({ text }: Row, nameEnd: number, cue: 'comma' | 'bare'): Tail | undefined => {
+  const rest = text.slice(nameEnd + 1, nameEnd + 1 + MAX_CUE_CHARS);
+  const length = rest.search(CUE_END);
+  const cueText = rest.slice(0, length).trim();
+  if (length === MAX_CUE_CHARS || !cueText || startsUpper(cueText) || /[?!]/.test(cueText)) {
+    return undefined;
+  }
+  const signs = signsAt(text, nameEnd + 1 + length);
+  const textStart = nameEnd + 1 + length + signs.length;
+  return { separator: separatorOf(signs, text.charAt(textStart)), cue, cueText, textStart, wordsStart: textStart };
+};
+
+/** Where a name that nothing follows but a space may end: with its type, its capitals, or its first words. */
+const spaceEnds = (row: Row, start: number, head: string): number[] => {
+  const { marks } = row;
+  const emphasis = marks[start] & BOLD || marks[start] & ITALIC;
+  const ends = emphasis ? [markEnd(row, emphasis, start) - start] : [];
+  let isCapitalRun = true;
+  let count = 0;
+  for (let end = head.indexOf(' '), from = 0; end > 0; from = end + 1, end = head.indexOf(' ', from)) {
+    const word = head.slice(from, end);
+    isCapitalRun &&= word === word.toUpperCase();
+    const precedesItalic = !(marks[start] & ITALIC) && (marks[start + end + 1] & ITALIC) > 0;
+    if (precedesItalic || (!startsLower(word) && (count < 2 || (isCapitalRun && isCapitals(head.slice(0, end)))))) {
+      ends.push(end);
+    } else if (count >= MAX_NAME_WORDS || (!marks[start + head.length - 1] && !marks[start + end + 12])) {
+      break;
+    }
+    count++;
+  }
+  return ends.filter((end) => end <= head.length && /[\p{L}\p{M}\p{N}]/u.test(head[end - 1]));
+};
+
+const nameEnds = (row: Row, start: number): number[] => {
+  const head = row.text.slice(start, start + MAX_NAME_CHARS);
+  const ends: number[] = [];
+  let limit = head.length;
+  for (const { 0: sign, index } of head.matchAll(BOUNDARY)) {
+    const isLast = LAST_BOUNDARY.test(sign);
+    if (index < MAX_NAME_CHARS && !/[?!？！]/.test(sign)) {
+      ends.push(head.slice(0, index).replace(/[\s.]+$/, '').length);
+    }
+    if (isLast || ends.length >= 4) {
+      limit = index;
+      break;
+    }
+  }
+  return [...new Set([...ends, ...spaceEnds(row, start, head.slice(0, limit))])]
+    .filter((end) => end > 0)
+    .sort((a, b) => a - b);
+};
+
+const isPlausible = (name: string, letterCase: LetterCase, tail: Tail, isEmphasised: boolean): boolean => {
+  const words = name.split(' ').length;
+  if (words > MAX_NAME_WORDS || (hasWideLetter(name) && name.length > 16)) {
+    return false;
+  }
+  const isWeak = letterCase === 'lower' || letterCase === 'sentence';
+  if (!isWeak || isEmphasised || ['colon', 'gap'].includes(tail.separator)) {
+    return true;
+  }
+  return tail.cue !== 'comma' && tail.cue !== 'bare' && words <= (letterCase === 'lower' ? 2 : 5);
+};
+
+/** Every way in which the row could begin with a label. The model chooses among them, or none. */
+export const openingsOf = (row: Row): Opening[] => {
+  const { text } = row;
+  const decoration = LEAD.exec(text);
+  const nameStart = decoration?.[0].length ?? 0;
+  const lead = !decoration ? 'none' : decoration[1] ? 'dash' : decoration[2] ? 'bracket' : 'bullet';
+  const openings: Opening[] = [];
+  for (const length of hasLetter(text.slice(nameStart, nameStart + 2)) ? nameEnds(row, nameStart) : []) {
+    const nameEnd = nameStart + length;
+    const name = squeeze(closeUp(text.slice(nameStart, nameEnd)));
+    const letterCase = letterCaseOf(name);
+    const marked = markedTail(row, nameEnd);
+    const hasComma = ',，'.includes(text[nameEnd]) && marked.cue === 'none';
+    const isBare = marked.separator === 'none' && marked.cue === 'none' && startsLower(text.charAt(marked.textStart));
+    const unmarked = hasComma || isBare ? unmarkedTail(row, nameEnd, hasComma ? 'comma' : 'bare') : undefined;
+    for (const tail of [unmarked, hasComma && unmarked ? undefined : marked]) {
+      if (tail && isPlausible(name, letterCase, tail, (row.marks[nameStart] & (BOLD | ITALIC)) > 0)) {
+        openings.push({
+          name,
+          letterCase,
+          lead,
+          signs: text.slice(nameEnd, marked.textStart),
+          nameStart,
+          nameEnd,
+          ...tail,
+        });
+      }
+    }
+  }
+  return openings;
+};

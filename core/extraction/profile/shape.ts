@@ -1,0 +1,94 @@
+import { bucket } from '../counting';
+import { endsSentence, startsLower } from '../letters';
+import { OPENING_BRACKETS } from '../rows/brackets';
+import { BOLD, BRACKETED, ITALIC, type Row } from '../rows/row';
+
+export const COVERAGES = ['none', 'inside', 'start', 'end', 'whole'] as const;
+
+type Coverage = (typeof COVERAGES)[number];
+
+/** How a row follows the one above. The first four carry a paragraph on. */
+export const JOINS = [
+  'inBrackets',
+  'wrapped',
+  'runsOn',
+  'overPage',
+  'full',
+  'soft',
+  'next',
+  'nextOther',
+  'gap',
+  'gapOther',
+  'wideGap',
+  'newPage',
+] as const;
+
+export type Join = (typeof JOINS)[number];
+
+export interface Shape {
+  italic: Coverage;
+  bold: Coverage;
+  bracketed: Coverage;
+  /** The same for rows that are set alike. */
+  format: string;
+  join: Join;
+}
+
+const INDENT_STEPS_EMS = [0.7, 1.8, 2.8, 4.2, 6, 8, 11, 15];
+const PUNCTUATION = ' .,:;!?-–—。';
+
+export const carriesOn = (join: Join): boolean => JOINS.indexOf(join) <= JOINS.indexOf('overPage');
+
+const coverageOf = ({ text, marks }: Row, mark: number): Coverage => {
+  let last = text.length - 1;
+  while (last > 0 && !(marks[last] & mark) && PUNCTUATION.includes(text[last])) {
+    last--;
+  }
+  let marked = 0;
+  for (let index = 0; index <= last; index++) {
+    marked += marks[index] & mark || text[index] === ' ' ? 1 : 0;
+  }
+  // A bracket or a capitalised name is often left upright at the edge of an italic row.
+  const first = mark !== BRACKETED && OPENING_BRACKETS.includes(text[0]) ? 1 : 0;
+  const [starts, ends] = [marks[first] & mark, (marks[last] | (first ? marks[last - 1] : 0)) & mark];
+  if (marked >= (last + 1) * (mark === BRACKETED ? 1 : 0.85) && (starts || ends)) {
+    return 'whole';
+  }
+  return starts ? 'start' : ends ? 'end' : 'inside';
+};
+
+const joinOf = (row: Row, above: Row | undefined, isAlike: boolean): Join => {
+  if (!above) {
+    return 'newPage';
+  }
+  if (row.marks[0] & above.marks[above.text.length - 1] & BRACKETED && !OPENING_BRACKETS.includes(row.text[0])) {
+    return 'inBrackets';
+  }
+  const isCut = !endsSentence(above.text) && (row.isWrapped || startsLower(row.text));
+  if (row.page !== above.page) {
+    return isCut ? 'overPage' : 'newPage';
+  }
+  if (row.isWrapped) {
+    return isCut || startsLower(row.text) ? 'wrapped' : 'full';
+  }
+  if (row.isSoftBreak) {
+    return 'soft';
+  }
+  if (row.gap < 0.3) {
+    return isCut ? 'runsOn' : isAlike ? 'next' : 'nextOther';
+  }
+  return row.gap >= 1.7 ? 'wideGap' : isAlike ? 'gap' : 'gapOther';
+};
+
+export const shapeOf = (row: Row, above: Row | undefined, shapeAbove: Shape | undefined): Shape => {
+  let present = 0;
+  for (let index = 0; index < row.text.length; index++) {
+    present |= row.marks[index];
+  }
+  const [italic, bold, bracketed] = [ITALIC, BOLD, BRACKETED].map((mark) =>
+    present & mark ? coverageOf(row, mark) : 'none',
+  );
+  const place = row.align ?? bucket(row.indent, INDENT_STEPS_EMS);
+  const format = `${place} ${italic === 'whole'} ${bold === 'whole'} ${bracketed === 'whole'} ${Math.round(row.size * 8)} ${row.style}`;
+  return { italic, bold, bracketed, format, join: joinOf(row, above, format === shapeAbove?.format) };
+};

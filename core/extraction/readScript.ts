@@ -1,0 +1,105 @@
+import { Problem } from '../contract/problems';
+import { MAX_CAST, MAX_LINES, MAX_SOURCE_CHARS } from '../plans/limits';
+import { gatherSegments, hasWords, type Segment } from './assembly/segments';
+import { type Character, findCharacters } from './cast/characters';
+import { gatherParts, type Parts } from './cast/parts';
+import type { Walk } from './chunks';
+import { findLabels, labelRows, unpackLexicon, type Weights } from './model/labelRows';
+import weightsFile from './model/weights.json';
+import { type Profile, profileScript } from './profile/profile';
+import { prepareRows } from './rows/prepareRows';
+import type { Row } from './rows/row';
+import type { Source } from './source';
+
+/** A script as the model reads it, before any typed cast is matched to it. */
+export interface Reading {
+  rows: Row[];
+  profile: Profile;
+  segments: Segment[];
+  parts: Parts;
+  characters: Character[];
+}
+
+/** Past this many different labels a cast is too large however they merge. */
+const MAX_PARTS = 2 * MAX_CAST;
+
+const weights: Weights = weightsFile;
+
+const isTooLong = (text: string): boolean =>
+  text.length > MAX_SOURCE_CHARS && text.replace(/[\udc00-\udfff]/g, '').length > MAX_SOURCE_CHARS;
+
+/** A name that never says a word is a direction, unless a colon gives it a silent line and it speaks elsewhere. */
+const withoutSilentLabels = (segments: Segment[]): Segment[] => {
+  const isSpoken = segments.map((segment) => segment.type === 'speech' && hasWords(segment));
+  const speakers = new Set(segments.filter((_, index) => isSpoken[index]).map(({ label }) => label?.key));
+  return segments.map((segment, index) => {
+    const { label, row, pieces } = segment;
+    if (!label || isSpoken[index] || (pieces.length > 0 && (label.separator === 'colon' || speakers.has(label.key)))) {
+      return segment;
+    }
+    const rest = pieces.filter((piece) => piece.sourceIndex !== row.sourceIndex);
+    return {
+      ...segment,
+      type: 'direction',
+      label: undefined,
+      pieces: [row, ...rest].map((piece) => ({ ...piece, isDirection: true })),
+    };
+  });
+};
+
+const readProfile = async (rows: Row[], profile: Profile, walk: Walk): Promise<Reading> => {
+  const labels = await labelRows(profile, weights.rows, walk);
+  const segments = withoutSilentLabels(await gatherSegments(profile.rows, labels, walk));
+  if (segments.filter(({ type }) => type === 'speech' || type === 'direction').length > MAX_LINES) {
+    throw new Problem('too_many_lines');
+  }
+  const parts = gatherParts(
+    segments.flatMap(({ label }, index) =>
+      label
+        ? [
+            {
+              name: label.name.normalize('NFC'),
+              hasStop: label.signs.includes('.'),
+              isReply: segments[index - 1]?.type === 'speech',
+            },
+          ]
+        : [],
+    ),
+  );
+  if (parts.byKey.size > MAX_PARTS) {
+    throw new Problem('cast_too_large');
+  }
+  const unspoken = segments.flatMap(({ type, pieces }) =>
+    type === 'speech' || type === 'back' ? [] : pieces.map(({ text }) => text),
+  );
+  const characters = findCharacters([...parts.byKey.values()], unspoken, profile.vocabulary);
+  if (characters.length > MAX_CAST) {
+    throw new Problem('cast_too_large');
+  }
+  return { rows, profile, segments, parts, characters };
+};
+
+export const readScript = async (source: Source, walk: Walk): Promise<Reading> => {
+  if (isTooLong(source.text)) {
+    throw new Problem('text_too_long');
+  }
+  const { all, body } = await prepareRows(source, walk);
+  const profile = await profileScript(body, unpackLexicon(weights), walk);
+  await findLabels(profile, weights.openings, walk);
+  return readProfile(all, profile, walk);
+};
+
+/** Reads again where a typed name opens a row that the model, knowing no names, took for something else. */
+export const readWithNames = async (reading: Reading, keys: Set<string>, walk: Walk): Promise<Reading> => {
+  let isChanged = false;
+  await walk(keys.size > 0 ? reading.profile.rows : [], (row) => {
+    const named = row.candidates.find(
+      ({ key, separator, belief }) => keys.has(key) && (separator === 'colon' || belief > 0.03),
+    );
+    if (named && (row.label?.belief ?? 0) < (named === row.label ? 0.99 : 0.5)) {
+      row.candidates.forEach((candidate) => (candidate.belief = candidate === named ? 0.99 : 0));
+      isChanged = true;
+    }
+  });
+  return isChanged ? readProfile(reading.rows, reading.profile, walk) : reading;
+};

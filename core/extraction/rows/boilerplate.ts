@@ -1,0 +1,22 @@
+import type { Row } from './row';
+
+const ORNAMENT = /^(?:[-=_*~#+•·⁂─━═—–]\s*){3,}$/;
+
+/** The rows with which e-text libraries fence a work off from their own notices. */
+const WORK_START = /^\*{3} ?START OF |^\*END\*.*SMALL PRINT/i;
+const WORK_END = /^\*{3} ?END OF TH|^End of (?:the |this )?Project Gutenberg|^底本[：:]/i;
+
+/** Sets aside a library's notices before and after the work, and rules drawn across the page. */
+export const setBoilerplateAside = (rows: Row[]): void => {
+  const start = rows.findIndex((row) => row.text[0] === '*' && WORK_START.test(row.text));
+  const end = rows.findIndex((row, index) => index > start && WORK_END.test(row.text));
+  rows.forEach((row, index) => {
+    if (index <= start) {
+      row.setAside = 'frontMatter';
+    } else if (end > 0 && index >= end) {
+      row.setAside = 'backMatter';
+    } else if (row.text.length < 200 && ORNAMENT.test(row.text)) {
+      row.setAside = 'other';
+    }
+  });
+};

@@ -1,0 +1,61 @@
+import type { Walk } from '../chunks';
+import { addMark, BRACKETED, type Row } from './row';
+
+export const OPENING_BRACKETS = '([（【〔［{';
+export const CLOSING_BRACKETS = ')]）】〕］}';
+
+const BRACKET = /[([（【〔［{)\]）】〕］}]/g;
+const MAX_OPEN_ROWS = 60;
+const MAX_OPEN_PARAGRAPHS = 3;
+const MAX_DEPTH = 3;
+
+interface OpenBracket {
+  row: number;
+  offset: number;
+  paragraph: number;
+  sign: string;
+}
+
+/** Marks all that stands in brackets, across rows. One that is never closed (`[Exit.`) ends with its paragraph. */
+export const markBrackets = async (rows: Row[], walk: Walk): Promise<void> => {
+  const open: OpenBracket[] = [];
+  let paragraph = 0;
+
+  const mark = (from: OpenBracket, lastRow: number, end: number): void => {
+    for (let index = from.row; index <= lastRow; index++) {
+      addMark(rows[index], BRACKETED, index === from.row ? from.offset : 0, index === lastRow ? end : Infinity);
+    }
+  };
+  const abandon = (from: OpenBracket): void => {
+    let last = from.row;
+    while (rows[last + 1]?.isWrapped && last - from.row < MAX_OPEN_ROWS && !/[.!?]$/.test(rows[last].text)) {
+      last++;
+    }
+    mark(from, last, Infinity);
+  };
+  const isStale = (from: OpenBracket, row: number): boolean =>
+    row - from.row > MAX_OPEN_ROWS || paragraph - from.paragraph > MAX_OPEN_PARAGRAPHS;
+
+  await walk(rows, ({ text, gap, isWrapped, edge }, row) => {
+    paragraph += gap > 0.4 || (edge === undefined && !isWrapped) ? 1 : 0;
+    while (open.length > 0 && isStale(open[0], row)) {
+      abandon(open.shift() as OpenBracket);
+    }
+    for (let match = BRACKET.exec(text); match; match = BRACKET.exec(text)) {
+      const [sign, last] = [match[0], open.at(-1)];
+      if (CLOSING_BRACKETS.includes(sign)) {
+        if (last) {
+          mark(last, row, match.index + 1);
+          open.pop();
+        }
+      } else if (open.length < MAX_DEPTH) {
+        if (last && last.row < row && (!isWrapped || (last.sign === sign && match.index === 0))) {
+          abandon(last);
+          open.pop();
+        }
+        open.push({ row, offset: match.index, paragraph, sign });
+      }
+    }
+  });
+  open.forEach(abandon);
+};

@@ -1,0 +1,62 @@
+import { Problem } from '../../contract/problems';
+import { MAX_CHUNK_CHARS, type Walk } from '../chunks';
+import { addTo, pushTo } from '../counting';
+import { MAX_ROWS } from './readRows';
+import { type Row, sliceRow } from './row';
+
+const MIN_RUN_IN_CHARS = 120;
+
+/** A name before a colon, or in capitals before a stop, that opens a row or a sentence. */
+const LABEL =
+  /(?<=^|[.!?…)\]»”"؟।] {1,2}|[。！？）])(?:(?:M(?:rs?|RS?)\. )?[\p{Lu}\p{Lo}][\p{L}\p{M}'’-]{0,20}(?: [\p{Lu}\p{Lo}\d][\p{L}\p{M}]{0,20}){0,2}(?= ?(?:\([^()]{1,80}\))?[:：])|\p{Lu}{3,20}(?: \p{Lu}{2,20})?(?=(?: \([^()]{1,80}\))?\.[ —]))/gu;
+
+const cutAt = (row: Row, cuts: number[], isWrapped: boolean): Row[] =>
+  [0, ...cuts].map((start, index) => ({
+    ...sliceRow(row, start, cuts[index]),
+    ...(index > 0 && { gap: 0, isSoftBreak: false, isWrapped }),
+    edge: undefined,
+  }));
+
+const fitChunks = (row: Row): Row[] => {
+  const cuts: number[] = [];
+  for (let start = 0; row.text.length - start > MAX_CHUNK_CHARS; cuts.push(start)) {
+    const space = row.text.slice(start, start + MAX_CHUNK_CHARS).lastIndexOf(' ');
+    const isMidLetter = /[\udc00-\udfff]/.test(row.text[start + MAX_CHUNK_CHARS]);
+    start += space > 0 ? space : MAX_CHUNK_CHARS - (isMidLetter ? 1 : 0);
+  }
+  return cuts.length > 0 ? cutAt(row, cuts, true).filter(({ text }) => text) : [row];
+};
+
+/** Cuts a row that is longer than a chunk at a space, and a text that lost its line breaks at its recurring labels. */
+export const splitLongRows = async (sourceRows: Row[], walk: Walk): Promise<Row[]> => {
+  const rows = sourceRows.flatMap(fitChunks);
+  const longRows = rows.filter((row) => row.text.length >= MIN_RUN_IN_CHARS && !row.setAside);
+  const uses = new Map<string, number>();
+  const found = new Map<Row, RegExpExecArray[]>();
+  const isRunTogether = longRows.reduce((chars, row) => chars + row.text.length, 0) > rows.length * MIN_RUN_IN_CHARS;
+  await walk(isRunTogether ? longRows : [], (row) => {
+    for (const match of row.text.matchAll(LABEL)) {
+      addTo(uses, match[0]);
+      pushTo(found, row, match);
+    }
+  });
+  const cutsOf = (row: Row): number[] =>
+    (found.get(row) ?? [])
+      .filter(
+        (match) =>
+          match.index > 0 &&
+          (match[0].length > 2 || (uses.get(match[0]) ?? 0) > 1) &&
+          ((uses.get(match[0]) ?? 0) > 1 || match[0] === match[0].toUpperCase()),
+      )
+      .map(({ index }) => index);
+  const cutCount = longRows.reduce((count, row) => count + cutsOf(row).length, 0);
+  if (cutCount < Math.max(3, rows.length * 0.7)) {
+    return rows;
+  }
+  if (cutCount > MAX_ROWS) {
+    throw new Problem('too_many_lines');
+  }
+  const split: Row[][] = [];
+  await walk(rows, (row) => split.push(cutAt(row, cutsOf(row), false)));
+  return split.flat();
+};

@@ -1,0 +1,59 @@
+import { BOLD, ITALIC } from './row';
+
+/** Noncharacters, which no text contains, stand where an emphasis begins or ends. */
+const ITALIC_SWITCH = '\ufdd0';
+const BOLD_SWITCH = '\ufdd1';
+const SWITCHES = /([\ufdd0\ufdd1])/;
+
+/** A sign before a word and again later in the paragraph. */
+const pairOf = (sign: string, letter: string): RegExp =>
+  new RegExp(
+    `${sign}(?<![\\p{L}\\p{N}${letter}]${sign})(?![\\s${letter}])((?:[^${letter}\\n]|\\n(?! *\\n)){1,2000})${sign}(?!${letter})`,
+    'gu',
+  );
+
+/** How e-texts, Markdown and wikis write emphasis. */
+const EMPHASES: [RegExp, string][] = [
+  [pairOf('\\*\\*', '\\*'), BOLD_SWITCH],
+  [pairOf('__', '_'), BOLD_SWITCH],
+  [pairOf('~', '~'), BOLD_SWITCH],
+  [pairOf('=', '='), BOLD_SWITCH],
+  [pairOf('_', '_'), ITALIC_SWITCH],
+  [pairOf('\\*', '\\*'), ITALIC_SWITCH],
+  [/'''([^\n]{1,200}?)'''/g, BOLD_SWITCH],
+  [/<b>([^<]*)<\/b>/g, BOLD_SWITCH],
+  [/<i>([^<]*)<\/i>/g, ITALIC_SWITCH],
+];
+
+/** Japanese e-texts carry typesetting notes and reading aids inside the text. */
+const TYPESETTING_NOTE = /［＃[^］\n]{0,200}］|《[\u3040-\u30ff／″＼]{1,30}》|｜(?=[^《｜\n]{1,20}《)/g;
+const INDENT_NOTE = /^［＃(?:ここから|ここで)?(?:([０-９\d]+)字下げ)?[^］]*］/;
+
+export const markEmphasis = (text: string): string =>
+  EMPHASES.reduce((marked, [pair, sign]) => marked.replace(pair, `${sign}$1${sign}`), text);
+
+export const withoutNotes = (text: string): string => text.replace(TYPESETTING_NOTE, '');
+
+/** The indent, in ems, that a typesetting note on a row of its own gives the rows below. */
+export const notedIndent = (text: string): number | undefined => {
+  const note = text.startsWith('［＃ここ') ? INDENT_NOTE.exec(text) : null;
+  return note ? Number((note[1] ?? '0').normalize('NFKC')) : undefined;
+};
+
+/** Turns the switches that `markEmphasis` left into marks, row after row. */
+export const createEmphasisReader = (): ((marked: string) => { text: string; marks: Uint8Array }) => {
+  let current = 0;
+  return (marked) => {
+    const marks = new Uint8Array(marked.length);
+    let text = '';
+    for (const piece of marked.split(SWITCHES)) {
+      if (piece === ITALIC_SWITCH || piece === BOLD_SWITCH) {
+        current ^= piece === ITALIC_SWITCH ? ITALIC : BOLD;
+      } else {
+        marks.fill(current, text.length, text.length + piece.length);
+        text += piece;
+      }
+    }
+    return { text, marks };
+  };
+};

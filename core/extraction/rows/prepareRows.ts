@@ -1,0 +1,47 @@
+import type { Walk } from '../chunks';
+import { percentile } from '../counting';
+import type { Source } from '../source';
+import { setBoilerplateAside } from './boilerplate';
+import { markBrackets } from './brackets';
+import { setFurnitureAside } from './furniture';
+import { splitLongRows } from './longRows';
+import { removeNumbering } from './numbering';
+import { readRows } from './readRows';
+import type { Row } from './row';
+import { markWrapping } from './wrapping';
+
+export interface PreparedRows {
+  /** Every row with text, in order. */
+  all: Row[];
+  /** Those that the model labels. */
+  body: Row[];
+}
+
+const kept = (rows: Row[]): Row[] => rows.filter((row) => !row.setAside);
+
+/** A rule drawn across the page parts rows as space does, and double spacing parts nothing. */
+const settleGaps = (all: Row[], body: Row[]): void => {
+  all.forEach((row, index) => {
+    if (all[index - 1]?.setAside === 'other') {
+      row.gap += all[index - 1].gap;
+    }
+  });
+  const spacing = percentile(
+    body.map((row) => row.gap),
+    0.03,
+  );
+  body.forEach((row) => (row.gap = Math.max(0, row.gap - spacing)));
+};
+
+export const prepareRows = async (source: Source, walk: Walk): Promise<PreparedRows> => {
+  const printed = await readRows(source, walk);
+  setBoilerplateAside(printed);
+  const all = await splitLongRows(printed, walk);
+  await setFurnitureAside(kept(all), walk);
+  await removeNumbering(kept(all), walk);
+  const body = kept(all);
+  settleGaps(all, body);
+  await markWrapping(body, !source.layout, walk);
+  await markBrackets(body, walk);
+  return { all, body };
+};

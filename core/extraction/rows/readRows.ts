@@ -1,0 +1,95 @@
+import { Problem } from '../../contract/problems';
+import { MAX_LINES } from '../../plans/limits';
+import type { Walk } from '../chunks';
+import { hasWideLetter, WIDE_LETTERS } from '../letters';
+import type { RowLayout, Source } from '../source';
+import { createEmphasisReader, markEmphasis, notedIndent, withoutNotes } from './markup';
+import { addMark, BOLD, ITALIC, LETTER_EMS, type Row, sliceRow } from './row';
+
+/** More rows than this fit the character limit only when they are a few letters each, and so far too many lines. */
+export const MAX_ROWS = 4 * MAX_LINES;
+
+const LINE_ENDING = /\r\n?|[\u0085\u2028\u2029]/g;
+const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\ufdd0\ufdd1]/g;
+const FIXED_SPACE = /[\u00a0\u2000-\u200a\u202f]/g;
+const NARROW_LETTERS = new RegExp(`[^${WIDE_LETTERS}]`, 'g');
+const MARKDOWN_HEADING = /^#{1,6} +/;
+const TAB_EMS = 4;
+
+export const widthOf = (text: string): number =>
+  (text.length + (hasWideLetter(text) ? text.replace(NARROW_LETTERS, '').length : 0)) * LETTER_EMS;
+
+const typedIndent = (text: string): number => {
+  const spaces = text.slice(0, text.length - text.trimStart().length);
+  return spaces ? widthOf(spaces.replace(/[\t\f]/g, '')) + (spaces.split('\t').length - 1) * TAB_EMS : 0;
+};
+
+const toRow = (sourceIndex: number, text: string, marks: Uint8Array, layout: RowLayout): Row => {
+  const row: Row = {
+    sourceIndex,
+    text,
+    marks,
+    indent: (layout.indent ?? 0) + typedIndent(text),
+    edge: layout.slack === undefined ? undefined : -layout.slack,
+    align: layout.align,
+    gap: layout.gap ?? 0,
+    size: layout.size ?? 1,
+    style: layout.style ?? '',
+    page: layout.page ?? 0,
+    isSoftBreak: layout.isSoftBreak ?? false,
+    isWrapped: false,
+    setAside: undefined,
+  };
+  layout.italic?.forEach(([start, end]) => addMark(row, ITALIC, start, end));
+  layout.bold?.forEach(([start, end]) => addMark(row, BOLD, start, end));
+  return sliceRow(row, 0);
+};
+
+type RowReader = (text: string, index: number) => Row;
+
+/** Plain text says with signs, spaces and form feeds what other files say with layout. */
+const createPlainReader = (isPaged: boolean): RowReader => {
+  const readEmphasis = createEmphasisReader();
+  let page = isPaged ? 1 : 0;
+  let indent = 0;
+  return (marked, index) => {
+    page += marked.includes('\f') ? 1 : 0;
+    indent = notedIndent(marked) ?? indent;
+    const bare = withoutNotes(marked);
+    if (bare !== marked && !bare.trim()) {
+      return { ...toRow(index, marked, new Uint8Array(marked.length), { page }), setAside: 'other' };
+    }
+    const { text, marks } = readEmphasis(bare.replace(MARKDOWN_HEADING, ''));
+    const row = toRow(index, text, marks, { page, indent, style: MARKDOWN_HEADING.test(bare) ? 'Heading' : '' });
+    row.edge = row.indent + widthOf(row.text);
+    return row;
+  };
+};
+
+/** The source's rows that have text. Blank rows become the gap above the next. */
+export const readRows = async ({ text, layout }: Source, walk: Walk): Promise<Row[]> => {
+  const spaced = text.replace(FIXED_SPACE, ' ');
+  const printed = (layout ? spaced : markEmphasis(spaced.replace(LINE_ENDING, '\n').replace(INVISIBLE, ''))).split(
+    '\n',
+  );
+  const read: RowReader = layout
+    ? (row, index) => toRow(index, row, new Uint8Array(row.length), layout[index] ?? {})
+    : createPlainReader(text.includes('\f'));
+
+  const passages = printed.map((row) => ({ text: row }));
+  const rows: Row[] = [];
+  let blanks = 0;
+  await walk(passages, (passage, index) => {
+    const row = passage.text ? read(passage.text, index) : undefined;
+    if (!row?.text) {
+      blanks++;
+      return;
+    }
+    row.gap += blanks;
+    blanks = 0;
+    if (rows.push(row) > MAX_ROWS) {
+      throw new Problem('too_many_lines');
+    }
+  });
+  return rows;
+};

@@ -1,0 +1,58 @@
+import type { ExtractionResult } from '../result';
+
+export const ITALIC = 1;
+export const BOLD = 2;
+export const BRACKETED = 4;
+
+/** The width of an average letter, which puts plain text and printed pages on one scale. */
+export const LETTER_EMS = 0.5;
+
+export type SetAsideReason = ExtractionResult['setAside'][number]['reason'];
+
+/** One printed row that has text, in the same terms whatever file it came from. */
+export interface Row {
+  /** Its place in the source's text, counted in rows. */
+  sourceIndex: number;
+  text: string;
+  /** ITALIC, BOLD and BRACKETED, for each unit of the text. */
+  marks: Uint8Array;
+  indent: number;
+  /** Where the row ends, in ems from a fixed point. Missing where the file has no fixed rows. */
+  edge?: number;
+  align?: 'center' | 'end';
+  gap: number;
+  size: number;
+  style: string;
+  page: number;
+  isSoftBreak: boolean;
+  /** The row above ran out of room, so this one may simply go on from it. */
+  isWrapped: boolean;
+  /** Set when the row is plainly no part of the play, before any model sees it. */
+  setAside?: SetAsideReason;
+}
+
+export const sliceRow = (row: Row, start: number, end = row.text.length): Row => {
+  const piece = row.text.slice(start, end);
+  const from = start + piece.length - piece.trimStart().length;
+  const text = piece.trim();
+  return { ...row, text, marks: row.marks.subarray(from, from + text.length) };
+};
+
+export const addMark = (row: Row, mark: number, start: number, end: number): void => {
+  for (let index = Math.max(0, start); index < Math.min(end, row.marks.length); index++) {
+    row.marks[index] |= mark;
+  }
+};
+
+/** Where the run of text with this mark ends. Spaces between marked words belong to the run. */
+export const markEnd = (row: Row, mark: number, start: number): number => {
+  let end = start;
+  for (let index = start; index < row.text.length; index++) {
+    if (row.marks[index] & mark) {
+      end = index + 1;
+    } else if (row.text[index] !== ' ') {
+      break;
+    }
+  }
+  return end;
+};

@@ -1,0 +1,39 @@
+import { createWalk, type ExtractionOptions } from './chunks';
+import { languageOf } from './language';
+import { hasLetter, squeeze } from './letters';
+import { type Reading, readScript } from './readScript';
+import type { SuggestedCastMember } from './result';
+import type { Source } from './source';
+
+export interface Survey {
+  language: string;
+  title: string | null;
+  /** Empty for prose. */
+  cast: SuggestedCastMember[];
+}
+
+const TITLE_FIELD = /^title:\s*(?=\S)/i;
+const MAX_PRINTED_TITLE_CHARS = 80;
+const TITLE_PAGE_ROWS = 12;
+
+/** What a library's notice calls the play, else the largest or first row of the title page. */
+const titleOf = ({ rows, segments }: Reading): string | null => {
+  const field = rows.slice(0, 4 * TITLE_PAGE_ROWS).find(({ text }) => TITLE_FIELD.test(text));
+  const front = segments
+    .slice(0, TITLE_PAGE_ROWS)
+    .filter(({ type }) => type === 'front')
+    .map(({ row }) => row);
+  const largest = front.reduce((best, row) => (row.size > best.size ? row : best), front[0]);
+  const isTitle =
+    largest && largest.keyword !== 'cast' && largest.text.length <= MAX_PRINTED_TITLE_CHARS && hasLetter(largest.text);
+  const title = field?.text.replace(TITLE_FIELD, '').slice(0, MAX_PRINTED_TITLE_CHARS) ?? (isTitle ? largest.text : '');
+  return squeeze(title).normalize('NFC') || null;
+};
+
+/** What Character Entry starts from. It reads the script as `extractScript` does, so the two agree. */
+export const surveyScript = async (source: Source, options: ExtractionOptions = {}): Promise<Survey> => {
+  const reading = await readScript(source, createWalk(options));
+  const cast = reading.characters.map(({ name, aliases, lineCount }) => ({ name, aliases, lineCount }));
+  options.onProgress?.(1);
+  return { language: languageOf(reading.segments), title: titleOf(reading), cast };
+};

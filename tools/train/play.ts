@@ -1,0 +1,72 @@
+export interface Phrase {
+  text: string;
+  type: 'spoken' | 'stressed' | 'direction';
+}
+
+/** A paragraph of prose or a line of verse. */
+export interface Passage {
+  phrases: Phrase[];
+  isVerse: boolean;
+  startsStanza: boolean;
+}
+
+export interface Speech {
+  type: 'speech';
+  speakers: string[];
+  /** The direction that goes with the name. */
+  cue: string;
+  passages: Passage[];
+}
+
+export interface Heading {
+  type: 'heading';
+  text: string;
+  isAct: boolean;
+}
+
+export interface Direction {
+  type: 'direction';
+  text: string;
+}
+
+export type Block = Speech | Heading | Direction;
+
+export interface Play {
+  name: string;
+  titlePage: string[];
+  castHeading: string;
+  castList: string[];
+  /** Prefaces, dedications and notes. */
+  prose: string[];
+  blocks: Block[];
+}
+
+export const speechesOf = (blocks: Block[]): Speech[] => blocks.filter((block) => block.type === 'speech');
+
+export const spokenIn = (passage: Passage): string =>
+  passage.phrases
+    .filter((phrase) => phrase.type !== 'direction')
+    .map((phrase) => phrase.text)
+    .join(' ');
+
+/** The same play with every piece of its text changed. */
+export const rewritePlay = (play: Play, change: (text: string) => string): Play => ({
+  name: play.name,
+  titlePage: play.titlePage.map(change),
+  castHeading: change(play.castHeading),
+  castList: play.castList.map(change),
+  prose: play.prose.map(change),
+  blocks: play.blocks.map((block) =>
+    block.type === 'speech'
+      ? {
+          ...block,
+          speakers: block.speakers.map(change),
+          cue: change(block.cue),
+          passages: block.passages.map((passage) => ({
+            ...passage,
+            phrases: passage.phrases.map((phrase) => ({ ...phrase, text: change(phrase.text) })),
+          })),
+        }
+      : { ...block, text: change(block.text) },
+  ),
+});

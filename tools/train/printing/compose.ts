@@ -1,0 +1,278 @@
+import { ITALIC } from '../../../core/extraction/rows/row';
+import { type Block, type Heading, type Passage, type Speech, speechesOf, spokenIn } from '../play';
+import type { Random } from '../random';
+import { type Conventions, type DirectionStyle, type LabelStyle, type Setting } from './conventions';
+import { createNamer, printLabel, withSlip } from './labels';
+import { firstWords, type Paragraph, plain, roman, type Run, titleCase } from './paragraph';
+
+const TECHNICAL_CUES = ['SFX: ', 'SOUND: ', 'LIGHTS: ', 'MUSIC: ', 'LX 12: ', 'SONG: ', 'Song: ', 'FX: ', 'Setting: '];
+const ACT_ENDINGS = [
+  'CURTAIN',
+  'End of Act',
+  'BLACKOUT.',
+  'Vorhang.',
+  'Занавес',
+  'Fin del acto.',
+  'END OF SCENE',
+  'INTERVAL',
+  'Fin du premier acte.',
+];
+const NUMBER_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine', 'Ten'];
+
+/** Sets a play's blocks as paragraphs, in one set of conventions. */
+export class Compositor {
+  private readonly paragraphs: Paragraph[] = [];
+  private readonly nameOf: (name: string) => string;
+  private readonly mentions: RegExp;
+  private readonly numberStyle: number;
+  private speechCount = 0;
+  private sceneCount = 0;
+  private lastSpeaker = '';
+
+  /** `laterLabel` takes over halfway, as when a second typist goes on. */
+  constructor(
+    private readonly blocks: Block[],
+    private readonly conventions: Conventions,
+    private readonly laterLabel: LabelStyle,
+    private readonly random: Random,
+  ) {
+    const cast = [...new Set(speechesOf(blocks).flatMap((speech) => speech.speakers))];
+    this.nameOf = createNamer(cast, conventions, random);
+    this.mentions = new RegExp(
+      `(?<!\\p{L})(${cast.map((name) => name.replace(/[^\p{L}\p{M}\p{N} ]/gu, '.')).join('|')})(?!\\p{L})`,
+      'giu',
+    );
+    this.numberStyle = random.between(0, 2);
+  }
+
+  compose(): Paragraph[] {
+    const { blocks } = this;
+    for (let index = 0; index < blocks.length; index++) {
+      const block = blocks[index];
+      if (block.type === 'heading') {
+        index += this.addHeading(block, blocks[index + 1]);
+      } else if (block.type === 'direction') {
+        const opensScene = blocks[index - 1]?.type !== 'speech' && blocks[index - 2]?.type !== 'speech';
+        const isSetting = opensScene || blocks[index - 1].type === 'heading' || this.random.chance(0.08);
+        this.addDirection(block.text, isSetting ? this.conventions.setting : this.conventions.direction);
+      } else {
+        this.addSpeech(block, index);
+      }
+    }
+    return this.paragraphs;
+  }
+
+  private headingText(heading: Heading): string {
+    const { random, numberStyle } = this;
+    const count = ++this.sceneCount;
+    const numeral = [String(count), roman(count), NUMBER_WORDS[(count - 1) % 10]][numberStyle];
+    const title =
+      titleCase(
+        firstWords(
+          spokenIn(random.pick(speechesOf(this.blocks)).passages[0]).replace(/[.,!?:;]/g, ''),
+          random.between(1, 4),
+        ),
+      ) || numeral;
+    return {
+      printed: heading.text,
+      none: heading.text,
+      english: `${heading.isAct ? 'Act' : 'Scene'} ${numeral}`,
+      numeral: numberStyle === 2 ? `${count}. ${title}` : numeral + (this.blocks.length % 2 ? '.' : ''),
+      title,
+      slug: `${random.pick(['INT.', 'EXT.'])} ${title} - ${random.pick(['DAY', 'NIGHT'])}`.toUpperCase(),
+    }[this.conventions.heading.wording];
+  }
+
+  /** Returns 1 when the next block went into the heading's row. */
+  private addHeading(heading: Heading, next: Block | undefined): number {
+    const style = this.conventions.heading;
+    if (this.speechCount > 0 && this.random.chance(heading.isAct ? 0.4 : 0.03)) {
+      this.addDirection(this.random.pick(ACT_ENDINGS), {
+        ...this.conventions.setting,
+        brackets: ['', ''],
+        align: style.align,
+      });
+    }
+    const own = this.headingText(heading);
+    const joinsScene = style.joinsAct && heading.isAct && next?.type === 'heading';
+    const joinsPlace =
+      style.tail !== undefined &&
+      next?.type === 'direction' &&
+      next.text.length < 110 &&
+      ['printed', 'english'].includes(style.wording);
+    const tail = joinsScene
+      ? this.random.pick([', ', '. ', '--']) + this.headingText(next)
+      : joinsPlace
+        ? style.tail + next.text
+        : '';
+    const text =
+      style.frame[0] +
+      (style.isCapitals ? own.toUpperCase() : own).replace(tail ? /\.$/ : /$^/, '') +
+      tail +
+      style.frame[1];
+    this.paragraphs.push({ ...style, part: 'heading', runs: [{ text, emphasis: style.emphasis }] });
+    this.lastSpeaker = '';
+    return tail ? 1 : 0;
+  }
+
+  private addDirection(printed: string, style: DirectionStyle): void {
+    const { conventions, random } = this;
+    if (conventions.hasTechnicalCues && random.chance(0.25)) {
+      const text = random.pick(TECHNICAL_CUES) + firstWords(printed, 5);
+      this.paragraphs.push({
+        ...conventions.labelSetting,
+        part: 'direction',
+        runs: [{ text, emphasis: style.emphasis }],
+      });
+      return;
+    }
+    const sentence =
+      style.brackets[0] || random.chance(0.1) ? printed : printed.charAt(0).toUpperCase() + printed.slice(1);
+    const shouted = conventions.hasShoutedNames
+      ? sentence.replace(this.mentions, (name) => name.toUpperCase())
+      : sentence;
+    const text = style.brackets[0] + (style.isCapitals ? shouted.toUpperCase() : shouted) + style.brackets[1];
+    const hasUprightNames = conventions.hasShoutedNames && style.emphasis === ITALIC && this.numberStyle > 0;
+    const runs = text
+      .split(hasUprightNames ? this.mentions : /$^/)
+      .map((piece, index) => ({ text: piece, emphasis: index % 2 ? 0 : style.emphasis }));
+    const above = this.paragraphs.at(-1);
+    if (
+      conventions.hasTrailingExits &&
+      text.length < 24 &&
+      above?.part === 'speech' &&
+      (style.brackets[0] || style.emphasis === ITALIC)
+    ) {
+      above.runs.push(plain('\t'), ...runs);
+    } else {
+      this.paragraphs.push({
+        ...style,
+        gap: Math.max(style.gap, above?.part === 'heading' ? this.conventions.labelSetting.gap : 0),
+        part: 'direction',
+        runs,
+      });
+    }
+  }
+
+  private readonly bracketed = (text: string): Run => {
+    const { brackets, emphasis } = this.conventions.inline;
+    return { text: brackets[0] + text + brackets[1], emphasis };
+  };
+
+  private spokenRuns(text: string, emphasis: number): Run[] {
+    const { random } = this;
+    const varied = random.chance(0.006)
+      ? text.toUpperCase()
+      : random.chance(0.015)
+        ? text.replace(/^((?:\S+ ){0,2}\p{L}+),? /u, '$1: ')
+        : text;
+    const pieces = varied.split(this.conventions.hasItalicNames ? this.mentions : /$^/);
+    return pieces.map((piece, index) => ({ text: piece, emphasis: index % 2 ? ITALIC : emphasis, isSpoken: true }));
+  }
+
+  private runsOf({ phrases }: Passage, isSong: boolean): Run[] {
+    const hasStress = this.conventions.inline.brackets[0] !== '';
+    return phrases.flatMap(({ text, type }, index) => [
+      plain(index > 0 ? ' ' : ''),
+      ...(type === 'direction'
+        ? [this.bracketed(text)]
+        : this.spokenRuns(text, isSong || (type === 'stressed' && hasStress) ? ITALIC : 0)),
+    ]);
+  }
+
+  private passagesOf(speech: Speech): Passage[] {
+    const isBroken = this.conventions.inline.isOwnRow;
+    return speech.passages.flatMap((passage) =>
+      isBroken && !passage.phrases.some(({ type }) => type === 'stressed')
+        ? passage.phrases.map((phrase) => ({ ...passage, phrases: [phrase] }))
+        : [passage],
+    );
+  }
+
+  private settingOf(passage: Passage, follows: Passage | undefined): Setting {
+    const { speech, verseIndent, labelSetting } = this.conventions;
+    const wasDirection = this.paragraphs.at(-1)?.part === 'direction';
+    if (!passage.isVerse) {
+      return {
+        ...speech,
+        gap: wasDirection && follows ? this.conventions.direction.gap : speech.gap,
+        isSoftBreak: speech.isSoftBreak && !wasDirection,
+      };
+    }
+    const gap = !follows
+      ? this.conventions.label.isOwnRow
+        ? speech.gap
+        : 0
+      : passage.startsStanza || wasDirection
+        ? labelSetting.gap
+        : 0;
+    const indent = speech.hang + verseIndent + (this.random.chance(0.02) ? this.random.between(2, 20) : 0);
+    return { ...speech, indent, hang: indent + 2, gap, isSoftBreak: speech.isSoftBreak && !wasDirection && gap === 0 };
+  }
+
+  private addLabel(speech: Speech, style: LabelStyle): void {
+    const { conventions, random } = this;
+    const isContinued = conventions.hasContinuations && this.lastSpeaker === speech.speakers[0];
+    const note = isContinued
+      ? " (CONT'D)"
+      : conventions.hasContinuations && random.chance(0.03)
+        ? random.pick([' (O.S.)', ' (V.O.)', ' (off)'])
+        : '';
+    const { runs, label } = printLabel(
+      speech.speakers.map(this.nameOf),
+      speech.cue,
+      style,
+      conventions.conjunction,
+      this.bracketed,
+    );
+    runs.splice(1, 0, plain(label.hasUnmarkedCue || style.before ? '' : note));
+    if (conventions.numbering === 'speeches') {
+      runs.unshift(plain(`${this.speechCount + 1}${['. ', '\t', ') '][this.numberStyle]}`));
+    }
+    this.paragraphs.push({ ...conventions.labelSetting, part: 'speech', runs, label });
+    if (speech.cue && style.cue === 'ownRow' && !style.before) {
+      this.addDirection(speech.cue, { ...conventions.direction, gap: conventions.speech.gap });
+    }
+  }
+
+  /** Classical editions name a lone speaker under the scene's heading, and then leave the label out. */
+  private isMonologue(speech: Speech, index: number): boolean {
+    const [heading, direction, next] = [-2, -1, 1].map((offset) => this.blocks[index + offset]);
+    const isNamed =
+      direction?.type === 'direction' && direction.text.toLowerCase().startsWith(speech.speakers[0].toLowerCase());
+    return (
+      this.conventions.hasUnlabelledMonologues && heading?.type === 'heading' && next?.type === 'heading' && isNamed
+    );
+  }
+
+  private addSpeech(speech: Speech, index: number): void {
+    const { conventions, random } = this;
+    const usual = index > this.blocks.length / 2 ? this.laterLabel : conventions.label;
+    const style = random.chance(conventions.slips) ? withSlip(usual, random) : usual;
+    const isMonologue = this.isMonologue(speech, index);
+    if (!isMonologue) {
+      this.addLabel(speech, style);
+    }
+    const passages = this.passagesOf(speech);
+    const isSong = conventions.hasItalicSongs && passages.length > 2 && random.chance(0.2);
+    passages.forEach((passage, place) => {
+      const above = this.paragraphs[this.paragraphs.length - 1];
+      if (!spokenIn(passage)) {
+        this.addDirection(passage.phrases.map(({ text }) => text).join(' '), conventions.direction);
+        return;
+      }
+      const runs = [
+        plain(style.quotes[1] || place === 0 ? style.quotes[0] : ''),
+        ...this.runsOf(passage, isSong && passage.isVerse),
+        plain(style.quotes[1]),
+      ];
+      if (place === 0 && above.label && !style.isOwnRow && !isMonologue && !(passage.isVerse && isSong)) {
+        above.runs.push(...runs);
+      } else {
+        this.paragraphs.push({ ...this.settingOf(passage, passages[place - 1]), part: 'speech', runs });
+      }
+    });
+    this.speechCount++;
+    this.lastSpeaker = speech.speakers[0];
+  }
+}

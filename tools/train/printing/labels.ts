@@ -1,0 +1,122 @@
+import { memoize } from '../../../core/extraction/counting';
+import { ITALIC } from '../../../core/extraction/rows/row';
+import type { Random } from '../random';
+import type { Conventions, LabelStyle } from './conventions';
+import { plain, type PrintedLabel, type Run, titleCase } from './paragraph';
+
+const MAX_UNMARKED_CUE_CHARS = 45;
+const HONORIFICS = ['Mr. ', 'Mrs. ', 'M. ', 'Mme ', 'Dr. ', 'D. ', 'Sra. ', 'Fr. ', '1st ', '2. '];
+
+const misprint = (name: string, random: Random): string => {
+  const at = random.between(1, name.length - 2);
+  const slips = [name[at + 1] + name[at], name[at + 1], name[at] + name[at] + name[at + 1]];
+  return name.length < 6 || /[^\p{L}]/u.test(name.slice(at, at + 2))
+    ? name
+    : name.slice(0, at) + random.pick(slips) + name.slice(at + 2);
+};
+
+/** Gives the label under which a character is printed this time. */
+export const createNamer = (
+  cast: string[],
+  { naming, slips }: Conventions,
+  random: Random,
+): ((name: string) => string) => {
+  const stem = random.pick(['Narrator ', 'N', '', 'Voice ', 'Actor #', 'Child ']);
+  const hasHonorifics = random.chance(0.12);
+  const isUneven = random.chance(0.3);
+  const fullName = memoize((name: string) => {
+    const place = cast.indexOf(name);
+    if (naming === 'numbered' && place < 4) {
+      return `${stem}${place + 1}`;
+    }
+    if (naming === 'initials' && place < 26) {
+      return String.fromCharCode(65 + place);
+    }
+    return hasHonorifics && !name.includes(' ') && random.chance(0.4) ? random.pick(HONORIFICS) + name : name;
+  });
+  const shortName = (name: string, letters: number): string => {
+    const words = fullName(name).split(' ');
+    const short = words
+      .map((word) => (word.length > letters + 1 ? `${word.slice(0, letters)}.` : word))
+      .join(' ')
+      .replace(/\.$/, '');
+    const isTaken = cast.some(
+      (other) => other !== name && fullName(other).toLowerCase().startsWith(short.toLowerCase()),
+    );
+    return isTaken && letters < 12 ? shortName(name, letters + 1) : short;
+  };
+  const usualLetters = random.between(3, 5);
+  const seen = new Set<string>();
+  return (name) => {
+    const isShort = naming === 'abbreviated' || (naming === 'fullFirst' && seen.has(name));
+    const printed = isShort ? shortName(name, usualLetters + (isUneven && random.chance(0.2) ? 1 : 0)) : fullName(name);
+    const mayStray = seen.has(name);
+    seen.add(name);
+    return mayStray && random.chance(slips / 3) ? misprint(printed, random) : printed;
+  };
+};
+
+const inCase = (name: string, letterCase: LabelStyle['letterCase']): string =>
+  ({
+    upper: () => name.toUpperCase(),
+    title: () => (name === name.toUpperCase() ? titleCase(name) : name),
+    lower: () => name.toLowerCase(),
+    spaced: () => (/^[\p{L} ]{3,16}$/u.test(name) ? [...titleCase(name)].join(' ') : name),
+  })[letterCase]();
+
+/** The style with one of the slips that a typist makes. */
+export const withSlip = (style: LabelStyle, random: Random): LabelStyle => {
+  const separator = random.pick(
+    style.isOwnRow
+      ? ['', '.', ':']
+      : [': ', ' : ', ':', ' - ', '. ', '; ', ' – ', style.letterCase === 'upper' ? ' ' : ': '],
+  );
+  return random.pick([
+    { ...style, separator, before: '' },
+    { ...style, separator, before: '' },
+    { ...style, letterCase: style.letterCase === 'upper' && style.separator !== ' ' ? 'title' : 'upper' },
+    { ...style, emphasis: style.separator === ' ' ? style.emphasis : 0 },
+    { ...style, isOwnRow: !style.isOwnRow, separator: ': ', before: '' },
+  ]);
+};
+
+const lowerFirst = (text: string): string => text.charAt(0).toLowerCase() + text.slice(1);
+
+/** The label with its cue, up to the first spoken word. `bracketed` prints a cue the usual way. */
+export const printLabel = (
+  names: string[],
+  cue: string,
+  style: LabelStyle,
+  conjunction: string,
+  bracketed: (text: string) => Run,
+): { runs: Run[]; label: PrintedLabel } => {
+  const name = names.map((part) => inCase(part, style.letterCase)).join(conjunction);
+  const { emphasis, separator } = style;
+  const bareCue = lowerFirst(cue.replace(/[.:]+$/, ''));
+  const canGoUnmarked =
+    bareCue.length <= MAX_UNMARKED_CUE_CHARS &&
+    /^\p{Ll}[^.:?!–—-]*$/u.test(bareCue) &&
+    (style.isOwnRow || /[.:]/.test(separator));
+  const isUnmarked = cue !== '' && (style.cue === 'comma' || style.cue === 'bare');
+  const place = !cue ? 'none' : style.before || (isUnmarked && !canGoUnmarked) ? 'bracketsAfter' : style.cue;
+  const head = { text: style.before + name, emphasis };
+  const end = { text: separator, emphasis: name.length % 7 === 0 ? 0 : emphasis };
+  const runs = {
+    none: () => [head, end],
+    ownRow: () => [head, end],
+    bracketsBefore: () => [head, plain(' '), bracketed(bareCue), plain(separator || ' ')],
+    bracketsAfter: () => [head, end, plain(/\s$/.test(separator) ? '' : ' '), bracketed(cue), plain(' ')],
+    italic: () =>
+      emphasis === ITALIC
+        ? [head, plain(' '), bracketed(bareCue), plain(separator)]
+        : [
+            head,
+            plain(separator.length % 2 ? ', ' : ' '),
+            { text: bareCue, emphasis: ITALIC },
+            plain(separator || '.'),
+          ],
+    comma: () => [head, plain(`, ${bareCue}${separator}`)],
+    bare: () => [head, plain(` ${bareCue}${separator}`)],
+  }[place]();
+  return { runs, label: { name, hasUnmarkedCue: place === 'comma' || place === 'bare' } };
+};
