@@ -1,6 +1,4 @@
 import { useCallback, useState } from 'react';
-import { Problem } from '../../core/contract/problems';
-import { MAX_CAST, MAX_LINES } from '../../core/plans/limits';
 import { mergeScripts } from '../../core/script/merge';
 import { EMPTY_SCRIPT, isEmptyPatch, patchBetween } from '../../core/script/patch';
 import type { Script } from '../../core/script/script';
@@ -26,15 +24,6 @@ interface Step {
 
 const UNDO_STEPS = 50;
 
-const checkLimits = ({ lines, characters }: Script): void => {
-  if (lines.length > MAX_LINES) {
-    throw new Problem('too_many_lines');
-  }
-  if (characters.length > MAX_CAST) {
-    throw new Problem('cast_too_large');
-  }
-};
-
 export const useScriptEdits = (projectId: string, content: ProjectContent): ScriptEdits => {
   const [steps, setSteps] = useState<Step[]>([]);
 
@@ -43,7 +32,6 @@ export const useScriptEdits = (projectId: string, content: ProjectContent): Scri
       let step: Step = { before: EMPTY_SCRIPT, after: EMPTY_SCRIPT };
       await editWorkingCopy(projectId, (before) => {
         const after = change(before);
-        checkLimits(after);
         step = { before, after: isEmptyPatch(patchBetween(before, after)) ? before : after };
         return step.after;
       });

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   CHANGE_KINDS,
   countChanges,
@@ -107,11 +108,13 @@ export const ChangeList = ({
     <>
       {header}
       <Panel>
-        <ChipRow>
-          {CHANGE_KINDS.map((kind) => (
-            <Badge key={kind} hue={CHANGE_HUES[kind]} label={t(`changes.counts.${kind}`, { total: summary[kind] })} />
-          ))}
-        </ChipRow>
+        <View testID="totals">
+          <ChipRow>
+            {CHANGE_KINDS.map((kind) => (
+              <Badge key={kind} hue={CHANGE_HUES[kind]} label={t(`changes.counts.${kind}`, { total: summary[kind] })} />
+            ))}
+          </ChipRow>
+        </View>
         {summary.cast.length > 0 && (
           <AppText isCentered>{summary.cast.map((change) => castSentence(change, t)).join('\n')}</AppText>
         )}
