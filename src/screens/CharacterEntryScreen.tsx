@@ -29,6 +29,7 @@ const CharacterEntry = ({ project, importing: { cast, charCount, imagePages, job
   const navigation = useNavigation();
   const isSignedIn = useAccount() !== null;
   const [typed, setTyped] = useState('');
+  const [hasNoSpeakers] = useState(cast.length === 0);
   const projectId = project.id;
   // A job that is still on the server has been paid for already.
   const isOver = charCount > remainingChars(useQuota()) && jobId === null;
@@ -54,6 +55,10 @@ const CharacterEntry = ({ project, importing: { cast, charCount, imagePages, job
     }
   };
 
+  const paste = {
+    label: t('importing.paste'),
+    onPress: () => navigation.dispatch(StackActions.replace('Import', { projectId, isPasting: true })),
+  };
   const quotaPanel = <QuotaPanel charCount={charCount} isOver={isOver} />;
   return (
     <Screen
@@ -77,11 +82,11 @@ const CharacterEntry = ({ project, importing: { cast, charCount, imagePages, job
             count: imagePages.length,
             pages: pageRanges(imagePages).join(t('common.listSeparator')),
           })}
-          action={{
-            label: t('importing.paste'),
-            onPress: () => navigation.dispatch(StackActions.replace('Import', { projectId, isPasting: true })),
-          }}
+          action={paste}
         />
+      )}
+      {hasNoSpeakers && cast.length === 0 && (
+        <Notice kind="warning" message={t('problems.no_speakers')} action={paste} />
       )}
       {isOver && quotaPanel}
       <CastPanel

@@ -24,7 +24,9 @@ export const beginImport = async (
   const importing: ImportState = { stage: 'cast', charCount: countChars(source.text), imagePages, cast, jobId: null };
   if (projectId) {
     await saveSource(projectId, source);
-    await updateProject(projectId, { importing });
+    // A draft keeps the language that its owner has confirmed; a first text given again does not.
+    const isFirstText = getProject(projectId)?.sceneCount === 0;
+    await updateProject(projectId, { importing, ...(isFirstText && { scriptLanguage: language, sourceType }) });
     return projectId;
   }
   const chosenTitle = [typedTitle, title, fileTitle].find((candidate) => candidate?.trim()) ?? untitled;
