@@ -12,7 +12,9 @@ const webAddress = z.url({
   error: 'must be an address that starts with https:// or http://',
 });
 const proxy = z.union([z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
-const proxyList = z.string().refine((list) => list.split(',').every((item) => proxy.safeParse(item.trim()).success));
+const proxyList = z
+  .string()
+  .refine((list) => list.split(',').every((item) => proxy.safeParse(item.trim()).success), { abort: true });
 
 const environmentSchema = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(8080),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AddressInfo } from 'node:net';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, onRouteHookHandler } from 'fastify';
 import { createPasswords, type PasswordCost } from './accounts/passwords';
 import { openAudioStore } from './audio/audioStore';
 import { openDatabase } from './database/database';
@@ -27,6 +27,7 @@ export interface Parts {
   logStream?: LogStream;
   upkeepMs?: number;
   pingMs?: number;
+  onRoute?: onRouteHookHandler;
 }
 
 export interface Server {
@@ -53,6 +54,7 @@ const drain = async (app: FastifyInstance): Promise<void> => {
 
 export const startServer = async (settings: Settings, parts: Parts = {}): Promise<Server> => {
   const app = createApp(settings, parts.logStream ?? process.stderr);
+  app.addHook('onRoute', parts.onRoute ?? (() => {}));
   const database = await openDatabase(settings, parts.now);
   const closers: (() => Promise<unknown>)[] = [database.close];
   const close = async (): Promise<void> => {

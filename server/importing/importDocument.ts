@@ -1,25 +1,26 @@
 import type { FastifyRequest } from 'fastify';
-import { Problem, PROBLEM_STATUS } from '../../core/contract/problems';
+import { Problem } from '../../core/contract/problems';
 import type { Handler } from '../http/handlers';
 
-const receiveFile = async (request: FastifyRequest): Promise<{ bytes: Buffer; name: string }> => {
+/** Null for a form that is broken or has no file. */
+const receiveFile = async (
+  request: FastifyRequest,
+): Promise<{ bytes: Buffer; name: string; isCut: boolean } | null> => {
   try {
-    const file = await request.file();
-    if (file) {
-      return { bytes: await file.toBuffer(), name: file.filename ?? '' };
-    }
-  } catch (error) {
-    if ((error as { statusCode?: number }).statusCode === PROBLEM_STATUS.file_too_large) {
-      throw new Problem('file_too_large');
-    }
+    const part = await request.file();
+    return part ? { bytes: await part.toBuffer(), name: part.filename ?? '', isCut: part.file.truncated } : null;
+  } catch {
+    return null;
   }
-  throw new Problem('invalid_request');
 };
 
 export const importDocument: Handler<'POST /import'> = async ({ request, reply }, { readers }) => {
   // Nobody is left to read this refusal, but it keeps a closed tab out of the error log.
   const hangUp = new AbortController();
   reply.raw.once('close', () => hangUp.abort(new Problem('invalid_request')));
-  const { bytes, name } = await receiveFile(request);
-  return readers.read(bytes, name, hangUp.signal);
+  const file = await receiveFile(request);
+  if (!file || file.isCut) {
+    throw new Problem(file ? 'file_too_large' : 'invalid_request');
+  }
+  return readers.read(file.bytes, file.name, hangUp.signal);
 };

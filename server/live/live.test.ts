@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { CLOSE_UNAUTHORIZED } from '../../core/contract/live';
 import { DAY_MS } from '../../core/plans/subscription';
 import { PASSWORD, signIn, signUp } from '../testing/client';
+import { eventually } from '../testing/eventually';
 import { connect, dial, type Phone } from '../testing/phone';
 import { join, openRoom, revision, withLine } from '../testing/rooms';
 import { serverForTest } from '../testing/serverForTest';
@@ -36,7 +37,7 @@ describe('nudges', () => {
     });
     expect(await actor.next('changed')).toEqual({ type: 'changed', projectId: id });
     director.send({ type: 'ping' });
-    await expect.poll(() => director.inbox.splice(0)).toEqual([{ type: 'pong' }]);
+    await eventually(() => director.inbox.splice(0)).toEqual([{ type: 'pong' }]);
 
     await owner.call('POST /projects/:id/revisions', revision(id, 1, script, withLine(script, 0, 'Hark!')));
     await Promise.all([director.next('changed'), actor.next('changed')]);

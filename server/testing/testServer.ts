@@ -15,6 +15,8 @@ export interface TestServer extends Server {
   clock: TestClock;
   storage: TestStorage;
   logLines: string[];
+  /** Each that is registered, as `GET /me`. */
+  routes: string[];
   /** Stops, and starts again on the same data and address. */
   restart: () => Promise<void>;
 }
@@ -39,11 +41,13 @@ export const startTestServer = async ({ env, storage: given, ...parts }: TestOpt
   const storage = given ?? (await createTestStorage());
   const clock = createClock();
   const logLines: string[] = [];
+  const routes = new Set<string>();
   const start = (PORT: string): Promise<Server> =>
     startServer(readSettings({ ...storage.env, ...env, PORT }), {
       now: clock.now,
       passwordCost: CHEAP_PASSWORDS,
       logStream: { write: (line) => logLines.push(line) },
+      onRoute: ({ method, url }) => [method].flat().forEach((verb) => verb !== 'HEAD' && routes.add(`${verb} ${url}`)),
       ...parts,
     });
   let server = await start('0');
@@ -53,6 +57,7 @@ export const startTestServer = async ({ env, storage: given, ...parts }: TestOpt
     clock,
     storage,
     logLines,
+    routes: [...routes],
     get services() {
       return server.services;
     },

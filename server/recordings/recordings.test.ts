@@ -1,0 +1,166 @@
+import { describe, expect, it, vi } from 'vitest';
+import { signUp } from '../testing/client';
+import { createProject, makeScript, makeWav, openRoom, revision, take } from '../testing/rooms';
+import { serverForTest } from '../testing/serverForTest';
+
+const UPLOAD = 'PUT /recordings/:id';
+
+const box = (name: string, ...content: Buffer[]): Buffer => {
+  const bytes = Buffer.concat([Buffer.from(`....${name}`), ...content]);
+  bytes.writeUInt32BE(bytes.length);
+  return bytes;
+};
+
+const makeM4a = (seconds: number): Buffer => {
+  const header = Buffer.alloc(100);
+  header.writeUInt32BE(44_100, 12);
+  header.writeUInt32BE(44_100 * seconds, 16);
+  return Buffer.concat([
+    box('ftyp', Buffer.from('M4A \0\0\0\0isom')),
+    box('mdat', Buffer.alloc(500, 7)),
+    box('moov', box('mvhd', header)),
+  ]);
+};
+
+describe('an upload', () => {
+  it.each([
+    ['wav', 'audio/wav', makeWav(60_000)],
+    ['m4a', 'audio/mp4', makeM4a(60)],
+  ])('of a minute of %s reaches the room byte for byte, whatever type it claims', async (format, type, bytes) => {
+    const room = await openRoom(await serverForTest());
+    const request = take(room, 0, bytes);
+    const recording = await room.members[0].call(UPLOAD, {
+      ...request,
+      headers: { 'content-type': 'application/json' },
+    });
+    expect(recording).toMatchObject({ format, userId: room.members[0].id, lineId: 'line-0', characterId: 'ada' });
+    expect((await room.owner.call('GET /projects/:id', { params: room.params })).recordings).toEqual([recording]);
+    const download = await room.owner.fetch('GET /recordings/:id', { params: request.params });
+    expect(download.headers.get('content-type')).toBe(type);
+    expect(bytes.equals(Buffer.from(await download.arrayBuffer()))).toBe(true);
+  });
+
+  it('is refused, and leaves nothing, when it is no audio or runs over a minute', async () => {
+    const server = await serverForTest();
+    const room = await openRoom(server, 0);
+    const upload = (bytes: Buffer) => room.owner.outcome(UPLOAD, take(room, 0, bytes));
+    expect(await upload(Buffer.from('<html><script>alert(1)</script></html>'))).toBe('415 unsupported_audio');
+    expect(await upload(Buffer.alloc(0))).toBe('415 unsupported_audio');
+    expect(await upload(makeWav(65_000))).toBe('413 take_too_large');
+    expect(await upload(makeM4a(65))).toBe('413 take_too_large');
+    expect(await server.storage.audioKeys()).toEqual([]);
+  });
+
+  it("needs the owner's Premium, but no room", async () => {
+    const owner = await signUp(await serverForTest());
+    const request = take({ id: await createProject(owner), script: makeScript() });
+    expect(await owner.outcome(UPLOAD, request)).toBe('402 premium_required');
+    await owner.call('POST /billing/trial');
+    expect(await owner.outcome(UPLOAD, request)).toBe('ok');
+  });
+
+  it('is stored once when it arrives several times', async () => {
+    const server = await serverForTest();
+    const room = await openRoom(server, 0);
+    const request = take(room);
+    const replies = await Promise.all(
+      [undefined, undefined, 'k', 'k'].map((key) => room.owner.call(UPLOAD, { ...request, key })),
+    );
+    expect(new Set(replies.map((reply) => JSON.stringify(reply))).size).toBe(1);
+    await room.owner.call(UPLOAD, { ...request, body: makeWav() });
+    expect(await room.owner.call('GET /recordings/:id', { params: request.params })).toEqual(request.body);
+    expect(await server.storage.audioKeys()).toHaveLength(1);
+  });
+
+  it('is dropped when its author is removed while the audio is being written', async () => {
+    const server = await serverForTest();
+    const room = await openRoom(server);
+    const { audio } = server.services;
+    const put = audio.put;
+    vi.spyOn(audio, 'put').mockImplementation(async (key, bytes) => {
+      await put(key, bytes);
+      await room.owner.call('DELETE /rooms/:id/members/:userId', {
+        params: { id: room.id, userId: room.members[0].id },
+      });
+    });
+    expect(await room.members[0].outcome(UPLOAD, take(room))).toBe('404 not_found');
+    expect(await server.storage.audioKeys()).toEqual([]);
+  });
+});
+
+describe('a deleted take', () => {
+  it('is not revived by a late duplicate, only by sharing it anew', async () => {
+    const server = await serverForTest();
+    const room = await openRoom(server);
+    const [actor] = room.members;
+    const request = take(room);
+    const { params } = request;
+    await actor.call(UPLOAD, { ...request, key: 'first' });
+    const after = (await room.owner.call('GET /projects/:id', { params: room.params })).project.cursor;
+    const changes = () => room.owner.call('GET /projects/:id', { params: room.params, query: { after } });
+    await actor.call('DELETE /recordings/:id', { params });
+    await actor.call('DELETE /recordings/:id', { params });
+
+    await actor.call(UPLOAD, { ...request, key: 'first' });
+    expect(await actor.outcome(UPLOAD, request)).toBe('404 not_found');
+    expect(await room.owner.outcome(UPLOAD, { ...request, key: 'not the author' })).toBe('403 author_only');
+    expect(await changes()).toMatchObject({ recordings: [], removedRecordingIds: [params.id] });
+    expect(await server.storage.audioKeys()).toEqual([]);
+
+    await actor.call(UPLOAD, { ...request, key: 'second' });
+    expect(await changes()).toMatchObject({ recordings: [params], removedRecordingIds: [] });
+  });
+
+  it("can go into its author's private copy of a room that they left", async () => {
+    const room = await openRoom(await serverForTest());
+    const [actor] = room.members;
+    const request = take(room);
+    await actor.call(UPLOAD, request);
+    await actor.call('DELETE /rooms/:id/members/:userId', { params: { id: room.id, userId: actor.id } });
+    await actor.call('POST /billing/trial');
+    await actor.call(UPLOAD, {
+      ...request,
+      query: { ...request.query, projectId: await createProject(actor) },
+      key: 'copy',
+    });
+    expect(await actor.call('GET /recordings/:id', { params: request.params })).toEqual(request.body);
+    expect(await room.owner.outcome('GET /recordings/:id', { params: request.params })).toBe('404 not_found');
+  });
+
+  it('loses its audio after a restart when removing it failed at the time', async () => {
+    const server = await serverForTest();
+    const room = await openRoom(server, 0);
+    const { id } = await room.owner.call(UPLOAD, take(room));
+    vi.spyOn(server.services.audio, 'remove').mockRejectedValue(new Error('The store is down.'));
+    await room.owner.call('DELETE /recordings/:id', { params: { id } });
+    expect(await server.storage.audioKeys()).toHaveLength(1);
+    await server.restart();
+    await server.runUpkeep();
+    expect(await server.storage.audioKeys()).toEqual([]);
+  });
+});
+
+it('keeps the takes of a cut line, late ones too, until the owner purges them', async () => {
+  const server = await serverForTest();
+  const room = await openRoom(server);
+  const { owner, members, id, params, script } = room;
+  const [early, attached] = [
+    await members[0].call(UPLOAD, take(room, 0)),
+    await members[0].call(UPLOAD, take(room, 1)),
+  ];
+  await owner.call(
+    'POST /projects/:id/revisions',
+    revision(id, 1, script, { ...script, lines: script.lines.slice(1) }),
+  );
+  const late = await members[0].call(UPLOAD, take(room, 0));
+  expect((await owner.call('GET /projects/:id', { params })).recordings).toEqual([early, attached, late]);
+
+  const elsewhere = await openRoom(server, 0);
+  const foreign = await elsewhere.owner.call(UPLOAD, take(elsewhere));
+  await owner.call('POST /projects/:id/purge', {
+    params,
+    body: { recordingIds: [early.id, attached.id, late.id, foreign.id] },
+  });
+  expect((await owner.call('GET /projects/:id', { params })).recordings).toEqual([attached]);
+  expect(await server.storage.audioKeys()).toHaveLength(2);
+});
