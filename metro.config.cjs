@@ -6,12 +6,16 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly on the web.
 config.resolver.assetExts.push('wasm');
 
-// The web build swaps the icon font for one that holds only the icons in use.
-const iconFont = process.env.ICON_FONT;
-
-config.resolver.resolveRequest = (context, name, platform) =>
-  iconFont && name.endsWith('/MaterialCommunityIcons.ttf')
-    ? { type: 'assetFiles', filePaths: [iconFont] }
-    : context.resolveRequest(context, name, platform);
+config.resolver.resolveRequest = (context, name, platform) => {
+  // The web build swaps the icon font for one that holds only the icons in use.
+  if (process.env.ICON_FONT && name.endsWith('/MaterialCommunityIcons.ttf')) {
+    return { type: 'assetFiles', filePaths: [process.env.ICON_FONT] };
+  }
+  // Phones need its browser build too, as the other one imports node:zlib.
+  if (name === 'jschardet') {
+    return context.resolveRequest({ ...context, unstable_conditionNames: ['browser'] }, name, platform);
+  }
+  return context.resolveRequest(context, name, platform);
+};
 
 module.exports = config;

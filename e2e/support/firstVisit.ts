@@ -9,7 +9,9 @@ export interface Fetched {
 
 const measure = async (request: Request): Promise<Fetched> => {
   const { responseHeadersSize, responseBodySize } = await request.sizes();
-  return { path: new URL(request.url()).pathname, bytes: responseHeadersSize + responseBodySize };
+  // Chromium reports no size for a worker's script.
+  const declared = await (await request.response())?.headerValue('content-length');
+  return { path: new URL(request.url()).pathname, bytes: responseHeadersSize + Number(declared ?? responseBodySize) };
 };
 
 /**

@@ -32,6 +32,6 @@ export const readDocument = async (document: PickedDocument, signal: AbortSignal
       fileTitle,
     };
   }
-  const { decodeText } = await import('../../../core/reading/decodeText');
+  const { decodeText } = await import('../../device/decodeText');
   return { ...readPasted(decodeText(document.bytes)), sourceType: 'txt', fileTitle };
 };
