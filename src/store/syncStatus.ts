@@ -7,7 +7,7 @@ import { unsentItems } from './engine/selectors';
 export interface SyncStatus {
   isOnline: boolean;
   unsentCount: number;
-  /** Changes that stay on this device until a retry gets them through. */
+  /** Changes that are not getting through, in either direction. */
   refused: { id: string; code: ProblemCode }[];
 }
 
@@ -15,13 +15,16 @@ export interface SyncStatus {
 export const useSyncStatus = (projectId?: string): SyncStatus => {
   const isOnline = useAppState((state) => state.isOnline);
   const items = useAppState(useShallow((state) => unsentItems(state, projectId)));
+  const pullProblem = useAppState((state) => (projectId ? state.pullProblems[projectId] : undefined));
   return useMemo(
     () => ({
       isOnline,
       unsentCount: items.length,
-      refused: items.flatMap(({ id, problem }) => (problem ? [{ id, code: problem }] : [])),
+      refused: [...items, { id: 'pull', problem: pullProblem }].flatMap(({ id, problem }) =>
+        problem ? [{ id, code: problem }] : [],
+      ),
     }),
-    [isOnline, items],
+    [isOnline, items, pullProblem],
   );
 };
 

@@ -2,12 +2,13 @@ import { Problem } from '../../../core/contract/problems';
 import type { EndReason, ProjectChanges, ServerProject } from '../../../core/contract/projects';
 import { isFor, itemsOf } from '../../store/engine/outbox';
 import { addProject, forgetProject, keepPrivateCopy } from '../../store/engine/projectActions';
-import { findSyncedRecord } from '../../store/engine/selectors';
+import { findSyncedRecord, syncedRecords } from '../../store/engine/selectors';
 import type { ProjectRecord } from '../../store/engine/state';
 import { ownTakes } from '../../store/engine/takeActions';
 import { editRecord, openProject, transact, type Draft, type ProjectDraft } from '../../store/engine/transaction';
 import { applyChanges, applyProjectFields } from './applyChanges';
 import { changeIfPresent, recordOf, type Link } from './link';
+import { recoverProject, recreateProject } from './recover';
 
 const fetchChanges = ({ client }: Link, id: string, record?: ProjectRecord): Promise<ProjectChanges> =>
   client.request('GET /projects/:id', {
@@ -27,21 +28,25 @@ const addFromServer = (
   return added;
 };
 
+/** The server was restored from a backup. */
+const isRewound = (record: ProjectRecord, project: ServerProject): boolean =>
+  project.cursor < (record.cursor ?? 0) || project.revision < record.revision;
+
 /** `isStale` says that the server has just refused the first unsent revision, so that it is safe to merge. */
 export const pullProject = async (link: Link, id: string, isStale = false): Promise<void> => {
   const known = recordOf(link, id);
   const latest = await fetchChanges(link, id, known);
-  // A server that was restored from a backup is behind this device, and is read again from the start.
-  const isRewound =
-    known !== undefined && (latest.project.cursor < (known.cursor ?? 0) || latest.project.revision < known.revision);
-  const changes = isRewound ? await fetchChanges(link, id) : latest;
+  const whole = known && isRewound(known, latest.project) ? await fetchChanges(link, id) : null;
   await transact(link.store, async (draft) => {
     const record = findSyncedRecord(draft, link.scope, id);
-    if (record) {
-      applyChanges(await openProject(draft, record), changes, { isStale, isRewound });
-    } else if (!known && itemsOf(draft, { scope: link.scope, id }, 'delete', 'leave').length === 0) {
-      applyChanges(addFromServer(draft, link, changes), changes, { isStale, isRewound });
+    if (!record && (known || itemsOf(draft, { scope: link.scope, id }, 'delete', 'leave').length > 0)) {
+      return;
     }
+    const project = record ? await openProject(draft, record) : addFromServer(draft, link, latest);
+    if (whole) {
+      recoverProject(project, whole);
+    }
+    applyChanges(project, whole ?? latest, isStale);
   });
 };
 
@@ -75,10 +80,14 @@ export const pullList = async (link: Link): Promise<string[]> => {
   for (const { id, reason } of ended.filter(({ id }) => recordOf(link, id))) {
     await changeIfPresent(link, id, (project) => endProject(project, reason));
   }
-  await transact(link.store, (draft) => {
-    for (const project of projects) {
-      const record = findSyncedRecord(draft, link.scope, project.id);
-      if (record) {
+  const listed = new Map(projects.map((project) => [project.id, project]));
+  await transact(link.store, async (draft) => {
+    for (const record of syncedRecords(draft, link.scope)) {
+      const project = listed.get(record.id);
+      if (!project && record.role === 'owner' && record.cursor !== null) {
+        recreateProject(await openProject(draft, record));
+      } else if (project && !isWorthPulling(link, project)) {
+        // The plan can change with time alone.
         applyProjectFields(draft, editRecord(draft, record), project);
       }
     }

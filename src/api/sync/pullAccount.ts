@@ -1,5 +1,6 @@
 import type { Account } from '../../../core/contract/accounts';
 import { isSame } from '../../../core/script/lists';
+import { syncedRecords } from '../../store/engine/selectors';
 import { editRecord, transact } from '../../store/engine/transaction';
 import type { Link } from './link';
 
@@ -10,9 +11,7 @@ export const storeAccount = ({ store, scope }: Link, account: Account): Promise<
       return;
     }
     draft.settings.session = { ...session, account };
-    for (const record of Object.values(draft.records)) {
-      if (record.scope === scope && record.isOnAccount && record.role === 'owner') {
-        editRecord(draft, record).isOwnerPremium = account.user.plan === 'premium';
-      }
+    for (const record of syncedRecords(draft, scope).filter(({ role }) => role === 'owner')) {
+      editRecord(draft, record).isOwnerPremium = account.user.plan === 'premium';
     }
   });

@@ -1,5 +1,6 @@
-import { Problem } from '../../../core/contract/problems';
+import { Problem, type ProblemCode } from '../../../core/contract/problems';
 import { itemsOf, retryItems } from '../../store/engine/outbox';
+import { syncedRecords } from '../../store/engine/selectors';
 import type { State } from '../../store/engine/state';
 import { transact } from '../../store/engine/transaction';
 import { OfflineError } from '../offlineError';
@@ -44,7 +45,9 @@ export const startRounds = (link: Link, downloads: Downloads, signal: AbortSigna
   let cancelTimer = (): void => undefined;
 
   const sender = createSender(link, downloads, {
-    onAnswer: ({ projectId }) => void refresh(projectId),
+    // An upload changes nothing that this device does not know already.
+    onAnswer: ({ kind, projectId }, problem) =>
+      void (kind === 'upload' && !problem ? syncChanges() : refresh(projectId)),
     onDue: () => void syncChanges(),
   });
 
@@ -62,16 +65,27 @@ export const startRounds = (link: Link, downloads: Downloads, signal: AbortSigna
     refreshAfter(POLL_MS);
   };
 
+  const notePullProblem = (id: string, code: ProblemCode | null): void => {
+    const { [id]: earlier = null, ...others } = store.state.getState().pullProblems;
+    // A room that has ended is told of by its private copy.
+    const shown = code === 'not_found' || code === 'unauthorized' ? null : code;
+    if (shown !== earlier) {
+      store.state.setState({ pullProblems: shown ? { ...others, [id]: shown } : others });
+    }
+  };
+
   /** One project's trouble does not keep the others back: the next poll comes to it again. */
   const pullChanged = async (): Promise<void> => {
     for (const id of [...changedIds]) {
       changedIds.delete(id);
       try {
         await pullProject(link, id);
+        notePullProblem(id, null);
       } catch (error) {
         if (!(error instanceof Problem)) {
           throw error;
         }
+        notePullProblem(id, error.code);
         // Only the list can say that a project has ended, and why.
         if (isNotFound(error)) {
           void refresh();
@@ -100,8 +114,8 @@ export const startRounds = (link: Link, downloads: Downloads, signal: AbortSigna
   );
 
   const fetchOwnTakes = coalesce(createQueue(), async () => {
-    for (const { id, scope, lacksOwnTakes } of Object.values(store.state.getState().records)) {
-      if (scope === link.scope && lacksOwnTakes && !signal.aborted) {
+    for (const { id, lacksOwnTakes } of syncedRecords(store.state.getState(), link.scope)) {
+      if (lacksOwnTakes && !signal.aborted) {
         // A failure shows on the take, and the next round tries again.
         await downloads.fetchOwn(id).catch(() => undefined);
       }

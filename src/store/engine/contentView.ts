@@ -28,13 +28,12 @@ const viewTakes = (state: State, record: ProjectRecord, { script, takes }: Store
   const uploads = new Map(itemsOf(state, record, 'upload').map((item) => [item.takeId, item]));
   const earlierById = new Map(earlier.map((take) => [take.id, take]));
   const views = takes.map((take) => {
-    const { file, isUploaded: _isUploaded, ...recording } = take;
     const view: Take = {
-      ...recording,
+      ...take,
       characterId: characterById(script, take.characterId)?.id ?? take.characterId,
       isMine: take.userId === record.userId,
       syncState: syncStateOf(take, uploads.get(take.id), record),
-      downloadState: file ? 'ready' : (state.downloads[take.id] ?? 'notDownloaded'),
+      downloadState: take.file ? 'ready' : (state.downloads[take.id] ?? 'notDownloaded'),
     };
     const same = earlierById.get(take.id);
     return same && shallow(same, view) ? same : view;

@@ -27,6 +27,7 @@ export const createStore = (parts: Parts): Store => ({
     contents: {},
     outbox: [],
     isOnline: true,
+    pullProblems: {},
     downloads: {},
     isLiveConnected: false,
     liveScenes: {},

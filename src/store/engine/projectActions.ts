@@ -68,24 +68,28 @@ export const addProject = (draft: Draft, id: string, fields: ProjectFields): Pro
   return { draft, record, content: (draft.contents[record.key] = { ...EMPTY_CONTENT }) };
 };
 
+/** Queues my roles, voices and notes, for a server that lacks them. */
+export const enqueuePersonal = (project: ProjectDraft): void => {
+  const { myCharacterIds: characterIds, voices, notes } = project.content;
+  enqueue(project, [
+    ...(characterIds.length > 0 ? [{ kind: 'roles' as const, characterIds }] : []),
+    ...voices.map((voice) => ({ kind: 'voice' as const, voice })),
+    ...notes.map((note) => ({ kind: 'note' as const, note })),
+  ]);
+};
+
+export const enqueueProject = (project: ProjectDraft): void => {
+  enqueue(project, [{ kind: 'project' }]);
+  enqueueRevision(project, EMPTY_SCRIPT);
+  enqueuePersonal(project);
+  enqueueUploads(project, project.content.takes);
+};
+
 const moveToAccount = (project: ProjectDraft, { scope, account: { user } }: Session): void => {
   const { record, content } = project;
   Object.assign(record, { scope, userId: user.id, isOnAccount: true, isOwnerPremium: user.plan === 'premium' });
   content.takes = content.takes.map((take) => ({ ...take, userId: user.id }));
-  enqueue(project, [{ kind: 'project' }]);
-  enqueueRevision(project, EMPTY_SCRIPT);
-  if (content.myCharacterIds.length > 0) {
-    enqueue(project, [{ kind: 'roles', characterIds: content.myCharacterIds }]);
-  }
-  enqueue(
-    project,
-    content.voices.map((voice) => ({ kind: 'voice', voice })),
-  );
-  enqueue(
-    project,
-    content.notes.map((note) => ({ kind: 'note', note })),
-  );
-  enqueueUploads(project, content.takes);
+  enqueueProject(project);
 };
 
 export const createProject = (store: Store, { script, source, importing, ...fields }: NewProject): Promise<string> =>
@@ -149,7 +153,7 @@ export const keepPrivateCopy = (project: ProjectDraft, endReason: EndReason): vo
   Object.assign(record, UNSYNCED, { id: draft.store.parts.newId(), formerId: record.id, endReason });
   content.takes = ownTakes(project)
     .filter((take) => take.file)
-    .map((take) => ({ ...take, id: draft.store.parts.newId(), isUploaded: false }));
+    .map((take) => ({ ...take, id: draft.store.parts.newId(), isUploaded: false, isKeptHere: true }));
   Object.assign(content, { members: [], removedMembers: [], heardUserIds: {} });
 };
 

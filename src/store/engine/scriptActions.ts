@@ -24,10 +24,10 @@ const isSameScript = (a: Script, b: Script): boolean => a === b || isEmptyPatch(
 
 /** Queues what leads from `base` to the present script. */
 export const enqueueRevision = (project: ProjectDraft, base: Script): void => {
-  if (!project.record.isOnAccount) {
+  const { script } = project.content;
+  if (!project.record.isOnAccount || script === base) {
     return;
   }
-  const { script } = project.content;
   const patch = patchBetween(base, script);
   if (!isEmptyPatch(patch)) {
     enqueue(project, [{ kind: 'revision', patch, undo: patchBetween(script, base) }]);
@@ -48,13 +48,16 @@ const replaceScript = ({ content }: ProjectDraft, script: Script): void => {
   content.script = script;
 };
 
+export const withConflicts = (conflicts: Conflict[], added: Conflict[]): Conflict[] =>
+  added.length > 0 ? [...conflicts, ...added] : conflicts;
+
 /** Replaces the script, and carries the working copy over to it. */
 export const receiveScript = (project: ProjectDraft, script: Script): void => {
   const { content } = project;
   if (content.workingCopy) {
     const merged = mergeScripts(content.script, content.workingCopy, script);
     content.workingCopy = merged.script;
-    content.workingConflicts = [...content.workingConflicts, ...merged.conflicts];
+    content.workingConflicts = withConflicts(content.workingConflicts, merged.conflicts);
   }
   replaceScript(project, script);
 };
@@ -90,7 +93,7 @@ export const commitWorkingCopy = (store: Store, id: string): Promise<void> =>
     if (workingCopy && !isSameScript(content.script, workingCopy)) {
       saveRevision(project, workingCopy);
     }
-    content.conflicts = [...content.conflicts, ...content.workingConflicts];
+    content.conflicts = withConflicts(content.conflicts, content.workingConflicts);
     content.workingConflicts = [];
     record.importing = null;
     draft.statements.push(writeSource(record.key, null));

@@ -28,8 +28,11 @@ export const requireRecord = (data: Data, id: string): ProjectRecord => {
 };
 
 /** For work that may outlast a sign-out, and so names its account. */
+export const syncedRecords = (data: Data, scope: string): ProjectRecord[] =>
+  Object.values(data.records).filter((record) => record.scope === scope && record.isOnAccount);
+
 export const findSyncedRecord = (data: Data, scope: string, id: string): ProjectRecord | undefined =>
-  Object.values(data.records).find((record) => record.id === id && record.scope === scope && record.isOnAccount);
+  syncedRecords(data, scope).find((record) => record.id === id);
 
 export const unsentItems = (data: Data, projectId?: string): OutboxItem[] =>
   data.outbox.filter(

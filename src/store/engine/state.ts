@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Account } from '../../../core/contract/accounts';
 import type { LiveScene } from '../../../core/contract/live';
+import type { ProblemCode } from '../../../core/contract/problems';
 import type { Recording } from '../../../core/contract/recordings';
 import type { Conflict } from '../../../core/script/merge';
 import type { Connection } from '../../api/sync/connection';
@@ -49,6 +50,8 @@ export interface StoredTake extends Recording {
   /** Null while the audio is not on this device. */
   file: string | null;
   isUploaded: boolean;
+  /** Recorded on this device or withdrawn to it, where a download is only a copy of the server's. */
+  isKeptHere: boolean;
 }
 
 /** As it is stored: character ids may be those of characters since merged. */
@@ -69,6 +72,8 @@ export interface Data {
 export interface State extends Data {
   status: StoreStatus;
   isOnline: boolean;
+  /** By project id: why its changes could not be fetched or stored. */
+  pullProblems: Record<string, ProblemCode>;
   /** By take id. */
   downloads: Record<string, 'downloading' | 'failed'>;
   isLiveConnected: boolean;

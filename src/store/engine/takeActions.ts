@@ -4,6 +4,7 @@ import { MAX_TAKE_BYTES } from '../../../core/plans/limits';
 import { takeStatus } from '../../../core/script/takeStatus';
 import { dequeue, enqueue, itemsOf, retryItems } from './outbox';
 import type { Bytes } from './parts';
+import { byId, withItems } from './patches';
 import { requireRecord } from './selectors';
 import type { Store, StoredTake } from './state';
 import { explainFullDisk } from './statements';
@@ -49,14 +50,21 @@ const deleteTakes = (project: ProjectDraft, takes: StoredTake[]): void => {
   forgetTakes(project, takes);
 };
 
+/** The same on all my devices, so that a take which two of them hold is still shared only once. */
+const nextId = (id: string, usedIds: Set<string>): string => {
+  const [origin, generation = 0] = id.split('_');
+  const next = `${origin}_${Number(generation) + 1}`;
+  return usedIds.has(next) ? nextId(next, usedIds) : next;
+};
+
 /** What stays on the device goes on under a new id, which no late deletion of the old one can reach. */
-export const keepAsLocal = ({ draft, content }: ProjectDraft, takes: StoredTake[]): void => {
-  if (takes.length > 0) {
-    content.takes = [
-      ...content.takes,
-      ...takes.map((take) => ({ ...take, id: draft.store.parts.newId(), isUploaded: false })),
-    ];
-  }
+export const keepAsLocal = ({ content }: ProjectDraft, takes: StoredTake[], removedIds = new Set<string>()): void => {
+  const known = new Map(content.takes.map((take) => [take.id, take]));
+  const kept = takes.map((take) => {
+    const id = nextId(take.id, removedIds);
+    return { ...take, id, isKeptHere: true, isUploaded: known.get(id)?.isUploaded ?? false };
+  });
+  content.takes = withItems(content.takes, kept, byId);
 };
 
 /** Deletes the server's copies of takes whose audio is on this device. */
@@ -98,6 +106,7 @@ export const saveTake = async (store: Store, id: string, { bytes, ...details }: 
         createdAt: timestamp(store),
         file,
         isUploaded: false,
+        isKeptHere: true,
       };
       project.content.takes = [...project.content.takes, take];
       // In this order, so that the team has the earlier take until the new one is there.

@@ -1,0 +1,54 @@
+import type { ProjectChanges } from '../../../core/contract/projects';
+import { groupBy } from '../../../core/script/lists';
+import { takeStatus } from '../../../core/script/takeStatus';
+import { dequeue, itemsOf } from '../../store/engine/outbox';
+import { byId, withItems } from '../../store/engine/patches';
+import type { StoredTake } from '../../store/engine/state';
+import { forgetTakes, keepAsLocal, ownTakes } from '../../store/engine/takeActions';
+import type { ProjectDraft } from '../../store/engine/transaction';
+
+const addTakes = (project: ProjectDraft, { recordings }: ProjectChanges): void => {
+  const { draft, record, content } = project;
+  const deletedIds = new Set(itemsOf(draft, record, 'deleteTake').map(({ takeId }) => takeId));
+  const known = new Map(content.takes.map((take) => [take.id, take]));
+  const arrived = recordings
+    .filter(({ id }) => !deletedIds.has(id))
+    .map((recording) => ({
+      file: null,
+      isKeptHere: false,
+      ...known.get(recording.id),
+      ...recording,
+      isUploaded: true,
+    }));
+  const arrivedIds = new Set(arrived.map(byId));
+  content.takes = withItems(content.takes, arrived, byId);
+  dequeue(project, (item) => item.kind === 'upload' && arrivedIds.has(item.takeId));
+};
+
+/** A take that belongs on this device outlives the server's copy, unless it was purged or has been replaced. */
+const survivorsOf = (project: ProjectDraft, removed: StoredTake[], removedIds: Set<string>): StoredTake[] => {
+  const remaining = groupBy(
+    ownTakes(project).filter(({ id }) => !removedIds.has(id)),
+    ({ lineId }) => lineId,
+  );
+  return removed.filter(
+    (take) =>
+      take.isKeptHere &&
+      takeStatus(project.content.script, take) !== 'detached' &&
+      !remaining.get(take.lineId)?.some(({ createdAt }) => createdAt > take.createdAt),
+  );
+};
+
+/** `hasLostMine` says that the server dropped my uploads unasked, so that every copy here may be the last. */
+export const applyTakes = (project: ProjectDraft, changes: ProjectChanges, hasLostMine: boolean): void => {
+  addTakes(project, changes);
+  const removedIds = new Set(changes.removedRecordingIds);
+  const removed = project.content.takes.filter(({ id }) => removedIds.has(id));
+  if (removed.length === 0) {
+    return;
+  }
+  const mine = removed.filter(({ userId, file }) => userId === project.record.userId && file);
+  const kept = hasLostMine ? mine : survivorsOf(project, mine, removedIds);
+  forgetTakes(project, removed);
+  keepAsLocal(project, kept, removedIds);
+};
