@@ -16,6 +16,7 @@ import {
 } from './pages/rehearsal';
 import { expectAccessible } from './support/accessible';
 import { spokenOn } from './support/device';
+import { waitForOfflineCopy } from './support/offline';
 import { LIGHTHOUSE, playOfLength } from './support/plays';
 import { expect, test } from './support/test';
 
@@ -48,7 +49,7 @@ test('acceptance 9: offline, scene 2 plays in full from a recording and the voic
   await recordCurrentLine(page);
   await expect(currentLine(page)).toContainText('Your recording');
 
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await waitForOfflineCopy(page);
   await page.context().setOffline(true);
   await page.reload();
   await watchTakes(page);

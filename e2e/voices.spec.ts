@@ -57,6 +57,8 @@ test('with no voice for the language it says so, and the default one reads each 
       { voice: 'voice-de-DE', pitch: 1 },
       { voice: 'voice-de-DE', pitch: 1.4 },
     ]);
+  await button(page, 'Close').click();
+  await expect(page.getByText('No installed voice')).toBeHidden();
 });
 
 test('with no voices at all the rehearsal says so and goes on', async ({ newDevice }) => {

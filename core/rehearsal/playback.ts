@@ -116,7 +116,7 @@ const cueWithin = (staging: Staging, { start, end }: Pick<SceneSpan, 'start' | '
 
 const nextCue = (state: Playback): Playback => {
   const { staging, index, phase } = state;
-  if (phase === 'ended') {
+  if (phase === 'ended' || staging.myCharacterIds.length === 0) {
     return state;
   }
   const span = spanAt(staging.spans, index);

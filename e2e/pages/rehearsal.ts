@@ -29,9 +29,15 @@ export const stepTo = async (page: Page, words: string): Promise<void> => {
   }
 };
 
+export const sceneRow = (page: Page, title: string) =>
+  page
+    .getByRole('dialog')
+    .getByRole('button')
+    .filter({ has: page.getByText(title, { exact: true }) });
+
 export const jumpToScene = async (page: Page, title: string): Promise<void> => {
   await button(page, /^Scene: /).click();
-  await page.getByRole('dialog').getByRole('button', { name: title }).click();
+  await sceneRow(page, title).click();
 };
 
 export const chooseMode = async (page: Page, mode: string): Promise<void> => {

@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { setMyRoles } from '../store/personal';
+import { useEagerValue } from './useEagerValue';
 import type { ChangeOptions } from './useStageOptions';
 
 export interface Roles {
@@ -13,19 +14,23 @@ export interface Roles {
 
 export const useStageRoles = (
   projectId: string,
-  claimedIds: string[],
+  storedIds: string[],
   isListening: boolean,
   changeOptions: ChangeOptions,
-): Roles =>
-  useMemo(() => {
+): Roles => {
+  const save = useCallback((ids: string[]) => setMyRoles(projectId, ids), [projectId]);
+  const [claimedIds, claim] = useEagerValue(storedIds, save);
+
+  return useMemo(() => {
     const ids = isListening ? [] : claimedIds;
     const toggle = async (id: string): Promise<void> => {
       const others = claimedIds.filter((other) => other !== id);
-      // Coming back from listening to a role that is still claimed changes nothing in the room.
-      if (!isListening || !claimedIds.includes(id)) {
-        await setMyRoles(projectId, ids.includes(id) ? others : [...others, id]);
+      const isClaimed = claimedIds.includes(id);
+      if (isListening) {
+        await Promise.all([changeOptions({ isListening: false }), isClaimed || claim([...others, id])]);
+      } else {
+        await claim(isClaimed ? others : [...others, id]);
       }
-      await changeOptions({ isListening: false });
     };
     return {
       ids,
@@ -33,4 +38,5 @@ export const useStageRoles = (
       toggle,
       listen: () => changeOptions({ isListening: true }),
     };
-  }, [projectId, claimedIds, isListening, changeOptions]);
+  }, [claimedIds, claim, isListening, changeOptions]);
+};

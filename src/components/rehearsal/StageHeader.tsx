@@ -23,7 +23,7 @@ const Header = ({ sceneTitle, staging, view, onChange, onOpen }: Props) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const names = staging.myCharacterIds.flatMap((id) => characterById(staging.script, id)?.name ?? []);
-  const roles = names.join(t('common.listSeparator')) || t('rehearsal.justListen');
+  const roles = names.join(t('common.listSeparator')) || t('rehearsal.noRole');
   const mode = t(`rehearsal.mode.${staging.mode}`);
   return (
     <View style={styles.header}>

@@ -1,6 +1,7 @@
 import { readingMs } from '../../../core/rehearsal/timing';
 import type { Utterance } from '../../../core/rehearsal/utterance';
-import { deliveryOf, voiceChoice } from '../../../core/rehearsal/voices';
+import { deliveryOf, voiceChoice, type DeviceVoice, type VoiceChoice } from '../../../core/rehearsal/voices';
+import { memoised } from '../../../core/script/lists';
 import { attempt, wait, type SoundOutcome } from './attempt';
 import { loadClip, type Clip } from './clip';
 import { deviceVoices } from './deviceVoices';
@@ -13,8 +14,8 @@ export interface AudioSource {
   getUri: () => Promise<string>;
 }
 
-/** `take`: the voice stood in for a recording. `voice`: nothing could be heard. */
-export type SoundTrouble = 'take' | 'voice';
+/** `take`: a voice stood in for a recording. `language`: a voice of another language spoke. `voice`: none did. */
+export type SoundTrouble = 'take' | 'language' | 'voice';
 
 /** How long after a clip should have ended it is taken as ended. */
 const LATE_END_MS = 2_000;
@@ -97,8 +98,24 @@ const playClip = async (
   return outcome;
 };
 
-const say = async ({ text, language, castIndex, setting }: Utterance, signal: AbortSignal): Promise<SoundOutcome> =>
-  speak(text, deliveryOf(voiceChoice(await deviceVoices(), language), castIndex, setting), language, signal);
+/** A device may list thousands of voices, too many to sort for every line. */
+const choicesFor = memoised((_voices: DeviceVoice[]) => new Map<string, VoiceChoice>());
+
+const say = async (
+  { text, language, castIndex, setting }: Utterance,
+  signal: AbortSignal,
+  onStandIn?: () => void,
+): Promise<SoundOutcome> => {
+  const voices = await deviceVoices();
+  const choice = choicesFor(voices).get(language) ?? voiceChoice(voices, language);
+  choicesFor(voices).set(language, choice);
+  const delivery = deliveryOf(choice, castIndex, setting);
+  const [voice] = delivery.voices;
+  if (voice && choice.isLanguageMissing && !choice.matching.includes(voice)) {
+    onStandIn?.();
+  }
+  return speak(text, delivery, language, signal);
+};
 
 export const playAudio = (source: AudioSource, signal: AbortSignal): Promise<SoundOutcome> =>
   withFloor(signal, (own) => playClip(load(source), source.durationMs, own));
@@ -123,13 +140,14 @@ export const playLine = (
       onTrouble('take');
     }
     const startedAt = Date.now();
-    const outcome = await say(utterance, own);
+    let lastingTrouble: SoundTrouble | null = null;
+    const outcome = await say(utterance, own, () => onTrouble((lastingTrouble = 'language')));
     if (outcome === 'failed') {
       onTrouble('voice');
       return wait(readingMs(utterance.text) - (Date.now() - startedAt), own);
     }
     if (outcome === 'done') {
-      onTrouble(null);
+      onTrouble(lastingTrouble);
     }
     return outcome;
   });

@@ -48,14 +48,15 @@ export const rehearsal = {
     chosen: 'Tick the scenes to play. Tap a scene to go there.',
   },
   includeScene: 'Play {{title}}',
-  myLines_one: '{{count, number}} of them yours',
-  myLines_other: '{{count, number}} of them yours',
+  myLines_one: '{{count, number}} is yours',
+  myLines_other: '{{count, number}} are yours',
 
   roles: 'Your roles',
   whoAreYou: 'Who do you play?',
   rolesHint: 'The rehearsal waits for you at their lines. You can pick several.',
   allRoles: 'More roles',
   justListen: 'Just listen',
+  noRole: 'No role',
 
   modeTitle: 'Mode',
   mode: { readAlong: 'Read-along', cue: 'Cue mode', full: 'Full playback' },
@@ -82,6 +83,7 @@ export const rehearsal = {
   percent: '{{share, number(style: percent)}}',
 
   voiceTrouble: 'No voice would speak, so each line stays up long enough to read.',
+  languageTrouble: 'No installed voice speaks the script’s language, so the default voice reads it.',
   takeTrouble: 'That recording could not be played, so a voice reads the line.',
   microphoneTrouble: 'The microphone is not available, so it goes on after a pause.',
   toVoices: 'Voices',
