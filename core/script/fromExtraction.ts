@@ -10,10 +10,11 @@ import { hashText } from './textHash';
 /** The share of its lines that a review offers first. */
 const DOUBTFUL_SHARE = 0.1;
 
+/** Unassigned lines have a list of their own, and would crowd out the rest. */
 const mostDoubtful = (lines: ExtractedLine[]): Set<ExtractedLine> =>
   new Set(
     lines
-      .filter((line) => line.doubt > 0)
+      .filter((line) => line.doubt > 0 && (line.isDirection || line.speakers.length > 0))
       .sort((one, other) => other.doubt - one.doubt)
       .slice(0, Math.ceil(lines.length * DOUBTFUL_SHARE)),
   );

@@ -1,28 +1,33 @@
 import { characterNamed } from './characterEdits';
 import { addLine, editLine, placeAfter } from './lineEdits';
-import { distinct } from './lists';
 import type { Line, Script, Wording } from './script';
 import { lineById } from './selectors';
 
 /** After a sentence or a verse, and on both sides of a bracketed direction. */
-const BREAKS = /[.!?…؟۔।]+["'”’»«“]*\s+|[。！？]+[」』]?|\n+|\s+(?=[([（])|[)\]）]\s+/g;
-const SPACES = /\s+/g;
+const SENTENCE_ENDS = /[.!?…؟۔।]+["'”’»«“]*\s+|[。！？]+[」』]?|\n+|\s+(?=[([（])|[)\]）]\s+/g;
+/** Chinese and Japanese can be split after any letter. */
+const WORD_ENDS = /\s+|[\u3000-\u9fff]\s*/g;
 const OPENING_LABEL = /^([^:：.\n]{1,40})([:：.])\s*(?=\S)/;
 
 const isInside = (text: string, offset: number): boolean =>
   text.slice(0, offset).trim() !== '' && text.slice(offset).trim() !== '';
 
-const offsetsAfter = (text: string, pattern: RegExp): number[] =>
-  [...text.matchAll(pattern)].map((match) => match.index + match[0].length).filter((offset) => isInside(text, offset));
+export interface Piece {
+  /** Its offset in the line's text. */
+  start: number;
+  text: string;
+}
 
-/** The offsets worth offering: between sentences, or in a single sentence between words, and at the cursor. */
-export const splitPoints = (text: string, cursor = 0): number[] => {
-  const breaks = offsetsAfter(text, BREAKS);
-  const offsets = [...(breaks.length > 0 ? breaks : offsetsAfter(text, SPACES)), cursor];
-  return distinct(offsets)
-    .sort((one, other) => one - other)
-    .filter((offset, index, all) => isInside(text, offset) && text.slice(all[index - 1] ?? 0, offset).trim() !== '');
+const piecesOf = ({ start, text }: Piece, endings: RegExp): Piece[] => {
+  const ends = [...text.matchAll(endings)].map((match) => match.index + match[0].length);
+  return [0, ...ends]
+    .map((offset, index) => ({ start: start + offset, text: text.slice(offset, ends[index]).trimEnd() }))
+    .filter((piece) => piece.text !== '');
 };
+
+export const sentencesOf = (text: string): Piece[] => piecesOf({ start: 0, text }, SENTENCE_ENDS);
+
+export const wordsOfSentence = (sentence: Piece): Piece[] => piecesOf(sentence, WORD_ENDS);
 
 /** Two speeches that were read as one are split at the second's label, which names its speaker. */
 const secondPart = (script: Script, line: Line, text: string): Wording => {

@@ -1,25 +1,22 @@
-import { StyleSheet } from 'react-native';
-import type { IconName } from '../../theme/icons';
-import type { Hue } from '../../theme/tokens';
-import { Button } from '../kit/Button';
-import { ButtonRow } from '../kit/ButtonRow';
-import type { PressHandler } from '../kit/Tappable';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space } from '../../theme/tokens';
+import { Tile, type TileProps } from './Tile';
 
-interface Action {
-  icon: IconName;
-  label: string;
-  hue?: Hue;
-  onPress: PressHandler;
-}
+const TILE_WIDTH_PX = 100;
 
 /** An action that does not apply is left out. */
-export const ActionGrid = ({ actions }: { actions: (Action | false | undefined)[] }) => (
-  <ButtonRow>
-    {actions.map(
-      (action) =>
-        action && <Button key={action.label} isSmall variant="soft" hue="brown" {...action} style={styles.button} />,
-    )}
-  </ButtonRow>
-);
+export const ActionGrid = ({ actions }: { actions: (TileProps | false | undefined)[] }) => {
+  const flexBasis = TILE_WIDTH_PX * useWindowDimensions().fontScale;
+  return (
+    <View style={styles.grid}>
+      {actions.map(
+        (action) => action && <Tile key={action.label} {...action} style={[styles.action, { flexBasis }]} />,
+      )}
+    </View>
+  );
+};
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  action: { paddingVertical: space.sm },
+});

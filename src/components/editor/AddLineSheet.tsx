@@ -10,7 +10,7 @@ import type { ScriptEdits } from '../../hooks/useScriptEdits';
 import { Button } from '../kit/Button';
 import { ButtonRow } from '../kit/ButtonRow';
 import { Sheet } from '../kit/Sheet';
-import { LineFields, wordingOf, type LineValues } from './LineFields';
+import { SpeakerField, TextField, wordingOf, type LineValues } from './LineFields';
 import { LineText } from './LineText';
 
 interface Props {
@@ -58,7 +58,8 @@ export const AddLineSheet = ({ edits: { script, edit }, place, onClose }: Props)
           <LineText script={script} line={previous} numberOfLines={2} />
         </View>
       )}
-      <LineFields script={script} control={form.control} nearLineId={afterLineId} />
+      <SpeakerField control={form.control} script={script} nearLineId={afterLineId} />
+      <TextField control={form.control} hint={t('editor.textHint')} />
     </Sheet>
   );
 };

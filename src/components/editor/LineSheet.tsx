@@ -7,7 +7,6 @@ import { cutLines, mergeWithNext } from '../../../core/script/passages';
 import { startSceneAt } from '../../../core/script/sceneEdits';
 import type { Line, Script } from '../../../core/script/script';
 import { lineById, neighbourOf } from '../../../core/script/selectors';
-import { splitLine } from '../../../core/script/splitLine';
 import { newId } from '../../device/ids';
 import type { ScriptChange, ScriptEdits } from '../../hooks/useScriptEdits';
 import { Button } from '../kit/Button';
@@ -15,7 +14,7 @@ import { Sheet } from '../kit/Sheet';
 import { showToast } from '../kit/toast';
 import { ActionGrid } from './ActionGrid';
 import { AddLineSheet } from './AddLineSheet';
-import { LineFields, wordingOf, type LineValues } from './LineFields';
+import { SpeakerField, TextField, wordingOf, type LineValues } from './LineFields';
 import { NewSceneSheet } from './NewSceneSheet';
 import { ReorderSheet } from './ReorderSheet';
 import { ScenePicker } from './ScenePicker';
@@ -26,7 +25,6 @@ type Step = 'split' | 'add' | 'startScene' | 'reorder' | 'moveToScene';
 interface Props {
   edits: ScriptEdits;
   line: Line;
-  isSplitting?: boolean;
   onCutFrom: (lineId: string) => void;
   onClose: () => void;
 }
@@ -37,23 +35,22 @@ const valuesOf = ({ text, characterIds, isDirection, label }: Line): LineValues 
 });
 
 /** Every way out of it keeps what was typed; Undo takes it back. */
-export const LineSheet = ({ edits, line, isSplitting, onCutFrom, onClose }: Props) => {
+export const LineSheet = ({ edits, line, onCutFrom, onClose }: Props) => {
   const { t } = useTranslation();
   const { script, edit } = edits;
   const { id } = line;
-  const [step, setStep] = useState<Step | null>(isSplitting ? 'split' : null);
-  const [cursor, setCursor] = useState(0);
-  const [opened] = useState(() => valuesOf(line));
-  const form = useForm<LineValues>({ defaultValues: opened });
+  const [step, setStep] = useState<Step | null>(null);
+  const form = useForm<LineValues>({ defaultValues: valuesOf(line) });
   const previous = neighbourOf(script, line, -1);
 
   // A field that was left alone must not undo what another device has put there meanwhile.
   const withTyped = (present: Script): Script => {
     const typed = form.getValues();
+    const opened = form.formState.defaultValues;
     const stored = valuesOf(lineById(present, id) ?? line);
     const [withCast, wording] = wordingOf(present, {
-      text: typed.text === opened.text || !typed.text.trim() ? stored.text : typed.text,
-      speaker: isSame(typed.speaker, opened.speaker) ? stored.speaker : typed.speaker,
+      text: typed.text === opened?.text || !typed.text.trim() ? stored.text : typed.text,
+      speaker: isSame(typed.speaker, opened?.speaker) ? stored.speaker : typed.speaker,
     });
     return editLine(withCast, id, wording);
   };
@@ -62,7 +59,7 @@ export const LineSheet = ({ edits, line, isSplitting, onCutFrom, onClose }: Prop
     onClose();
   };
   const begin = (next: Step) => async (): Promise<void> => {
-    await edit(withTyped);
+    form.reset(valuesOf(lineById(await edit(withTyped), id) ?? line));
     setStep(next);
   };
   const handleDelete = async (): Promise<void> => {
@@ -81,12 +78,8 @@ export const LineSheet = ({ edits, line, isSplitting, onCutFrom, onClose }: Prop
       onClose={() => finish()}
       footer={<Button label={t('common.done')} onPress={() => form.handleSubmit(() => finish())()} />}
     >
-      <LineFields
-        script={script}
-        control={form.control}
-        nearLineId={id}
-        onSelectionChange={(event) => setCursor(event.nativeEvent.selection.start)}
-      />
+      <TextField control={form.control} />
+      <SpeakerField control={form.control} script={script} nearLineId={id} />
       <ActionGrid
         actions={[
           { icon: 'call-split', label: t('editor.split'), onPress: begin('split') },
@@ -118,14 +111,7 @@ export const LineSheet = ({ edits, line, isSplitting, onCutFrom, onClose }: Prop
           { icon: 'trash-can-outline', hue: 'red', label: t('editor.deleteLine'), onPress: handleDelete },
         ]}
       />
-      {step === 'split' && (
-        <SplitSheet
-          text={line.text}
-          cursor={cursor}
-          onSplit={(offset) => finish((present) => splitLine(present, id, offset, newId()))}
-          onClose={handleBack}
-        />
-      )}
+      {step === 'split' && <SplitSheet edits={edits} line={line} onSplit={onClose} onClose={handleBack} />}
       {step === 'add' && <AddLineSheet edits={edits} place={placeAfter(line)} onClose={onClose} />}
       {step === 'reorder' && <ReorderSheet edits={edits} lineId={id} onClose={onClose} />}
       {step === 'startScene' && (

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { restorablePassages, restorePassage } from '../../../core/script/passages';
 import type { Passage } from '../../../core/script/script';
 import type { ScriptEdits } from '../../hooks/useScriptEdits';
+import { colors, space } from '../../theme/tokens';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
 import { EmptyState } from '../kit/EmptyState';
 import { Sheet } from '../kit/Sheet';
-import { Card } from './Card';
 import { LineText, openingWords } from './LineText';
 import { SheetList } from './SheetList';
 
@@ -26,21 +26,21 @@ export const RestoreSheet = ({ edits: { script, edit }, onShow, onClose }: Props
   const renderPassage = ({ item: { id, reason, scenes, lines } }: { item: Passage }): ReactElement => {
     const whereFrom = reason === 'cut' ? [scenes[0]?.title, t('common.lines', { count: lines.length })] : [];
     return (
-      <Card>
-        <AppText variant="caption">{[t(`editor.reasons.${reason}`), ...whereFrom].join(' · ')}</AppText>
-        <View>
+      <View style={styles.row}>
+        <View style={styles.words}>
+          <AppText variant="caption">{[t(`editor.reasons.${reason}`), ...whereFrom].join(' · ')}</AppText>
           <LineText script={script} line={lines[0]} numberOfLines={PREVIEW_ROWS} />
         </View>
         <Button
           isSmall
           variant="soft"
           hue="green"
-          icon="restore"
           label={t('editor.restore')}
           accessibilityLabel={t('editor.restoreWords', { words: openingWords(lines[0].text) })}
           onPress={() => edit((present) => restorePassage(present, id)).then(() => onShow(lines[0].id))}
+          style={styles.button}
         />
-      </Card>
+      </View>
     );
   };
 
@@ -60,3 +60,16 @@ export const RestoreSheet = ({ edits: { script, edit }, onShow, onClose }: Props
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingBottom: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  words: { flex: 1 },
+  button: { maxWidth: '45%' },
+});

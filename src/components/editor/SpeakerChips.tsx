@@ -18,7 +18,7 @@ interface Props {
   onChange: (value: SpeakerChoice) => void;
 }
 
-const OFFERED_CHARACTERS = 6;
+const OFFERED_CHARACTERS = 4;
 
 /** Who says a line: one tap for those on stage, and a list for the rest of the cast. */
 export const SpeakerChips = ({ script, nearLineId, value, onChange }: Props) => {

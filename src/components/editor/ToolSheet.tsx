@@ -11,6 +11,7 @@ import { NewSceneSheet } from './NewSceneSheet';
 import { RestoreSheet } from './RestoreSheet';
 import { ScenePicker } from './ScenePicker';
 import { SceneSheet } from './SceneSheet';
+import { SplitSheet } from './SplitSheet';
 import type { Tool } from './Toolbar';
 
 export type OpenTool = { kind: Tool | 'addScene' } | { kind: 'line' | 'split' | 'scene' | 'addLine'; id: string };
@@ -29,20 +30,13 @@ export const ToolSheet = ({ tool, edits, onShow, onCutFrom, onClose }: Props) =>
   const { t } = useTranslation();
   const { script, edit } = edits;
   switch (tool.kind) {
-    case 'line':
+    case 'line': {
+      const line = lineById(script, tool.id);
+      return line && <LineSheet edits={edits} line={line} onCutFrom={onCutFrom} onClose={onClose} />;
+    }
     case 'split': {
       const line = lineById(script, tool.id);
-      return (
-        line && (
-          <LineSheet
-            edits={edits}
-            line={line}
-            isSplitting={tool.kind === 'split'}
-            onCutFrom={onCutFrom}
-            onClose={onClose}
-          />
-        )
-      );
+      return line && <SplitSheet edits={edits} line={line} onSplit={onClose} onClose={onClose} />;
     }
     case 'scene': {
       const scene = sceneById(script, tool.id);

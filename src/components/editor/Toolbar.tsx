@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { IconName } from '../../theme/icons';
-import { hues, radius, space, type Hue } from '../../theme/tokens';
-import { AppText } from '../kit/AppText';
-import { Icon } from '../kit/Icon';
-import { Tappable } from '../kit/Tappable';
+import { space } from '../../theme/tokens';
+import { Tile, type TileProps } from './Tile';
 
 const TOOLS = {
   scenes: { icon: 'format-list-bulleted', hue: 'violet' },
   cast: { icon: 'account-group-outline', hue: 'brown' },
   find: { icon: 'magnify', hue: 'navy' },
   restore: { icon: 'restore', hue: 'green' },
-} as const satisfies Record<string, { icon: IconName; hue: Hue }>;
+} as const satisfies Record<string, Partial<TileProps>>;
 
 export type Tool = keyof typeof TOOLS;
 
@@ -25,23 +22,11 @@ export const Toolbar = ({ tools, onOpen }: Props) => {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      {tools.map((tool) => {
-        const { icon, hue } = TOOLS[tool];
-        return (
-          <Tappable key={tool} onPress={() => onOpen(tool)} style={[styles.tool, { backgroundColor: hues[hue].soft }]}>
-            <Icon name={icon} color={hues[hue].strong} />
-            <AppText variant="caption" hue={hue} isCentered numberOfLines={1} style={styles.label}>
-              {t(`editor.${tool}`)}
-            </AppText>
-          </Tappable>
-        );
-      })}
+      {tools.map((tool) => (
+        <Tile key={tool} {...TOOLS[tool]} label={t(`editor.${tool}`)} numberOfLines={1} onPress={() => onOpen(tool)} />
+      ))}
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: space.xs },
-  tool: { flexGrow: 1, flexShrink: 1, alignItems: 'center', padding: space.xs, borderRadius: radius.small },
-  label: { maxWidth: '100%', fontWeight: '700' },
-});
+const styles = StyleSheet.create({ bar: { flexDirection: 'row', gap: space.xs } });

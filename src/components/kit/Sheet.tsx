@@ -16,6 +16,7 @@ import { DirectionView } from './DirectionView';
 import { IconButton } from './IconButton';
 import { runHandler, type PressHandler } from './Tappable';
 import { ToastHost } from './ToastHost';
+import { useIsCovered } from './useIsCovered';
 
 interface Props {
   title: string;
@@ -32,9 +33,17 @@ export const Sheet = ({ title, onClose, footer, isScrolling = true, children }: 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useWindowDimensions().width > sizes.column;
+  const isCovered = useIsCovered();
   const handleClose = (): void => void runHandler(onClose);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={handleClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      aria-hidden={isCovered}
+      onRequestClose={handleClose}
+    >
       <DirectionView style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={handleClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior="padding" style={[styles.dock, isWide && styles.dockWide]}>
