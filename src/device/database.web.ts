@@ -7,16 +7,12 @@ const TURN_LOCK = 'database-turn';
 const FILES_LOCK = 'database-files';
 const TAKEN_OVER_FLAG = 'database-taken-over';
 
-let hasStartedWorker = false;
-
-const forever = (): Promise<never> => new Promise(() => undefined);
-
 const hold = (name: string, options: LockOptions, onStolen?: () => void): Promise<void> =>
   new Promise((resolve) => {
     navigator.locks
       .request(name, options, () => {
         resolve();
-        return forever();
+        return new Promise(() => undefined);
       })
       .catch(onStolen);
   });
@@ -30,17 +26,12 @@ export const openDatabase: OpenDatabase = async (onLost) => {
     sessionStorage.removeItem(TAKEN_OVER_FLAG);
     return 'takenOver';
   }
-  if (hasStartedWorker) {
-    location.reload();
-    return forever();
-  }
   await hold(TURN_LOCK, { steal: true }, async () => {
     await onLost();
     sessionStorage.setItem(TAKEN_OVER_FLAG, 'yes');
     location.reload();
   });
   await hold(FILES_LOCK, {});
-  hasStartedWorker = true;
   void navigator.storage.persist();
   return openSqlite();
 };

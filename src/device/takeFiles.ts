@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Problem } from '../../core/contract/problems';
 import type { TakeFiles } from '../store/engine/parts';
 
 /** Found afresh each time, and never stored: iOS moves an app's folders when it is updated. */
@@ -8,8 +9,15 @@ const fileOf = (name: string): File => new File(folder(), name);
 
 export const takeFiles: TakeFiles = {
   write: async (name, bytes) => {
+    // iOS reports a full disk in the phone's language, and Android may write a part and report nothing.
+    if (Paths.availableDiskSpace < bytes.length) {
+      throw new Problem('storage_full');
+    }
     folder().create({ idempotent: true });
     fileOf(name).write(bytes);
+    if (fileOf(name).size !== bytes.length) {
+      throw new Problem('storage_full');
+    }
   },
   read: async (name) => (fileOf(name).exists ? fileOf(name).bytes() : null),
   uri: async (name) => fileOf(name).uri,

@@ -19,9 +19,12 @@ import type { OutboxItem } from '../engine/outbox';
 
 const PASSWORD = 'break a leg';
 
-const databaseOn = (sqlite: Sqlite.Database): Database => ({
+const databaseOn = (sqlite: Sqlite.Database, beforeWrite: () => void): Database => ({
   exec: async (sql) => void sqlite.exec(sql),
-  run: async (sql, params) => void sqlite.prepare(sql).run(params),
+  run: async (sql, params) => {
+    beforeWrite();
+    sqlite.prepare(sql).run(params);
+  },
   all: async <Row>(sql: string, params: unknown[]) => sqlite.prepare(sql).all(params) as Row[],
 });
 
@@ -33,6 +36,7 @@ export class TestDevice {
   readonly secrets = new Map<string, string>();
   readonly parts: Parts;
   store: Store;
+  private writesUntilFailure = Infinity;
   private readonly selectContent = createContentSelector();
 
   constructor(
@@ -47,7 +51,13 @@ export class TestDevice {
       clock: this.clock,
       newId: randomUUID,
       defaultServerUrl: serverUrl,
-      openDatabase: async () => databaseOn(sqlite),
+      openDatabase: async () =>
+        databaseOn(sqlite, () => {
+          this.writesUntilFailure -= 1;
+          if (this.writesUntilFailure === -1) {
+            throw new Error('database or disk is full');
+          }
+        }),
       secrets: {
         get: async (key) => secrets.get(key) ?? null,
         set: async (key, value) => void secrets.set(key, value),
@@ -86,6 +96,11 @@ export class TestDevice {
     this.store = createStore(this.parts);
     await openStore(this.store);
     return this;
+  }
+
+  /** Lets so many statements pass, and fails the next, in the middle of whatever transaction that is. */
+  failWrite(writesBefore: number): void {
+    this.writesUntilFailure = writesBefore;
   }
 
   stop(): Promise<void> {
