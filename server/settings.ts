@@ -5,6 +5,7 @@ import { z } from 'zod';
 const BUNDLED_WEB_DIR = fileURLToPath(new URL('../dist/web', import.meta.url));
 const S3_REQUIRED = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
 const PORT_RULE = 'must be a whole number from 0 to 65535';
+const PROXY_RULE = "must be true, false, or the proxies' addresses parted by commas";
 
 const webAddress = z.url({
   protocol: /^https?$/,
@@ -14,7 +15,7 @@ const webAddress = z.url({
 const proxy = z.union([z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const proxyList = z
   .string()
-  .refine((list) => list.split(',').every((item) => proxy.safeParse(item.trim()).success), { abort: true });
+  .refine((list) => list.split(',').every((item) => proxy.safeParse(item.trim()).success), PROXY_RULE);
 
 const environmentSchema = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(8080),
@@ -27,9 +28,7 @@ const environmentSchema = z.object({
       'must have no path, like https://stage.example.org',
     )
     .optional(),
-  TRUST_PROXY: z
-    .union([z.stringbool(), proxyList], "must be true, false, or the proxies' addresses parted by commas")
-    .default(false),
+  TRUST_PROXY: z.union([z.stringbool(), proxyList], PROXY_RULE).default(false),
   SELF_SERVICE_PREMIUM: z.stringbool('must be true or false').default(true),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info').default('warn'),
   DATABASE_URL: z

@@ -23,9 +23,13 @@ const projectSchema = projectFields.extend({
   revision: z.number().int(),
   /** Grows with every change to anything in the project. */
   cursor: z.number().int(),
+  /** Changes when the server is restored from a backup: revisions and cursors from before then mean nothing. */
+  epoch: z.number().int(),
   shared: z.boolean(),
   /** Given to the owner only. */
   roomCode: z.string().nullable(),
+  /** For the owner of a shared project, where others could open this server's address. */
+  invitationLink: z.string().nullable(),
   isOwnerPremium: z.boolean(),
   /** After the owner's Premium has lapsed: when the recordings stop downloading. */
   downloadsEndAt: dateTime.nullable(),

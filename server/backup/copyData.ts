@@ -29,7 +29,8 @@ const TABLES: { [Name in keyof Tables]: Paging<keyof Tables[Name] & string> | nu
   scriptItems: { key: ['projectId', 'kind', 'id'], rowsPerPage: 500 },
   revisions: { key: ['projectId', 'id'], rowsPerPage: 500 },
   personalItems: { key: ['projectId', 'userId', 'kind', 'id'], rowsPerPage: 500 },
-  recordings: { key: ['id', 'projectId'], rowsPerPage: 500 },
+  takeIds: { key: ['id'], rowsPerPage: 500 },
+  recordings: { key: ['id'], rowsPerPage: 500 },
   jobs: { key: ['id'], rowsPerPage: 5 },
   throttles: null,
   looseAudio: null,
@@ -72,6 +73,7 @@ export const copyData = (from: Storage, to: Storage): Promise<{ takes: number; m
       throw new Error('The database has accounts in it already; only an empty one is filled.');
     }
     await from.database.read((db) => copyTables(db, tx.db));
+    await tx.db.updateTable('projects').set({ epoch: tx.now }).execute();
     const takes = await storedRecordings(tx.db)
       .clearSelect()
       .select(['id', 'projectId', 'audioKey'])

@@ -102,9 +102,9 @@ it('backs up a running server, and restores that into an empty one only', async 
   const restored = await serverForTest({ storage, ...holdExtractions() });
   const [owner, member] = [via(restored, room.owner), await signIn(restored, room.member.username)];
   const { params } = room;
-  expect(await owner.call('GET /projects/:id', { params })).toEqual(
-    await room.owner.call('GET /projects/:id', { params }),
-  );
+  const { project, ...content } = await room.owner.call('GET /projects/:id', { params });
+  const epoch = expect.toSatisfy((value) => value !== project.epoch);
+  expect(await owner.call('GET /projects/:id', { params })).toEqual({ ...content, project: { ...project, epoch } });
   expect(await member.call('GET /recordings/:id', { params: room.take.params })).toEqual(room.take.body);
   expect(await usedQuota(owner)).toBe(500);
   expect(await pullScript(via(restored, long.owner), long.id)).toEqual(long.script);

@@ -30,6 +30,7 @@ export interface ProjectRow {
   id: string;
   ownerId: string;
   details: Json<ProjectDetails>;
+  epoch: number;
   revision: number;
   cursor: number;
   membersCursor: number;
@@ -115,6 +116,8 @@ export interface Tables {
     item: Json<unknown>;
     cursor: number;
   };
+  /** Every id that a take was uploaded or deleted under. Each serves once, so a late upload revives nothing. */
+  takeIds: { id: string; userId: string };
   recordings: RecordingRow;
   /** Audio that no recording points to: an upload under way, or a deleted take's. */
   looseAudio: { key: string; removeAt: number };

@@ -6,13 +6,10 @@ import { digest } from '../digest';
 
 const REPLY_KEPT_MS = 90 * DAY_MS;
 
-export const idempotencyKey = (request: FastifyRequest): string | undefined =>
-  request.headers['idempotency-key']?.toString() || undefined;
-
 /** The key is stored in the write's own transaction, so a duplicate that races it waits, then finds the reply. */
 export const writeOncePerKey = (database: Database, userId: string, request: FastifyRequest): Write => {
-  const given = idempotencyKey(request);
-  if (given === undefined) {
+  const given = request.headers['idempotency-key']?.toString();
+  if (!given) {
     return database.write;
   }
   const key = digest(request.method, request.url.split('?')[0], given);

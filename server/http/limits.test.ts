@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { request as openRequest } from 'node:http';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import {
@@ -73,11 +74,13 @@ it('refuses a body that would unfold into millions of values or faults', async (
 
 it('makes an account wait that has 100 MB of bodies under way', async () => {
   const headers = { authorization: `Bearer ${room.owner.token}`, 'content-length': 32 * MB };
-  const stalled = [1, 2, 3].map(() =>
+  const stalled = [1, 2, 3, 4].map(() =>
     openRequest(`${server.url}/projects/${room.id}`, { method: 'PUT', headers }).on('error', () => {}),
   );
   stalled.forEach((request) => request.write('{'));
-  await eventually(() => putText('x'.repeat(5 * MB))).toBe('503 busy');
+  const [refusal] = await Promise.any(stalled.map((request) => once(request, 'response')));
+  expect([refusal.statusCode, refusal.headers['retry-after']]).toEqual([503, '2']);
+  expect(await putText('x'.repeat(5 * MB))).toBe('503 busy');
   stalled.forEach((request) => request.destroy());
   await eventually(() => putText('x'.repeat(5 * MB))).toBe('413 text_too_long');
 });

@@ -10,8 +10,10 @@ import { isoTime } from '../http/isoTime';
 
 export type ProjectWithPlan = ProjectRow & Pick<UserRow, 'premiumSince' | 'premiumUntil'>;
 
-/** The stored project, with what the API shows of it to one user. */
-export type OpenProject = Omit<ProjectRow, keyof ServerProject> & ServerProject;
+/** A project as one user may see it. Its link is added for a reply, as that depends on the address in use. */
+export type ProjectView = Omit<ServerProject, 'invitationLink'>;
+
+export type OpenProject = ProjectView & Pick<ProjectRow, 'lineCount' | 'scriptSize'>;
 
 /** A project whose row this transaction has locked. */
 export interface Locked {
@@ -35,7 +37,7 @@ export const projectsOfUser = (db: Db, userId: string): ProjectQuery =>
     .where('memberships.endReason', 'is', null)
     .orderBy('projects.id');
 
-export const describeProject = (row: ProjectWithPlan, userId: string, now: number): ServerProject => {
+export const describeProject = (row: ProjectWithPlan, userId: string, now: number): ProjectView => {
   const isOwner = row.ownerId === userId;
   const downloadsEndAt = downloadsEnd(row, now);
   return {
@@ -45,6 +47,7 @@ export const describeProject = (row: ProjectWithPlan, userId: string, now: numbe
     role: isOwner ? 'owner' : 'member',
     revision: row.revision,
     cursor: row.cursor,
+    epoch: row.epoch,
     shared: row.roomCode !== null,
     roomCode: isOwner ? row.roomCode : null,
     isOwnerPremium: isPremium(row, now),
@@ -75,7 +78,7 @@ export const lockProject = ({ db }: Tx, projectId: string, cursorStep = 1): Prom
 export const lockAsMember = async (tx: Tx, projectId: string, userId: string, cursorStep = 1): Promise<OpenProject> => {
   await lockProject(tx, projectId, cursorStep);
   const row = await findProject(tx.db, projectId, userId);
-  return { ...row, ...describeProject(row, userId, tx.now) };
+  return { ...describeProject(row, userId, tx.now), lineCount: row.lineCount, scriptSize: row.scriptSize };
 };
 
 export const lockAsOwner = async (tx: Tx, projectId: string, userId: string): Promise<OpenProject> => {
@@ -86,7 +89,7 @@ export const lockAsOwner = async (tx: Tx, projectId: string, userId: string): Pr
   return project;
 };
 
-export const refuseIfReadOnly = (project: ServerProject): void => {
+export const refuseIfReadOnly = (project: ProjectView): void => {
   if (isRoomReadOnly(project)) {
     throw new Problem('room_read_only');
   }

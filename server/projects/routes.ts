@@ -1,29 +1,46 @@
 import { randomUUID } from 'node:crypto';
+import type { ServerProject } from '../../core/contract/projects';
 import { tidyAudio } from '../audio/looseAudio';
 import { fromJson } from '../database/json';
-import type { Handlers } from '../http/handlers';
+import type { Call, Handlers } from '../http/handlers';
 import { loadRecordingChanges } from '../recordings/recordings';
+import { invitationFor } from '../rooms/invitations';
 import { loadEndedMemberships, loadMembers } from '../rooms/memberships';
-import { describeProject, findProject, lockAsOwner, projectsOfUser } from './access';
+import type { Services } from '../services';
+import { describeProject, findProject, lockAsOwner, projectsOfUser, type ProjectWithPlan } from './access';
 import { deleteProject } from './deleteProject';
 import { loadPersonalItems, savePersonalItem } from './personalItems';
 import { addRevision } from './revisions';
 import { saveProject } from './saveProject';
 import { loadPatchSince } from './scriptItems';
 
+type Viewer = Pick<Call<'GET /projects'>, 'userId' | 'request'>;
+
+const showProject = (
+  row: ProjectWithPlan,
+  { userId, request }: Viewer,
+  { database, settings }: Services,
+): ServerProject => {
+  const project = describeProject(row, userId, database.now());
+  return { ...project, invitationLink: project.roomCode && invitationFor(project.roomCode, request, settings).link };
+};
+
 export const projectHandlers = {
-  'GET /projects': ({ userId }, { database }) =>
-    database.read(async (db) => ({
-      projects: (await projectsOfUser(db, userId).execute()).map((row) => describeProject(row, userId, database.now())),
-      ended: await loadEndedMemberships(db, userId),
+  'GET /projects': (call, services) =>
+    services.database.read(async (db) => ({
+      projects: (await projectsOfUser(db, call.userId).execute()).map((row) => showProject(row, call, services)),
+      ended: await loadEndedMemberships(db, call.userId),
     })),
 
-  'PUT /projects/:id': ({ params, body, userId, write }) => write((tx) => saveProject(tx, params.id, userId, body)),
+  'PUT /projects/:id': (call, services) =>
+    call.write(async (tx) =>
+      showProject(await saveProject(tx, call.params.id, call.userId, call.body), call, services),
+    ),
 
-  'GET /projects/:id': ({ params: { id }, query: { since, after }, userId }, { database }) =>
-    database.read(async (db) => {
+  'GET /projects/:id': ({ params: { id }, query: { since, after }, userId, request }, services) =>
+    services.database.read(async (db) => {
       const row = await findProject(db, id, userId);
-      const project = describeProject(row, userId, database.now());
+      const project = showProject(row, { userId, request }, services);
       return {
         project,
         script: await loadPatchSince(db, id, Math.min(since, row.revision), project.role === 'owner'),

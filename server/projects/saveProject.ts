@@ -1,16 +1,16 @@
 import { Problem } from '../../core/contract/problems';
-import type { ProjectDetails, ServerProject } from '../../core/contract/projects';
+import type { ProjectDetails } from '../../core/contract/projects';
 import type { Source } from '../../core/extraction/source';
 import { MAX_SOURCE_CHARS } from '../../core/plans/limits';
 import { countChars } from '../../core/plans/quota';
 import type { Tx } from '../database/database';
 import { toJson } from '../database/json';
 import { addMember } from '../rooms/memberships';
-import { describeProject, findProject, lockAsOwner, refuseIfReadOnly, updateProject } from './access';
+import { findProject, lockAsOwner, type ProjectWithPlan, refuseIfReadOnly, updateProject } from './access';
 
 const createIfNew = async (tx: Tx, id: string, ownerId: string, details: ProjectDetails): Promise<void> => {
   const { db, now } = tx;
-  const counters = { revision: 0, cursor: 0, membersCursor: 0, lineCount: 0, scriptSize: 0 };
+  const counters = { epoch: 0, revision: 0, cursor: 0, membersCursor: 0, lineCount: 0, scriptSize: 0 };
   const created = await db
     .insertInto('projects')
     .values({ id, ownerId, details: toJson(details), ...counters, createdAt: now, updatedAt: now })
@@ -45,12 +45,12 @@ export const saveProject = async (
   id: string,
   userId: string,
   { text, layout, ...details }: ProjectDetails & Partial<Source>,
-): Promise<ServerProject> => {
+): Promise<ProjectWithPlan> => {
   await createIfNew(tx, id, userId, details);
   refuseIfReadOnly(await lockAsOwner(tx, id, userId));
   if (text !== undefined) {
     await saveSource(tx, id, { text, layout });
   }
   await updateProject(tx, id, { details: toJson(details), updatedAt: tx.now });
-  return describeProject(await findProject(tx.db, id, userId), userId, tx.now);
+  return findProject(tx.db, id, userId);
 };

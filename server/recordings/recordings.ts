@@ -16,7 +16,17 @@ export const storedRecordings = (db: Db) =>
 export const findRecording = (db: Db, id: string): Promise<StoredRecording | undefined> =>
   storedRecordings(db).where('id', '=', id).executeTakeFirst();
 
-/** The rows stay, to tell devices of the deletion and to keep a late upload from undoing it. */
+/** False when the id has been used before. */
+export const spendTakeId = async ({ db }: Tx, id: string, userId: string): Promise<boolean> => {
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('takeIds')
+    .values({ id, userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  return Boolean(numInsertedOrUpdatedRows);
+};
+
+/** The rows stay, to tell devices of the deletion. */
 export const deleteRecordings = async (
   tx: Tx,
   project: Locked,

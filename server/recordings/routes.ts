@@ -8,26 +8,22 @@ import type { Handlers } from '../http/handlers';
 import { describeProject, findProject, lockAsMember, lockAsOwner, type Locked } from '../projects/access';
 import { loadLines } from '../projects/scriptItems';
 import { CONTENT_TYPES } from './audioFormat';
-import { deleteRecordings, findRecording, storedRecordings } from './recordings';
+import { deleteRecordings, findRecording, spendTakeId, storedRecordings } from './recordings';
 import { uploadRecording } from './uploadRecording';
 
-const deleteOwnRecording = async (tx: Tx, id: string, userId: string): Promise<void> => {
+/** False when there is no such take. Its id is spent even then, in case the upload is still on its way. */
+const deleteOwnRecording = async (tx: Tx, id: string, userId: string): Promise<boolean> => {
+  await spendTakeId(tx, id, userId);
   const recording = await findRecording(tx.db, id);
   if (!recording) {
-    // Deleting again is done already. Anyone but the author learns nothing of the take.
-    await tx.db
-      .selectFrom('recordings')
-      .select('id')
-      .where('id', '=', id)
-      .where('userId', '=', userId)
-      .executeTakeFirstOrThrow(() => new Problem('not_found'));
-    return;
+    return false;
   }
   const project = await lockAsMember(tx, recording.projectId, userId);
   if (recording.userId !== userId) {
     throw new Problem('author_only');
   }
   await deleteRecordings(tx, project, { ids: [id] });
+  return true;
 };
 
 const purgeDetached = async (tx: Tx, project: Locked, recordingIds: string[]): Promise<void> => {
@@ -67,7 +63,9 @@ export const recordingHandlers = {
   },
 
   'DELETE /recordings/:id': async ({ params, userId, write }, services) => {
-    await write((tx) => deleteOwnRecording(tx, params.id, userId));
+    if (!(await write((tx) => deleteOwnRecording(tx, params.id, userId)))) {
+      throw new Problem('not_found');
+    }
     await tidyAudio(services);
     return {};
   },

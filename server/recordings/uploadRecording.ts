@@ -1,5 +1,4 @@
 import { Problem } from '../../core/contract/problems';
-import type { ServerProject } from '../../core/contract/projects';
 import type { Recording } from '../../core/contract/recordings';
 import { canUploadTakes } from '../../core/plans/gates';
 import { MAX_PROJECT_AUDIO_BYTES, MAX_TAKE_MS } from '../../core/plans/limits';
@@ -8,10 +7,10 @@ import type { Tx } from '../database/database';
 import { fromJson, toJson } from '../database/json';
 import type { Db } from '../database/tables';
 import type { Handler } from '../http/handlers';
-import { idempotencyKey } from '../http/idempotency';
 import { isoTime } from '../http/isoTime';
-import { describeProject, findProject, lockAsMember, refuseIfReadOnly } from '../projects/access';
+import { describeProject, findProject, lockAsMember, type ProjectView, refuseIfReadOnly } from '../projects/access';
 import { inspectAudio } from './audioFormat';
+import { findRecording, spendTakeId } from './recordings';
 
 /** A recorder that is stopped at the limit writes a little more. */
 const OVERRUN_MS = 1000;
@@ -20,32 +19,25 @@ interface Upload {
   projectId: string;
   recording: Recording;
   byteCount: number;
-  /** It came with an `Idempotency-Key`, so that a duplicate is known as one before it gets here. */
-  isDeliberate: boolean;
 }
 
-const refuseIfUploadsClosed = (project: ServerProject): void => {
+const refuseIfUploadsClosed = (project: ProjectView): void => {
   refuseIfReadOnly(project);
   if (!canUploadTakes(project)) {
     throw new Problem('premium_required');
   }
 };
 
-/** The take, if it is stored already. A deleted one comes back only when its author shares it anew. */
-const findEarlierUpload = async (
-  db: Db,
-  { projectId, recording, isDeliberate }: Upload,
-): Promise<Recording | undefined> => {
-  const rows = await db.selectFrom('recordings').selectAll().where('id', '=', recording.id).execute();
-  const stored = rows.find(({ audioKey }) => audioKey !== null);
-  const foreign = rows.find(({ userId }) => userId !== recording.userId);
-  if (foreign) {
-    throw new Problem(foreign.projectId === projectId ? 'author_only' : 'not_found');
-  }
-  if (stored ? stored.projectId !== projectId : rows.length > 0 && !isDeliberate) {
+/** For an id that has been used: the take that is stored under it, if this is that upload again. */
+const findEarlierUpload = async (db: Db, { projectId, recording }: Upload): Promise<Recording> => {
+  const stored = await findRecording(db, recording.id);
+  if (stored?.projectId !== projectId) {
     throw new Problem('not_found');
   }
-  return stored && fromJson(stored.details);
+  if (stored.userId !== recording.userId) {
+    throw new Problem('author_only');
+  }
+  return fromJson(stored.details);
 };
 
 const refuseIfAudioFull = async (db: Db, { projectId, byteCount }: Upload): Promise<void> => {
@@ -64,24 +56,22 @@ const addRecording = async (tx: Tx, upload: Upload, audioKey: string): Promise<R
   const { projectId, recording, byteCount } = upload;
   const project = await lockAsMember(tx, projectId, recording.userId);
   refuseIfUploadsClosed(project);
-  const earlier = await findEarlierUpload(tx.db, upload);
-  if (earlier) {
-    return earlier;
+  if (!(await spendTakeId(tx, recording.id, recording.userId))) {
+    return findEarlierUpload(tx.db, upload);
   }
   await refuseIfAudioFull(tx.db, upload);
   await keepAudio(tx, audioKey);
-  const content = { lineId: recording.lineId, details: toJson(recording), audioKey, byteCount, cursor: project.cursor };
+  const { id, userId, lineId } = recording;
   await tx.db
     .insertInto('recordings')
-    .values({ id: recording.id, projectId, userId: recording.userId, ...content })
-    .onConflict((conflict) => conflict.columns(['id', 'projectId']).doUpdateSet(content))
+    .values({ id, projectId, userId, lineId, details: toJson(recording), audioKey, byteCount, cursor: project.cursor })
     .execute();
   tx.announce({ type: 'project', projectId });
   return recording;
 };
 
 export const uploadRecording: Handler<'PUT /recordings/:id'> = async (call, services) => {
-  const { params, query, body: bytes = Buffer.alloc(0), userId, request, write } = call;
+  const { params, query, body: bytes = Buffer.alloc(0), userId, write } = call;
   const { db, now } = services.database;
   const { projectId, createdAt = isoTime(now()), ...take } = query;
   refuseIfUploadsClosed(describeProject(await findProject(db, projectId, userId), userId, now()));
@@ -90,6 +80,6 @@ export const uploadRecording: Handler<'PUT /recordings/:id'> = async (call, serv
     throw new Problem('take_too_large');
   }
   const recording = { id: params.id, userId, ...take, format, createdAt };
-  const upload = { projectId, recording, byteCount: bytes.length, isDeliberate: idempotencyKey(request) !== undefined };
+  const upload = { projectId, recording, byteCount: bytes.length };
   return withStoredAudio(services, bytes, (audioKey) => write((tx) => addRecording(tx, upload, audioKey)));
 };

@@ -23,10 +23,12 @@ describe('sharing', () => {
     [{ TRUST_PROXY: 'loopback' }, 'https://proxied.example.org'],
     [{}, null],
   ])('with %o gives a link on %s', async (env, origin) => {
-    const { owner, id, code } = await openRoom(await serverForTest({ env }), 0);
+    const { owner, members, id, code } = await openRoom(await serverForTest({ env }));
     const headers = { 'x-forwarded-proto': 'https', 'x-forwarded-host': 'proxied.example.org' };
     const { link } = await owner.call('POST /rooms', { body: { projectId: id }, headers });
     expect(link).toBe(origin && `${origin}/join/${code}`);
+    expect((await owner.call('GET /projects', { headers })).projects[0].invitationLink).toBe(link);
+    expect(JSON.stringify(await members[0].call('GET /projects', { headers }))).not.toContain(code);
   });
 
   it('ends the old code on regenerating, once for a repeated request', async () => {

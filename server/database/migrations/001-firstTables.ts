@@ -27,7 +27,7 @@ create index "repliesByAge" on "replies" ("createdAt");
 
 create table "projects" (
   "id" text primary key, "ownerId" text not null references "users", "details" text not null,
-  "revision" integer not null, "cursor" bigint not null, "membersCursor" bigint not null,
+  "epoch" bigint not null, "revision" integer not null, "cursor" bigint not null, "membersCursor" bigint not null,
   "lineCount" integer not null, "scriptSize" integer not null, "roomCode" text unique,
   "createdAt" bigint not null, "updatedAt" bigint not null
 );
@@ -63,12 +63,14 @@ create table "personalItems" (
   "id" text not null, "item" text not null, "cursor" bigint not null, primary key ("projectId", "userId", "kind", "id")
 );
 
+create table "takeIds" ("id" text primary key, "userId" text not null references "users" on delete cascade);
+create index "takeIdsByUser" on "takeIds" ("userId");
+
 create table "recordings" (
-  "id" text not null, "projectId" text not null references "projects" on delete cascade, "userId" text not null,
+  "id" text primary key, "projectId" text not null references "projects" on delete cascade, "userId" text not null,
   "lineId" text not null, "details" text not null, "audioKey" text, "byteCount" integer not null,
-  "cursor" bigint not null, primary key ("id", "projectId")
+  "cursor" bigint not null
 );
-create unique index "recordingsInUse" on "recordings" ("id") where "audioKey" is not null;
 create index "recordingsByCursor" on "recordings" ("projectId", "cursor", "byteCount");
 
 create table "looseAudio" ("key" text primary key, "removeAt" bigint not null);
