@@ -20,7 +20,7 @@ const MIN_TAB_STOP_USES = 2;
 export interface Spacing {
   /** Its spaces are glyphs, and not mere gaps. */
   printsSpaces: boolean;
-  /** Where text goes on after a wide gap, again and again. */
+  /** Where text starts, or goes on after a wide gap, again and again. */
   tabStops: Set<number>;
 }
 
@@ -35,10 +35,14 @@ interface Step {
 const toStop = (x: number): number => roundTo(x, 10);
 
 export const spacingOf = (glyphs: Glyph[], phrases: Phrase[]): Spacing => {
+  const printsSpaces = glyphs.filter((glyph) => glyph.kind === 'space').length > MIN_SPACE_GLYPH_SHARE * glyphs.length;
   const stops = new Tally<number>();
-  phrases.filter((phrase, i) => phrase.y === phrases[i - 1]?.y).forEach((phrase) => stops.add(toStop(phrase.start)));
+  // Where any gap is a space, some word would start at a hanging indent by chance.
+  for (const phrase of phrases.filter(({ y }, i) => printsSpaces || y === phrases[i - 1]?.y)) {
+    stops.add(toStop(phrase.start));
+  }
   return {
-    printsSpaces: glyphs.filter((glyph) => glyph.kind === 'space').length > MIN_SPACE_GLYPH_SHARE * glyphs.length,
+    printsSpaces,
     tabStops: new Set([...stops.weights].filter(([, uses]) => uses >= MIN_TAB_STOP_USES).map(([x]) => x)),
   };
 };
@@ -110,7 +114,9 @@ const usualGapOf = (steps: Step[]): number => {
 
 /** A long name may leave next to no gap before the tab stop where its speech starts. */
 const isAtTabStop = ({ glyph, ems, hasSpaceGlyph }: Step, { tabStops }: Spacing): boolean =>
-  !hasSpaceGlyph && ems > MIN_TAB_STOP_GAP_EMS && tabStops.has(toStop(glyph.x));
+  !hasSpaceGlyph &&
+  ems > (glyph.kind === 'other' ? MIN_SPACE_EMS : MIN_TAB_STOP_GAP_EMS) &&
+  tabStops.has(toStop(glyph.x));
 
 /** A line's glyphs from left to right, with one space or tab in each gap between words. */
 export const spaceOut = (glyphs: Glyph[], spacing: Spacing): Glyph[] => {
