@@ -1,11 +1,9 @@
 import { fork, type ChildProcess } from 'node:child_process';
-import { createRequire } from 'node:module';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { fileURLToPath } from 'node:url';
 import { Problem } from '../../core/contract/problems';
 import type { ReaderTasks, TaskName, TaskReply, TaskRequest } from './readerTask';
 
-const MAIN_FILE = fileURLToPath(new URL('readerMain.ts', import.meta.url));
-const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+const ENTRY_FILE = fileURLToPath(new URL('readerEntry.js', import.meta.url));
 /** The collector must start work well before the watchdog would step in. */
 const HEAP_SHARE = 0.7;
 
@@ -22,8 +20,8 @@ export class ReaderProcess {
 
   constructor(maxMemoryBytes: number) {
     const heapMegabytes = Math.round((HEAP_SHARE * maxMemoryBytes) / 2 ** 20);
-    this.child = fork(MAIN_FILE, [String(maxMemoryBytes), String(process.pid)], {
-      execArgv: ['--import', TYPESCRIPT_LOADER, `--max-old-space-size=${heapMegabytes}`],
+    this.child = fork(ENTRY_FILE, [String(maxMemoryBytes), String(process.pid)], {
+      execArgv: [`--max-old-space-size=${heapMegabytes}`],
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });

@@ -1,4 +1,5 @@
 import { quantile, Tally } from '../measures';
+import { COLUMN_SIGNS, type Sides } from './columnSigns';
 import { groupIntoLines, mirrored, type Phrase } from './phrases';
 
 /** A stretch of a page that reads from top to bottom. */
@@ -25,19 +26,9 @@ const MAX_CUTS = 2;
 const MAX_GUTTERS_TRIED = 6;
 /** A column takes at least this share of the width that it is cut from. */
 const MIN_COLUMN_SHARE = 0.27;
-/** Its text fills at least this share, which a column of names does not. */
-const MIN_TEXT_SHARE = 0.19;
 /** A header or footer stands this many ems off the text. */
 const MIN_EDGE_GAP_EMS = 1.9;
-const MIN_FULL_LINES = 8;
 const SURE_FIT = 0.8;
-
-const inkOf = (phrases: Phrase[]): number => phrases.reduce((sum, phrase) => sum + phrase.end - phrase.start, 0);
-const widthOf = (phrases: Phrase[]): number =>
-  phrases.reduce((end, phrase) => Math.max(end, phrase.end), -Infinity) -
-  phrases.reduce((start, phrase) => Math.min(start, phrase.start), Infinity);
-const topOf = (phrases: Phrase[]): number => phrases.reduce((top, phrase) => Math.min(top, phrase.y), Infinity);
-const bottomOf = (phrases: Phrase[]): number => phrases.reduce((low, phrase) => Math.max(low, phrase.y), -Infinity);
 
 /** A long line that only juts a little over the gutter still belongs to its column. */
 const crosses = ({ start, end, size }: Phrase, gutter: number): boolean =>
@@ -68,7 +59,7 @@ const findEdgeLines = (phrases: Phrase[], lines: Phrase[][]): Phrase[][] => {
   );
   const isEdge = ([line, inner]: Phrase[][]): boolean =>
     Math.abs(inner[0].y - line[0].y) > MIN_EDGE_GAP_EMS * inner[0].size && !line.some((phrase) => amid.has(phrase));
-  return body.size === 0 ? [] : [lines.slice(0, 2), lines.slice(-2).reverse()].filter(isEdge).map(([line]) => line);
+  return lines.length < 2 ? [] : [lines.slice(0, 2), lines.slice(-2).reverse()].filter(isEdge).map(([line]) => line);
 };
 
 /** Parts the page, top to bottom, wherever a line crosses the gutter. Such lines make bands of their own. */
@@ -88,52 +79,22 @@ const bandsAround = ({ phrases, lines, edgeLines }: Sheet, gutter: number): Phra
   return bands;
 };
 
-const fullLineCount = (phrases: Phrase[], width: number): number =>
-  groupIntoLines(phrases).filter((line) => inkOf(line) > 0.25 * width).length;
-
-/** The text on the two sides of a gutter, and all of it in the order of printing. */
-interface Sides {
-  band: Phrase[];
-  first: Phrase[];
-  second: Phrase[];
-  width: number;
-}
-
-const standSideBySide = ({ band, first, second, width }: Sides): boolean =>
-  first.length >= 3 &&
-  first.length + second.length === band.length &&
-  topOf(second) < bottomOf(first) - 2 * first[0].size &&
-  topOf(first) <= bottomOf(second) &&
-  inkOf(first) >= 0.4 * inkOf(second) &&
-  widthOf(first) >= MIN_TEXT_SHARE * width;
-
-/** Columns and a table of labels can look alike, but one is printed side after side, and the other cell after cell. */
-const arePrintedInTurn = ({ band, first, second, width }: Sides): boolean => {
-  const seconds = new Set(second);
-  const sideChanges = band.filter((phrase, i) => i > 0 && seconds.has(phrase) !== seconds.has(band[i - 1])).length;
-  const startLevel = Math.abs(topOf(second) - topOf(first)) < 4 * first[0].size;
-  return (
-    sideChanges <= 1 + band.length / 25 &&
-    (startLevel || second.length > 5) &&
-    (first.length > 6 || fullLineCount(first, width) > 0)
-  );
-};
-
-/** Where the order tells nothing, as after text recognition, both sides must be full of long lines. */
-const areBothFull = ({ band, first, second, width }: Sides): boolean => {
-  const needed = Math.max(MIN_FULL_LINES, 0.4 * groupIntoLines(band).length);
-  return fullLineCount(first, width) >= needed && fullLineCount(second, width) >= needed;
-};
-
 const cutAt = (sheet: Sheet, gutter: number, areColumns: (sides: Sides) => boolean): Block[] => {
   const { bounds, column } = sheet;
+  const bodyCount = sheet.phrases.length - sheet.edgeLines.flat().length;
   const blocks: Block[] = [];
   for (const band of bandsAround(sheet, gutter)) {
     const first = band.filter((phrase) => phrase.start < gutter && !crosses(phrase, gutter));
     const second = band.filter((phrase) => phrase.start >= gutter);
-    const sides = { band, first, second, width: bounds.end - bounds.start };
+    const sides = {
+      band,
+      first,
+      second,
+      width: bounds.end - bounds.start,
+      isWholePage: column === '' && band.length >= bodyCount,
+    };
     const last = blocks.at(-1);
-    if (standSideBySide(sides) && areColumns(sides)) {
+    if (areColumns(sides)) {
       blocks.push(
         ...cut({ phrases: first, column: `${column}a` }, { ...bounds, end: gutter }),
         ...cut({ phrases: second, column: `${column}b` }, { ...bounds, start: gutter }),
@@ -165,7 +126,7 @@ const cut = (block: Block, bounds: Bounds): Block[] => {
   const sheet = { ...block, bounds, lines, edgeLines: findEdgeLines(block.phrases, lines) };
   const gutters = likelyGutters(block.phrases, bounds);
   let best = { blocks: [block], fit: 0 };
-  for (const areColumns of [arePrintedInTurn, areBothFull]) {
+  for (const areColumns of COLUMN_SIGNS) {
     for (const gutter of gutters) {
       const blocks = cutAt(sheet, gutter, areColumns);
       const fit = fitOf(sheet, gutter, blocks);

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { linesAt, makePdf, rowsOf, textAt } from '../testing/pdfs';
 import { readPdfPages } from './readPdfPages';
@@ -92,6 +93,11 @@ describe('reading order', () => {
     expect(rows).toEqual([...LEFT, ...RIGHT, 'SCENE TWO', ...LEFT, ...RIGHT]);
   });
 
+  it('goes down the short columns of a last page', async () => {
+    const rows = await rowsOf(linesAt(60, 100, ['PIP: Yes.', 'OTTO: No.']) + linesAt(310, 100, ['PIP: Well.', 'END']));
+    expect(rows).toEqual(['PIP: Yes.', 'OTTO: No.', 'PIP: Well.', 'END']);
+  });
+
   it('finds full columns that were printed line by line', async () => {
     const content = LEFT.map((line, i) => textAt(60, 100 + 12 * i, line) + textAt(310, 100 + 12 * i, RIGHT[i]));
     expect(await rowsOf(content.join(''))).toEqual([...LEFT, ...RIGHT]);
@@ -110,6 +116,25 @@ describe('reading order', () => {
     const halfway = textAt(60, 152, 'PIP') + linesAt(140, 140, speech);
     const [first, ...rest] = speech;
     expect(await rowsOf(wrapped + halfway)).toEqual([`THE OLD KEEPER\t${first}`, ...rest, `PIP\t${first}`, ...rest]);
+  });
+
+  it('neither loses nor repeats a word, wherever and in whatever order it is printed', async () => {
+    const place = fc.record({ column: fc.nat(3), line: fc.nat(20), isLong: fc.boolean() });
+    const places = fc.uniqueArray(place, {
+      maxLength: 50,
+      size: 'max',
+      selector: ({ column, line }) => `${column} ${line}`,
+    });
+    await fc.assert(
+      fc.asyncProperty(places, fc.boolean(), async (printed, isInTurn) => {
+        const ordered = isInTurn ? printed.toSorted((a, b) => a.column - b.column || a.line - b.line) : printed;
+        const texts = ordered.map(({ isLong }, i) => `w${i}${isLong ? ' and some more words' : ''}`);
+        const content = ordered.map(({ column, line }, i) => textAt(10 + 150 * column, 100 + 12 * line, texts[i]));
+        const wordsOf = (rows: string[]) => rows.join(' ').split(/\s+/).sort();
+        expect(wordsOf(await rowsOf(content.join('')))).toEqual(wordsOf(texts));
+      }),
+      { seed: 7, numRuns: 300 },
+    );
   });
 
   it('reads the text inside a form where the form is drawn', async () => {

@@ -42,7 +42,10 @@ const readLine = (line: Phrase[], printing: Printing): Glyph[] => {
   if (cellEnd === 0) {
     return readPhrases(line, printing);
   }
-  const wrapped = (line[cellEnd - 1].wrapped ?? []).flatMap((phrase) => [SPACE, ...readPhrases([phrase], printing)]);
+  const parts = [line[cellEnd - 1], ...(line[cellEnd - 1].wrapped ?? [])];
+  const wrapped = parts
+    .slice(1)
+    .flatMap((part, i) => [part.start > parts[i].end + part.size / 2 ? TAB : SPACE, ...readPhrases([part], printing)]);
   const label = readPhrases(line.slice(0, cellEnd), printing).concat(wrapped);
   return cellEnd < line.length ? label.concat(TAB, readLine(line.slice(cellEnd), printing)) : label;
 };

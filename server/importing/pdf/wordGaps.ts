@@ -112,11 +112,18 @@ const usualGapOf = (steps: Step[]): number => {
   return gaps.length > 1 ? Math.min(quantile(gaps, 0.3), MAX_USUAL_GAP_EMS) : 0;
 };
 
-/** A long name may leave next to no gap before the tab stop where its speech starts. */
-const isAtTabStop = ({ glyph, ems, hasSpaceGlyph }: Step, { tabStops }: Spacing): boolean =>
-  !hasSpaceGlyph &&
-  ems > (glyph.kind === 'other' ? MIN_SPACE_EMS : MIN_TAB_STOP_GAP_EMS) &&
-  tabStops.has(toStop(glyph.x));
+/** A long name may leave next to no gap before its speech, which starts at a tab stop, or with a capital of its own. */
+const endsTightLabel = (
+  { glyph, ems, hasSpaceGlyph }: Step,
+  last: Glyph | undefined,
+  { tabStops }: Spacing,
+): boolean => {
+  if (hasSpaceGlyph || ems < (glyph.kind === 'other' ? MIN_SPACE_EMS : MIN_TAB_STOP_GAP_EMS)) {
+    return false;
+  }
+  const isGlued = ems < MIN_SPACE_EMS && /\p{Lu}{2}$/u.test(last?.text ?? '') && /^\p{Lu}\p{Ll}/u.test(glyph.text);
+  return isGlued || tabStops.has(toStop(glyph.x));
+};
 
 /** A line's glyphs from left to right, with one space or tab in each gap between words. */
 export const spaceOut = (glyphs: Glyph[], spacing: Spacing): Glyph[] => {
@@ -126,7 +133,10 @@ export const spaceOut = (glyphs: Glyph[], spacing: Spacing): Glyph[] => {
   let usualGap: number | undefined;
   for (const step of steps) {
     const isWideGap = step.isWordGap && isWide(step, spacing.printsSpaces);
-    if (isAtTabStop(step, spacing) || (isWideGap && step.ems > MIN_TAB_TO_SPACE * (usualGap ??= usualGapOf(steps)))) {
+    if (
+      endsTightLabel(step, spaced.at(-1), spacing) ||
+      (isWideGap && step.ems > MIN_TAB_TO_SPACE * (usualGap ??= usualGapOf(steps)))
+    ) {
       spaced.push(TAB);
     } else if (step.isWordGap) {
       spaced.push(SPACE);
