@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createConductor, type Performer } from './conductor';
 import { isSpoken, startPlayback } from './playback';
-import type { Playback, Staging, Task } from './playbackState';
+import type { Staging, Task } from './playbackState';
 import { playOf, stagingOf } from './testing/staging';
 
 const row = fc.constantFrom('ANN: Mine.', 'BOB: His.', 'CY: Hers.', 'ALL: Ours.', '(A noise.)', 'BOB: (nods)');
@@ -35,10 +35,11 @@ interface Started {
 }
 
 const rehearse = (staging: Staging) => {
-  const conductor = createConductor(startPlayback(staging, {}));
-  const { getState, send } = conductor;
+  const states = [startPlayback(staging, {})];
+  const getState = () => states.at(-1)!;
+  const { send, start } = createConductor(getState(), (state) => states.push(state));
   const started: Started[] = [];
-  const states: Playback[] = [getState()];
+
   const heardInFull: string[] = [];
   const live = () => started.filter(({ signal }) => !signal.aborted);
 
@@ -46,8 +47,7 @@ const rehearse = (staging: Staging) => {
     expect(live()).toEqual([]);
     return new Promise((answer) => started.push({ task, signal, answer }));
   };
-  conductor.subscribe(() => states.push(getState()));
-  conductor.start(performer);
+  start(performer);
 
   const restage = (changes: Partial<Staging>) => {
     const { script, spans, planned, ...rest } = getState().staging;
@@ -149,8 +149,9 @@ it('never overlaps two sounds, and plays on to the end from wherever jumps and e
 });
 
 it('pauses rather than hang when a performer throws', async () => {
-  const conductor = createConductor(startPlayback(stagingOf(playOf(['BOB: Hello.'])), {}));
+  let state = startPlayback(stagingOf(playOf(['BOB: Hello.'])), {});
+  const conductor = createConductor(state, (changed) => (state = changed));
   conductor.start(() => Promise.reject(new Error('No sound card')));
   await Promise.resolve();
-  expect(conductor.getState()).toMatchObject({ isPlaying: false, index: 0 });
+  expect(state).toMatchObject({ isPlaying: false, index: 0 });
 });

@@ -5,16 +5,13 @@ import type { Playback, PlaybackEvent, Task, TaskOutcome } from './playbackState
 export type Performer = (task: Task, signal: AbortSignal) => Promise<TaskOutcome>;
 
 export interface Conductor {
-  getState: () => Playback;
-  subscribe: (listener: () => void) => () => void;
   send: (event: PlaybackEvent) => void;
   /** Starts performing; the function that it returns stops again. */
   start: (performer: Performer) => () => void;
 }
 
 /** Keeps exactly the present state's task under way. */
-export const createConductor = (initial: Playback): Conductor => {
-  const listeners = new Set<() => void>();
+export const createConductor = (initial: Playback, onChange: (state: Playback) => void): Conductor => {
   let state = initial;
   let performer: Performer | null = null;
   let running: AbortController | null = null;
@@ -41,15 +38,10 @@ export const createConductor = (initial: Playback): Conductor => {
     if (state.task !== before.task) {
       replaceTask();
     }
-    listeners.forEach((listener) => listener());
+    onChange(state);
   };
 
   return {
-    getState: () => state,
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
     send,
     start: (given) => {
       performer = given;

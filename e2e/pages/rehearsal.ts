@@ -83,14 +83,16 @@ export const TAKE = '<take>';
 export const watchTakes = (page: Page): Promise<void> =>
   page.evaluate((text) => {
     const { spoken } = window as unknown as { spoken: { text: string }[] };
-    const { play } = HTMLMediaElement.prototype;
-    const watched = new WeakSet<HTMLMediaElement>();
-    HTMLMediaElement.prototype.play = function () {
-      if (!watched.has(this)) {
-        watched.add(this);
-        // The app moves on at the pause that comes just before the end.
-        this.addEventListener('pause', () => this.ended && spoken.push({ text }), { capture: true });
+    const { start, stop } = AudioBufferSourceNode.prototype;
+    AudioBufferSourceNode.prototype.start = function () {
+      // Converting a new take runs through a context that is never heard.
+      if (this.context instanceof AudioContext) {
+        this.addEventListener('ended', () => this.buffer && spoken.push({ text }), { capture: true });
       }
-      return play.call(this);
+      start.call(this);
+    };
+    AudioBufferSourceNode.prototype.stop = function () {
+      this.buffer = null;
+      stop.call(this);
     };
   }, TAKE);

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { createConductor } from '../../core/rehearsal/conductor';
 import { isSpoken, startPlayback } from '../../core/rehearsal/playback';
 import type { Playback, PlaybackEvent, Staging } from '../../core/rehearsal/playbackState';
@@ -36,8 +36,9 @@ interface Setup {
 }
 
 export const usePlayback = ({ staging, player, from, isCovered }: Setup): [Playback, Send] => {
-  const [{ getState, subscribe, send, start }] = useState(() => createConductor(startPlayback(staging, from)));
-  const playback = useSyncExternalStore(subscribe, getState);
+  // Plain state, unlike an external store, is rendered after the next sound has started rather than before.
+  const [playback, setPlayback] = useState(() => startPlayback(staging, from));
+  const [{ send, start }] = useState(() => createConductor(playback, setPlayback));
   const isAway = !useIsInView() || isCovered;
   const { perform, preload } = player;
 

@@ -14,6 +14,19 @@ interface Props extends StageProps {
 
 const TEXT_SIZE = 18;
 
+const lineKey = ({ id }: Line): string => id;
+
+/** A row in view has been measured, which spares the several passes that finding a distant one takes. */
+const scrollToRow = (list: FlashListRef<Line>, index: number): void => {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  const layout = index >= startIndex - 1 && index <= endIndex ? list.getLayout(index) : undefined;
+  if (layout) {
+    list.scrollToOffset({ offset: layout.y, animated: false });
+  } else {
+    void list.scrollToIndex({ index, animated: false });
+  }
+};
+
 const ScenePage = ({ playback, send, content, takeOf, onRecord, span }: Props & { span: SceneSpan }) => {
   const { script, myCharacterIds, mode } = playback.staging;
   const { start, end } = span;
@@ -27,9 +40,9 @@ const ScenePage = ({ playback, send, content, takeOf, onRecord, span }: Props & 
   const followed = useRef(top);
 
   useEffect(() => {
-    if (followed.current !== top) {
+    if (list.current && followed.current !== top) {
       followed.current = top;
-      void list.current?.scrollToIndex({ index: top, animated: false });
+      scrollToRow(list.current, top);
     }
   }, [top]);
 
@@ -48,11 +61,15 @@ const ScenePage = ({ playback, send, content, takeOf, onRecord, span }: Props & 
   };
 
   return (
-    <FlashList ref={list} data={lines} renderItem={renderItem} keyExtractor={lineKey} initialScrollIndex={firstTop} />
+    <FlashList
+      ref={list}
+      data={lines}
+      renderItem={renderItem}
+      keyExtractor={lineKey}
+      initialScrollIndex={firstTop || undefined}
+    />
   );
 };
-
-const lineKey = ({ id }: Line): string => id;
 
 /** The whole scene, with my lines marked and the current one followed. */
 export const PageView = (props: Props) => {

@@ -1,4 +1,5 @@
 import { levelOf } from '../../../core/rehearsal/silence';
+import { audioContext } from '../sound/gestureUnlock.web';
 import type { LevelListener } from './levels';
 
 const READ_EVERY_MS = 50;
@@ -14,16 +15,18 @@ export const watchLevel = async (onLevel: LevelListener, signal: AbortSignal): P
   }
   signal.addEventListener('abort', closeMicrophone);
 
-  const context = new AudioContext();
+  const context = audioContext();
   const analyser = context.createAnalyser();
   const samples = new Float32Array(analyser.fftSize);
-  context.createMediaStreamSource(stream).connect(analyser);
+  const source = context.createMediaStreamSource(stream);
+  source.connect(analyser);
+  void context.resume();
   const timer = setInterval(() => {
     analyser.getFloatTimeDomainData(samples);
     onLevel(levelOf(samples), READ_EVERY_MS);
   }, READ_EVERY_MS);
   signal.addEventListener('abort', () => {
     clearInterval(timer);
-    void context.close();
+    source.disconnect();
   });
 };

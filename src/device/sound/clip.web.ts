@@ -1,28 +1,47 @@
-import type { Clip } from './clip';
-import { spareAudioElements } from './gestureUnlock.web';
+import type { Clip, ClipEvents } from './clip';
+import { audioContext } from './gestureUnlock.web';
 
-/** expo-audio makes a new element for each file, and Safari plays only elements that a tap has touched. */
+/** A browser that wants a tap first leaves `resume` unanswered. */
+const RESUME_TIMEOUT_MS = 1_500;
+
+/** Without `playback`, an iPhone's silent switch mutes the clip; with it, the microphone cannot open. */
+const setSafariSession = (type: 'playback' | 'auto'): void => {
+  const { audioSession } = navigator as { audioSession?: { type: string } };
+  if (audioSession) {
+    audioSession.type = type;
+  }
+};
+
+/** expo-audio plays through audio elements, which put a tenth of a second between two takes and in Safari each need a tap. */
 export const loadClip = (uri: string): Clip => {
-  const audio = spareAudioElements.pop() ?? new Audio();
-  const listening = new AbortController();
-  const on = (name: string, listener: () => void): void =>
-    audio.addEventListener(name, listener, { signal: listening.signal });
-  audio.preload = 'auto';
-  audio.src = uri;
+  const context = audioContext();
+  const source = context.createBufferSource();
+  const released = new AbortController();
+  const { signal } = released;
+  const decoding = fetch(uri)
+    .then(async (response) => context.decodeAudioData(await response.arrayBuffer()))
+    .catch(() => null);
 
-  return {
-    play: ({ onEnd, onError, onInterrupt }) => {
-      on('ended', onEnd);
-      on('error', onError);
-      on('pause', () => (audio.ended ? onEnd() : audio.paused && onInterrupt()));
-      audio.play().catch((error: DOMException) => (error.name === 'NotAllowedError' ? onInterrupt() : onError()));
-    },
-    release: () => {
-      listening.abort();
-      audio.pause();
-      audio.removeAttribute('src');
-      audio.load();
-      spareAudioElements.push(audio);
-    },
+  const start = async ({ onEnd, onError, onInterrupt }: ClipEvents): Promise<void> => {
+    const isRunning = (): boolean => context.state === 'running';
+    setSafariSession('playback');
+    signal.addEventListener('abort', () => setSafariSession('auto'));
+    source.buffer = await decoding;
+    if (!isRunning()) {
+      await Promise.race([context.resume(), new Promise((resolve) => setTimeout(resolve, RESUME_TIMEOUT_MS))]);
+    }
+    if (!source.buffer) {
+      onError();
+    } else if (!isRunning()) {
+      onInterrupt();
+    } else if (!signal.aborted) {
+      source.addEventListener('ended', onEnd, { signal });
+      context.addEventListener('statechange', () => isRunning() || onInterrupt(), { signal });
+      signal.addEventListener('abort', () => source.stop());
+      source.connect(context.destination);
+      source.start();
+    }
   };
+
+  return { play: (events) => void start(events).catch(events.onError), release: () => released.abort() };
 };

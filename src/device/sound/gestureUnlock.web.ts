@@ -1,14 +1,17 @@
-/** One to play and one to load the next take. */
-export const spareAudioElements = [new Audio(), new Audio()];
+let context: AudioContext | undefined;
+
+/** The page's one audio context, which stays unlocked once a tap has started it. */
+export const audioContext = (): AudioContext => (context ??= new AudioContext());
 
 const unlock = (): void => {
-  spareAudioElements.forEach((audio) => audio.load());
-  // Only WebKit has this event, and only WebKit asks the same of speech.
-  if ('GestureEvent' in window) {
-    speechSynthesis.speak(new SpeechSynthesisUtterance(''));
-  }
+  void audioContext().resume();
+  speechSynthesis.speak(new SpeechSynthesisUtterance(''));
 };
 
 /** Safari keeps a page silent until sound has been started from within a tap. A rehearsal starts it from timers. */
-export const unlockSoundOnFirstTap = (): void =>
-  document.addEventListener('click', unlock, { once: true, capture: true });
+export const unlockSoundOnFirstTap = (): void => {
+  // Only WebKit has this event.
+  if ('GestureEvent' in window) {
+    document.addEventListener('click', unlock, { once: true, capture: true });
+  }
+};
