@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
+import { PASSWORD } from '../../server/testing/client';
 import { button } from './importing';
-
-export const PASSWORD = 'break a leg';
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 

@@ -1,13 +1,29 @@
 import { expect, type Page } from '@playwright/test';
+import { scriptOf } from '../../core/script/testing/plays';
+import { DETAILS, openRoom as openRoomOnServer } from '../../server/testing/rooms';
 import type { DeviceOptions } from '../support/device';
-import { LIGHTHOUSE } from '../support/plays';
-import { createAccount, field, signUpWithTrial } from './account';
-import { button, importPlay } from './importing';
+import { createAccount, field, signIn } from './account';
+import { button, openProject } from './importing';
 import { recordTake } from './rehearsal';
 
 type NewDevice = (options?: DeviceOptions) => Promise<Page>;
 
-export const TITLE = 'The Lighthouse';
+export const TITLE = DETAILS.title;
+
+const SCRIPT = scriptOf(
+  '# Scene 1',
+  'A stormy night.',
+  'MARA: Is the lamp still burning?',
+  'OTTO: It went out an hour ago.',
+  'MARA: And you did not think to call me?',
+  'OTTO: (yawning) I was saving it for breakfast.',
+  'PIP: There is a ship out there!',
+  '# Scene 2',
+  'MARA: Bring me every candle in the house.',
+  'PIP: We have three, and one is shaped like a duck.',
+  'OTTO: Nobody touches the duck.',
+  'MARA: Then the ship must steer by two.',
+);
 
 /** Screens further down the stack stay in the page, hidden. */
 export const shown = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true });
@@ -20,14 +36,14 @@ export const answer = (page: Page, label: string): Promise<void> =>
 /** On Share. */
 export const roomCode = (page: Page) => page.getByTestId('room-code');
 
-/** From Projects, signed out, to the Overview of a shared play. */
-export const openRoom = async (owner: Page, play = LIGHTHOUSE): Promise<{ code: string; username: string }> => {
-  const username = await signUpWithTrial(owner, 'Dana');
-  await importPlay(owner, play, `${TITLE}.txt`);
-  await button(owner, 'Share').click();
-  const code = await roomCode(owner).innerText();
-  await goBack(owner);
-  return { code, username };
+/** From Projects, signed out, to the Overview of a play that Dana has shared from another device. */
+export const openRoom = async (page: Page): Promise<{ code: string; username: string }> => {
+  const { code, owner } = await openRoomOnServer({ url: new URL(page.url()).origin }, 0, SCRIPT);
+  await owner.call('PATCH /me', { body: { displayName: 'Dana' } });
+  await signIn(page, owner.username);
+  await expect(shown(page, /scenes? · updated/)).toBeVisible();
+  await openProject(page, TITLE);
+  return { code, username: owner.username };
 };
 
 /** On Join. */
@@ -43,7 +59,7 @@ export const claim = async (page: Page, ...roles: string[]): Promise<void> => {
     await expect(page.getByRole('checkbox', { name })).toBeChecked();
   }
   await button(page, 'Done').click();
-  await expect(button(page, 'Rehearse')).toBeVisible();
+  await expect(button(page, /^My role/)).toContainText(roles.join(', '));
 };
 
 /** A newcomer follows the invitation on a phone of their own, and ends on Overview with a role. */

@@ -7,6 +7,7 @@ import { useIsInView } from '../device/presence';
 import { deviceId, useIsLiveConnected } from '../store/live';
 import type { LinePlayer } from './useLinePlayer';
 import type { RoomMember } from './useMembers';
+import { useStageKeys } from './useStageKeys';
 
 interface Setup {
   script: Script;
@@ -49,6 +50,21 @@ export const useLiveTurn = ({ script, line, live, present, player, hasSound, cue
   const standsIn = actors.length === 0 && isInView && isConnected && (isHost ? !isPaused : hasSound);
   const next = (): void => cue(after?.id ?? null);
 
+  const previous = before && ((): void => cue(before.id));
+  const isMine = actors.some((actor) => actor.isMe);
+  const canPause = isHost && actors.length === 0;
+
+  useStageKeys(({ type }) => {
+    const actions: Partial<Record<typeof type, () => void>> = {
+      next,
+      previous,
+      togglePlay: () => canPause && setIsHeld(!isPaused),
+    };
+    if (isConnected && !isSettling) {
+      actions[type]?.();
+    }
+  }, isMine);
+
   const handleOutcome = useEffectEvent((isDone: boolean) => {
     if (isHost) {
       return isDone ? next() : setIsHeld(true);
@@ -75,12 +91,12 @@ export const useLiveTurn = ({ script, line, live, present, player, hasSound, cue
 
   return {
     actors,
-    isMine: actors.some((actor) => actor.isMe),
+    isMine,
     isHost,
-    isHeld: isHost && isPaused && actors.length === 0,
+    isHeld: canPause && isPaused,
     isSettling,
     setIsHeld,
     next,
-    previous: before && (() => cue(before.id)),
+    previous,
   };
 };

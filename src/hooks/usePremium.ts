@@ -9,9 +9,9 @@ type PremiumActions = Record<'startTrial' | 'purchase' | 'restore' | 'checkGrant
 const isPremium = (): boolean => getAccount()?.user.plan === 'premium';
 
 /** The ways to Premium. Each asks for sign-in when needed, says how it went, and calls back once the plan is Premium. */
-export const usePremium = (onPremium?: () => void): PremiumActions => {
+export const usePremium = (purpose: 'share' | 'upgrade', onPremium?: () => void): PremiumActions => {
   const { t } = useTranslation();
-  const signInFirst = useSignInFirst('upgrade');
+  const signInFirst = useSignInFirst(purpose);
 
   const attempt = (action: () => Promise<unknown>, whenStillFree: string) => async (): Promise<void> => {
     if (!(await signInFirst())) {

@@ -4,13 +4,22 @@ import { canDownloadTakes } from '../../core/plans/gates';
 import { groupBy } from '../../core/script/lists';
 import type { Line, Script } from '../../core/script/script';
 import { lineById } from '../../core/script/selectors';
+import { takeStatus, type TakeStatus } from '../../core/script/takeStatus';
 import type { Project, ProjectContent, Take } from '../store/types';
 import { useNow } from './useNow';
-import { useTakePlayer } from './useTakePlayer';
 
 export interface RecordedLine {
   line: Line;
   takes: Take[];
+}
+
+/** Flat, so that a finished download draws only its own row again. */
+export interface TakeProps {
+  projectId: string;
+  take: Take;
+  status: TakeStatus;
+  author: string;
+  canDownload: boolean;
 }
 
 /** What every list of takes needs. */
@@ -21,7 +30,7 @@ export interface Recordings {
   recordedLines: RecordedLine[];
   detached: Take[];
   canDownload: boolean;
-  player: ReturnType<typeof useTakePlayer>;
+  propsOf: (take: Take) => TakeProps;
   authorOf: (take: Take) => string;
 }
 
@@ -38,12 +47,19 @@ const sortOut = (script: Script, takes: Take[]): Pick<Recordings, 'recordedLines
 export const useRecordings = (project: Project, content: ProjectContent): Recordings => {
   const { t } = useTranslation();
   const { script, takes, members } = content;
-  const player = useTakePlayer(project.id);
+
   const canDownload = canDownloadTakes(project, useNow());
   const sorted = useMemo(() => sortOut(script, takes), [script, takes]);
   const authorOf = (take: Take): string =>
     take.isMine
       ? t('room.you')
       : (members.find((member) => member.userId === take.userId)?.displayName ?? t('recordings.formerMember'));
-  return { project, content, ...sorted, canDownload, player, authorOf };
+  const propsOf = (take: Take): TakeProps => ({
+    projectId: project.id,
+    take,
+    status: takeStatus(script, take),
+    author: authorOf(take),
+    canDownload,
+  });
+  return { project, content, ...sorted, canDownload, authorOf, propsOf };
 };

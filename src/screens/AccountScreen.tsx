@@ -30,7 +30,11 @@ export const AccountScreen = () => {
   return (
     <Screen title={t('account.title')} frame="front" onBack={null} isNarrow>
       {user ? (
-        <ListRow icon="account-circle-outline" title={user.displayName} detail={user.username} />
+        <ListRow
+          title={user.displayName}
+          detail={user.username}
+          trailing={<Button isSmall variant="soft" hue="navy" label={t('account.signOut')} onPress={askToSignOut} />}
+        />
       ) : (
         <Panel title={t('account.signedOut')} hint={t('account.signedOutHint')}>
           <Button {...signIn} icon="login" />
@@ -43,7 +47,7 @@ export const AccountScreen = () => {
         <ListRow title={t('account.server')} detail={serverUrl} onPress={() => setSheet('server')} />
         {isSignedIn && <ListRow title={t('account.changePassword')} onPress={() => setSheet('password')} />}
       </View>
-      {user && <Button label={t('account.signOut')} icon="logout" hue="navy" variant="soft" onPress={askToSignOut} />}
+
       {isSignedIn && <Button label={t('account.deleteAccount')} hue="red" variant="link" onPress={askToDelete} />}
       {sheet === 'server' && <ServerSheet onClose={() => setSheet(null)} />}
       {sheet === 'password' && <PasswordSheet onClose={() => setSheet(null)} />}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../components/kit/Button';
 import { EmptyState } from '../components/kit/EmptyState';
 import { FormField } from '../components/kit/FormField';
-import { Loading } from '../components/kit/Loading';
 import { Notice } from '../components/kit/Notice';
 import { Screen } from '../components/kit/Screen';
 import { useJoinForm } from '../hooks/useJoinForm';
@@ -21,7 +20,11 @@ export const JoinScreen = ({ route }: ScreenProps<'Join'>) => {
   const address = LINK_ADDRESS.exec(form.watch('code'))?.[1];
 
   return (
-    <Screen title={t('join.title')} footer={<Button icon="login" label={t('join.join')} onPress={submit} />} isNarrow>
+    <Screen
+      title={t('join.title')}
+      footer={<Button icon="login" label={t('join.join')} isWorking={isSubmitting} onPress={submit} />}
+      isNarrow
+    >
       <EmptyState icon="key-outline" title={t('join.intro')}>
         <FormField
           control={form.control}
@@ -39,7 +42,6 @@ export const JoinScreen = ({ route }: ScreenProps<'Join'>) => {
         />
         {address && address !== serverUrl && <Notice message={t('join.otherServer', { address })} />}
         {errors.root?.message && <Notice kind="error" message={errors.root.message} />}
-        {isSubmitting && <Loading message={t('join.joining')} />}
       </EmptyState>
     </Screen>
   );

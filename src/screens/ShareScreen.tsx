@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { PremiumOffer } from '../components/account/PremiumOffer';
 import { ProjectGate, type OpenProject } from '../components/kit/ProjectGate';
@@ -16,12 +16,12 @@ const Share = ({ project, content }: OpenProject) => {
   }
 
   // A room that has just been closed, here or on another device, must not be opened again.
-  const isClosed = wasShared && !project.shared;
+  const mustLeave = useIsFocused() && wasShared && !project.shared;
   useEffect(() => {
-    if (isClosed) {
-      navigation.navigate('Overview', { projectId: project.id }, { pop: true });
+    if (mustLeave) {
+      navigation.goBack();
     }
-  }, [isClosed, navigation, project.id]);
+  }, [mustLeave, navigation]);
 
   if (wasShared || project.shared) {
     return <OpenRoom project={project} content={content} />;

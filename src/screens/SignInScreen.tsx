@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CURRENT_PASSWORD, NEW_PASSWORD, USERNAME } from '../components/account/fieldProps';
+import { ShowPasswordButton } from '../components/account/ShowPasswordButton';
 import { AppText } from '../components/kit/AppText';
 import { Button } from '../components/kit/Button';
 import { Chip, ChipRow } from '../components/kit/Chip';
@@ -17,6 +18,7 @@ export const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>) => {
   const account = useAccount();
   // Whoever is sent here by a feature has most likely never had an account.
   const [isNew, setIsNew] = useState(reason !== undefined && account === null);
+  const [isPasswordShown, setIsPasswordShown] = useState(false);
   const leave = (): void => void (navigation.isFocused() && navigation.goBack());
   const { form, submit } = useSignInForm(isNew, leave);
   const { control, formState, setFocus } = form;
@@ -30,7 +32,12 @@ export const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>) => {
   const footer = (
     <>
       {formState.errors.root?.message && <Notice kind="error" message={formState.errors.root.message} />}
-      <Button label={title} icon={isNew ? 'account-plus-outline' : 'login'} onPress={submit} />
+      <Button
+        label={title}
+        icon={isNew ? 'account-plus-outline' : 'login'}
+        isWorking={formState.isSubmitting}
+        onPress={submit}
+      />
       {reason === 'expired' && <Button label={t('signIn.notNow')} variant="link" hue="navy" onPress={leave} />}
     </>
   );
@@ -72,9 +79,11 @@ export const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>) => {
         label={t('signIn.password')}
         hint={isNew ? t('signIn.passwordHint') : undefined}
         invalidMessage={t(isNew ? 'signIn.passwordInvalid' : 'signIn.passwordMissing')}
+        secureTextEntry={!isPasswordShown}
         returnKeyType="go"
         onSubmitEditing={submit}
       />
+      <ShowPasswordButton isShown={isPasswordShown} onChange={setIsPasswordShown} />
       {!isNew && (
         <AppText variant="caption" isCentered>
           {t('signIn.forgotten')}

@@ -38,6 +38,7 @@ export const ICON_GLYPHS = {
   'drama-masks': 0xf0d02,
   'exit-to-app': 0xf0206,
   'export-variant': 0xf0b93,
+  'eye-off-outline': 0xf06d1,
   'eye-outline': 0xf06d0,
   'file-document-outline': 0xf09ee,
   'file-move-outline': 0xf1031,

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -11,6 +12,7 @@ import { Notice } from '../kit/Notice';
 import { Sheet } from '../kit/Sheet';
 import { showToast } from '../kit/toast';
 import { CURRENT_PASSWORD, NEW_PASSWORD } from './fieldProps';
+import { ShowPasswordButton } from './ShowPasswordButton';
 
 type Values = z.infer<typeof changePasswordSchema>;
 
@@ -20,6 +22,7 @@ export const PasswordSheet = ({ onClose }: { onClose: () => void }) => {
     resolver: zodResolver(changePasswordSchema),
     defaultValues: { currentPassword: '', password: '' },
   });
+  const [isShown, setIsShown] = useState(false);
   const failure = form.formState.errors.root?.message;
 
   const send = async (values: Values): Promise<void> => {
@@ -33,7 +36,7 @@ export const PasswordSheet = ({ onClose }: { onClose: () => void }) => {
     <Sheet
       title={t('account.changePassword')}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={submit} />}
+      footer={<Button label={t('common.save')} isWorking={form.formState.isSubmitting} onPress={submit} />}
     >
       <FormField
         {...CURRENT_PASSWORD}
@@ -50,8 +53,10 @@ export const PasswordSheet = ({ onClose }: { onClose: () => void }) => {
         label={t('account.newPassword')}
         hint={t('signIn.passwordHint')}
         invalidMessage={t('signIn.passwordInvalid')}
+        secureTextEntry={!isShown}
         onSubmitEditing={submit}
       />
+      <ShowPasswordButton isShown={isShown} onChange={setIsShown} />
       {failure && <Notice kind="error" message={failure} />}
     </Sheet>
   );

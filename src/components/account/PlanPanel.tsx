@@ -14,7 +14,7 @@ export const PlanPanel = () => {
   const navigation = useNavigation();
   const user = useAccount()?.user;
   const quota = useQuota();
-  const { restore } = usePremium();
+  const { restore } = usePremium('upgrade');
   const plan = planOf(user);
   const trialEndsAt = plan === 'trial' && user?.trialEndsAt;
   return (

@@ -30,7 +30,7 @@ const Benefit = ({ icon, hue, text }: { icon: IconName; hue: Hue; text: string }
 export const PremiumOffer = ({ reason, onPremium }: Props) => {
   const { t } = useTranslation();
   const account = useAccount();
-  const { startTrial, purchase, restore, checkGrant } = usePremium(onPremium);
+  const { startTrial, purchase, restore, checkGrant } = usePremium(reason === 'share' ? 'share' : 'upgrade', onPremium);
   const user = account?.user;
   const isGrantedByOperator = account?.isSelfService === false;
   const hasTrialLeft = !user?.trialEndsAt;

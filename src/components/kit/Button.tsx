@@ -1,10 +1,10 @@
-import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '../../theme/icons';
 import { colors, hues, radius, shadows, sizes, space, type Hue } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable, type PressHandler } from './Tappable';
+import { useOnePress } from './useOnePress';
 
 interface Props {
   label: string;
@@ -15,6 +15,8 @@ interface Props {
   variant?: 'filled' | 'soft' | 'link';
   isSmall?: boolean;
   isDisabled?: boolean;
+  /** Spins for work that began elsewhere, such as with the Enter key. */
+  isWorking?: boolean;
   /** For a label that needs its context spelt out, such as one of many "Download" buttons. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -28,26 +30,14 @@ export const Button = ({
   variant = 'filled',
   isSmall,
   isDisabled,
+  isWorking,
   accessibilityLabel,
   style,
 }: Props) => {
-  const [isBusy, setIsBusy] = useState(false);
-  // State alone would let a second tap through before the next render.
-  const isRunning = useRef(false);
+  const { handlePress, isPending } = useOnePress(onPress);
+  const isBusy = isPending || !!isWorking;
   const { strong, soft, edge } = hues[hue];
   const color = variant === 'filled' ? colors.stage : strong;
-
-  const handlePress = async (): Promise<void> => {
-    const result = isRunning.current ? undefined : onPress();
-    if (result instanceof Promise) {
-      isRunning.current = true;
-      setIsBusy(true);
-      await result.finally(() => {
-        isRunning.current = false;
-        setIsBusy(false);
-      });
-    }
-  };
 
   return (
     <Tappable

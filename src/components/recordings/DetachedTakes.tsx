@@ -43,7 +43,7 @@ const DetachedSheet = ({ recordings, onClose }: { recordings: Recordings; onClos
           {cutTexts.get(take.lineId) ?? t('common.date', { date: new Date(take.createdAt) })}
         </AppText>
       </View>
-      <TakeRow take={take} recordings={recordings} />
+      <TakeRow {...recordings.propsOf(take)} />
     </Panel>
   );
 

@@ -83,7 +83,8 @@ export const SceneTakes = ({ recordings, firstSceneId, children }: Props) => {
       <HeardActors recordings={recordings} />
       <DetachedTakes recordings={recordings} />
       {renderDownload(t('recordings.downloadScene', { number: inScene.length }), inScene)}
-      {options.length > 1 && renderDownload(t('recordings.downloadMine', { number: inMyScenes.length }), inMyScenes)}
+      {inMyScenes.some((take) => lineById(script, take.lineId)?.sceneId !== sceneId) &&
+        renderDownload(t('recordings.downloadMine', { number: inMyScenes.length }), inMyScenes)}
       {downloadingCount > 0 && (
         <AppText variant="hint" isCentered>
           {t('recordings.downloading', { count: downloadingCount })}

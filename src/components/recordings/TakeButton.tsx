@@ -1,34 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import type { Recordings } from '../../hooks/useRecordings';
+import type { TakeProps } from '../../hooks/useRecordings';
+import { useTakePlayer } from '../../hooks/useTakePlayer';
 import { downloadTakes } from '../../store/takes';
-import type { Take } from '../../store/types';
-import { hues, sizes } from '../../theme/tokens';
 import { Button } from '../kit/Button';
 import { IconButton } from '../kit/IconButton';
 
-interface Props {
-  take: Take;
-  recordings: Recordings;
-}
+const PlayButton = ({ projectId, take, author }: TakeProps) => {
+  const { t } = useTranslation();
+  const { playingId, toggle } = useTakePlayer(projectId);
+  const action = playingId === take.id ? 'stop' : 'play';
+  return (
+    <IconButton
+      variant="filled"
+      hue="berry"
+      icon={action}
+      label={t(`recordings.${action}`, { name: author })}
+      onPress={() => toggle(take)}
+    />
+  );
+};
 
 /** Downloads a take, or plays it once it is here. */
-export const TakeButton = ({ take, recordings: { project, player, canDownload, authorOf } }: Props) => {
+export const TakeButton = (props: TakeProps) => {
   const { t } = useTranslation();
-  if (take.downloadState === 'downloading') {
-    return <ActivityIndicator aria-hidden color={hues.berry.strong} style={styles.spinner} />;
-  }
+  const { projectId, take, canDownload } = props;
+
   if (take.downloadState === 'ready') {
-    const action = player.playingId === take.id ? 'stop' : 'play';
-    return (
-      <IconButton
-        variant="filled"
-        hue="berry"
-        icon={action}
-        label={t(`recordings.${action}`, { name: authorOf(take) })}
-        onPress={() => player.toggle(take)}
-      />
-    );
+    return <PlayButton {...props} />;
   }
   return (
     <Button
@@ -37,10 +35,8 @@ export const TakeButton = ({ take, recordings: { project, player, canDownload, a
       hue="berry"
       icon="download"
       label={t(take.downloadState === 'failed' ? 'common.retry' : 'recordings.download')}
-      isDisabled={!canDownload}
-      onPress={() => downloadTakes(project.id, [take.id])}
+      isDisabled={!canDownload || take.downloadState === 'downloading'}
+      onPress={() => downloadTakes(projectId, [take.id])}
     />
   );
 };
-
-const styles = StyleSheet.create({ spinner: { width: sizes.touch, height: sizes.touch } });

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import type { Line, Script } from '../../../core/script/script';
 import { characterById, speakerNames } from '../../../core/script/selectors';
 import type { RecordedLine, Recordings } from '../../hooks/useRecordings';
 import { characterHue, space } from '../../theme/tokens';
@@ -20,23 +21,29 @@ const SHOWN_ROWS_OF_TEXT = 3;
 /** In screens. Every finished download draws the list again, so little is kept beyond what shows. */
 const WINDOW_SIZE = 5;
 
+const LineWords = memo(function LineWords({ script, line }: { script: Script; line: Line }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <AppText variant="label" isUserText hue={characterHue(characterById(script, line.characterIds[0])?.color)}>
+        {speakerNames(script, line).join(t('common.listSeparator'))}
+      </AppText>
+      <AppText variant="reading" isUserText numberOfLines={SHOWN_ROWS_OF_TEXT}>
+        {line.text}
+      </AppText>
+    </View>
+  );
+});
+
 /** Lines, each with its takes. */
 export const TakeList = ({ lines, recordings, empty, children }: Props) => {
-  const { t } = useTranslation();
   const { script } = recordings.content;
 
   const renderLine = ({ item: { line, takes } }: { item: RecordedLine }) => (
     <Panel style={styles.line}>
-      <View>
-        <AppText variant="label" isUserText hue={characterHue(characterById(script, line.characterIds[0])?.color)}>
-          {speakerNames(script, line).join(t('common.listSeparator'))}
-        </AppText>
-        <AppText variant="reading" isUserText numberOfLines={SHOWN_ROWS_OF_TEXT}>
-          {line.text}
-        </AppText>
-      </View>
+      <LineWords script={script} line={line} />
       {takes.map((take) => (
-        <TakeRow key={take.id} take={take} recordings={recordings} />
+        <TakeRow key={take.id} {...recordings.propsOf(take)} />
       ))}
     </Panel>
   );

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { takeStatus } from '../../../core/script/takeStatus';
-import type { Recordings } from '../../hooks/useRecordings';
+import type { TakeProps } from '../../hooks/useRecordings';
 import { deleteTake, retryUpload } from '../../store/takes';
-import type { Take } from '../../store/types';
 import { colors, space } from '../../theme/tokens';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
@@ -12,18 +11,12 @@ import { confirm } from '../kit/confirm';
 import { IconButton } from '../kit/IconButton';
 import { TakeButton } from './TakeButton';
 
-interface Props {
-  take: Take;
-  recordings: Recordings;
-}
-
 const SECOND_MS = 1000;
 
-export const TakeRow = ({ take, recordings }: Props) => {
+const Row = (props: TakeProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const projectId = recordings.project.id;
-  const status = takeStatus(recordings.content.script, take);
+  const { projectId, take, status, author } = props;
   const isMineAndHere = take.isMine && take.downloadState === 'ready';
   const state = isMineAndHere
     ? t(`recordings.syncStates.${take.syncState}`)
@@ -46,7 +39,7 @@ export const TakeRow = ({ take, recordings }: Props) => {
       <View style={styles.row}>
         <View style={styles.words}>
           <AppText variant="label" isUserText>
-            {recordings.authorOf(take)}
+            {author}
           </AppText>
           <AppText variant="caption" hue={hasFailed ? 'red' : undefined}>
             {t('recordings.state', { state, seconds: Math.ceil(take.durationMs / SECOND_MS) })}
@@ -56,7 +49,7 @@ export const TakeRow = ({ take, recordings }: Props) => {
           {take.isMine && (
             <IconButton icon="trash-can-outline" hue="red" label={t('recordings.deleteTake')} onPress={handleDelete} />
           )}
-          <TakeButton take={take} recordings={recordings} />
+          <TakeButton {...props} />
         </View>
       </View>
       {(status === 'stale' || status === 'recast') && (
@@ -87,6 +80,8 @@ export const TakeRow = ({ take, recordings }: Props) => {
     </View>
   );
 };
+
+export const TakeRow = memo(Row);
 
 const styles = StyleSheet.create({
   take: { gap: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.hairline },

@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSignInFirst } from '../../hooks/useSignInFirst';
 import { problemMessage } from '../../i18n/problemMessage';
 import { shareProject } from '../../store/rooms';
 import { Button } from '../kit/Button';
@@ -11,12 +12,14 @@ import { Screen } from '../kit/Screen';
 export const NewRoom = ({ projectId }: { projectId: string }) => {
   const { t } = useTranslation();
   const [failure, setFailure] = useState<string | null>(null);
-  const open = useCallback(
-    () => shareProject(projectId).catch((error: unknown) => setFailure(problemMessage(error))),
-    [projectId],
-  );
+  const signInFirst = useSignInFirst('expired');
 
-  useEffect(() => void open(), [open]);
+  const open = async (): Promise<void> => {
+    await signInFirst();
+    await shareProject(projectId).catch((error: unknown) => setFailure(problemMessage(error)));
+  };
+  const openUnasked = useEffectEvent(open);
+  useEffect(() => void openUnasked(), []);
 
   return (
     <Screen title={t('room.shareTitle')} isNarrow>

@@ -21,8 +21,8 @@ export const OpenRoom = ({ project, content }: OpenProject) => {
       <SyncNotices projectId={project.id} />
       <LapseNotice project={project} />
       {code && <InvitationPanel code={code} link={project.invitationLink} />}
-      <MemberList project={project} content={content} />
       <TrialNotice project={project} />
+      <MemberList project={project} content={content} />
       {code && (
         <Button variant="soft" hue="navy" icon="refresh" label={t('room.regenerate')} onPress={askToRegenerate} />
       )}

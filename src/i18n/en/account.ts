@@ -60,6 +60,8 @@ export const signIn = {
   passwordHint: 'At least 8 characters',
   passwordInvalid: 'Use 8 to 200 characters.',
   passwordMissing: 'Enter your password.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
   forgotten: 'Forgotten your password? Whoever runs your group’s server can reset it.',
 };
 

@@ -66,7 +66,6 @@ export const join = {
   otherServer:
     'This link is for {{address}}. If that is your group’s server, set it as the server address under Account.',
   join: 'Join',
-  joining: 'Joining and fetching the script',
 };
 
 export const roles = {

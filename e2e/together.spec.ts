@@ -1,0 +1,116 @@
+import type { Page, WebSocketRoute } from '@playwright/test';
+import { button, openProject } from './pages/importing';
+import { currentLine, spokenTexts } from './pages/rehearsal';
+import { claim, goBack, joinAs, openRoom, shown, TITLE } from './pages/room';
+import { expectAccessible } from './support/accessible';
+import { expect, test } from './support/test';
+
+const expectLine = (phones: Page[], words: string) =>
+  Promise.all(phones.map((phone) => expect(currentLine(phone)).toContainText(words)));
+
+/** Puts a phone's live socket in the test's hands, and opens the project again. */
+const takeOverSocket = async (page: Page) => {
+  let sockets: WebSocketRoute[] = [];
+  let held: (() => void)[] | null = null;
+  let isCut = false;
+  await page.routeWebSocket('**/live', async (socket) => {
+    if (isCut) {
+      return socket.close();
+    }
+    const server = socket.connectToServer();
+    sockets = [socket, server];
+    server.onMessage((message) => (held ? held.push(() => socket.send(message)) : socket.send(message)));
+  });
+  await page.reload();
+  await openProject(page, TITLE);
+  return {
+    hold: () => (held = []),
+    release: () => {
+      held?.forEach((deliver) => deliver());
+      held = null;
+    },
+    cut: async () => {
+      isCut = true;
+      await Promise.all(sockets.map((socket) => socket.close()));
+    },
+    mend: () => (isCut = false),
+  };
+};
+
+test('three people rehearse a scene together', async ({ page: dana, newDevice }) => {
+  const { code } = await openRoom(dana);
+  const { page: ben } = await joinAs(newDevice, code, 'Ben', 'OTTO');
+  const { page: cleo } = await joinAs(newDevice, code, 'Cleo', 'PIP');
+  const all = [dana, ben, cleo];
+  await goBack(cleo);
+
+  await button(dana, 'Rehearse together').click();
+  await expectAccessible(dana);
+  await button(dana, /^SCENE 2/i).click();
+  await button(ben, 'Join the scene').click();
+  await button(cleo, 'Join the scene').click();
+  await Promise.all(all.map((phone) => expect(shown(phone, 'Here: Dana, Ben, Cleo')).toBeVisible()));
+  await expectLine(all, 'Bring me every candle');
+  expect(await spokenTexts(dana)).toEqual([]);
+
+  // Nobody plays MARA, so the starter's phone does.
+  await button(dana, 'Start the scene').click();
+  await expectLine(all, 'We have three');
+  await expect(currentLine(cleo)).toContainText('Your turn');
+  await expect(currentLine(ben)).toContainText('Waiting for Cleo');
+  await expectAccessible(cleo);
+  await button(cleo, 'Done').click();
+  await expectLine(all, 'Nobody touches the duck');
+  expect(await Promise.all(all.map(spokenTexts))).toEqual([['Bring me every candle in the house.'], [], []]);
+
+  await goBack(dana);
+  await expect(shown(ben, 'Here: Ben, Cleo')).toBeVisible();
+  await button(ben, 'Done').click();
+  await Promise.all([ben, cleo].map((phone) => expect(shown(phone, 'End of the scene')).toBeVisible()));
+  expect(await Promise.all([ben, cleo].map(spokenTexts))).toEqual([['Then the ship must steer by two.'], []]);
+
+  await goBack(ben);
+  await goBack(cleo);
+  await expect(button(dana, 'Join the scene')).toBeHidden();
+});
+
+test('two taps at once move one line, and a phone that drops out rejoins at the right one', async ({
+  page: dana,
+  newDevice,
+}) => {
+  const { code } = await openRoom(dana);
+  await button(dana, /^My role/).click();
+  await claim(dana, 'MARA', 'PIP');
+  const { page: ben } = await joinAs(newDevice, code, 'Ben', 'OTTO');
+  const bensSocket = await takeOverSocket(ben);
+  const both = [dana, ben];
+
+  await button(dana, 'Rehearse together').click();
+  await button(dana, /^SCENE 1/i).click();
+  await button(ben, 'Join the scene').click();
+  await button(dana, 'Start the scene').click();
+  await expectLine(both, 'Is the lamp still burning?');
+
+  bensSocket.hold();
+  await button(dana, 'Done').click();
+  await button(ben, 'Next line').click();
+  bensSocket.release();
+  await expectLine(both, 'It went out an hour ago.');
+
+  await button(ben, 'Done').click();
+  await expectLine(both, 'And you did not think to call me?');
+
+  await bensSocket.cut();
+  await expect(shown(ben, /Connection lost/)).toBeVisible();
+  await expect(shown(dana, /^Here: Dana$/)).toBeVisible();
+  await button(dana, 'Done').click();
+  await expectLine([dana], 'There is a ship out there!');
+  expect(await spokenTexts(dana)).toEqual(['I was saving it for breakfast.']);
+
+  bensSocket.mend();
+  await expectLine(both, 'There is a ship out there!');
+  await expect(shown(dana, 'Here: Dana, Ben')).toBeVisible();
+  await button(dana, 'Done').click();
+  await button(ben, /^Next scene: /).click();
+  await expectLine(both, 'Bring me every candle');
+});
