@@ -28,6 +28,12 @@ const reachesDownTo = (label: Phrase, following: Phrase[]): boolean => {
   return following.slice(0, end < 0 ? undefined : end).some((phrase) => phrase.y > label.y - SLACK_EMS * label.size);
 };
 
+/** Whether something else already stands where the label would go. */
+const isPlaceTaken = (label: Phrase, speech: Phrase, others: Phrase[]): boolean =>
+  others.some(
+    (other) => other !== label && shareBaseline(other, speech) && other.start < label.end && other.end > label.start,
+  );
+
 /**
  * In a table, a label may wrap, or sit halfway down its speech. Read line by line it would land inside the speech,
  * so it is gathered onto the speech's first line. The sign is that printing goes back up the page for the next cell.
@@ -40,7 +46,8 @@ export const gatherLabelCells = (phrases: Phrase[]): Phrase[] => {
     const [top, ...wrapped] = groupIntoLines(cell)
       .flat()
       .flatMap((part) => [part, ...(part.wrapped ?? [])]);
-    if (top && reachesDownTo(top, phrases.slice(i, i + MAX_SPEECH_PHRASES))) {
+    const isLabel = top && reachesDownTo(top, phrases.slice(i, i + MAX_SPEECH_PHRASES));
+    if (isLabel && !isPlaceTaken(top, phrase, gathered.concat(phrases.slice(i)))) {
       gathered.length -= cell.length;
       gathered.push({ ...top, y: phrase.y, wrapped: wrapped.map((part) => ({ ...part, wrapped: undefined })) });
     }
