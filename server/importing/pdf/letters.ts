@@ -22,6 +22,8 @@ const SWAPPED_LIGATURE = /^[\u6600\u7400][\u6600\u6900\u6c00\u7400]{1,2}$/;
 /** A glyph of its own is a printed hyphen; inside a cluster it only marks where the word may break. */
 export const SOFT_HYPHEN = '\u00ad';
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** Small capitals and old-style figures, which Adobe's fonts keep at private places parallel to Latin-1. */
+const ADOBE_SMALL_CAPITALS = /[\uf721-\uf77a\uf7e0-\uf7ff]/g;
 const MEANINGLESS = /[\p{Cc}\p{Co}\p{Cs}\ufffe\uffff]/gu;
 
 /** Accents that older typesetters print as glyphs of their own, over or under a letter. */
@@ -57,6 +59,7 @@ export const toLetter = (given: string): Letter => {
     .replace(SWAPPED_LIGATURE, (swapped) => String.fromCharCode(...[...swapped].map((sign) => sign.charCodeAt(0) >> 8)))
     .replace(INVISIBLE, '')
     .replace(/\s/g, ' ')
+    .replace(ADOBE_SMALL_CAPITALS, (sign) => String.fromCharCode(sign.charCodeAt(0) & 0xff).toUpperCase())
     .replace(MEANINGLESS, UNREADABLE)
     .replace(PRESENTATION_FORMS, (form) => form.normalize('NFKC').replace(/^[ \u0640](?=\p{M})/u, ''))
     .replace(/[\u2e80-\u2ef3]/g, (radical) => RADICAL_TWINS[RADICALS.indexOf(radical)] ?? radical);

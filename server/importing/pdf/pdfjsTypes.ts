@@ -26,6 +26,8 @@ export interface PdfFontGlyph {
 
 export interface PdfFont {
   name: string;
+  /** The embedded font, rebuilt as an OpenType file. */
+  data?: Uint8Array;
   composite: boolean;
   vertical?: boolean;
   isType3Font: boolean;

@@ -29,6 +29,7 @@ describe('PDFs in other writing systems', () => {
   it.each([
     ['\ufb03', 'ffi'],
     ['\u6600\u6900', 'fi'],
+    ['\uf761\uf7e9\uf731', 'AÉ1'],
     ['\ufefb', 'لا'],
     ['\u2f47\u2ed1', '日長'],
     ['\ufe41', '「'],

@@ -1,5 +1,6 @@
 import { quantile } from '../measures';
 import type { Emphasis } from '../styledText';
+import { emphasisOf } from './fontEmphasis';
 import { toLetter, UNREADABLE, type Letter } from './letters';
 import { pdfjs } from './pdfjs';
 import type { PdfDict, PdfEvaluator, PdfFont, PdfFontGlyph, PdfFontParts } from './pdfjsTypes';
@@ -18,21 +19,7 @@ export interface Typeface extends Emphasis {
   shapesOf(codes: string): Shape[];
 }
 
-const BOLD_NAME = /bold|black|heavy|demi|[-,](bd|medi(?!um))|-W[6-9]|^(cm|sf|ec)b[xi]/i;
-const ITALIC_NAME = /ital|obli|slant|kursiv|[a-z-]It(MT)?\b|^(cm|sf|ec)(bx)?(ti|sl)\d/i;
-const ITALIC_FLAG = 1 << 6;
-const BOLD_FLAG = 1 << 18;
-const BOLD_WEIGHT = 600;
 const USUAL_LETTER_WIDTH_EMS = 0.5;
-
-const emphasisOf = (font: PdfFont, descriptor?: PdfDict): Emphasis => {
-  const name = font.name.replace(/^[A-Z]{6}\+/, '');
-  const flags = Number(descriptor?.get('Flags'));
-  return {
-    isBold: BOLD_NAME.test(name) || (flags & BOLD_FLAG) !== 0 || Number(descriptor?.get('FontWeight')) >= BOLD_WEIGHT,
-    isItalic: ITALIC_NAME.test(name) || (flags & ITALIC_FLAG) !== 0,
-  };
-};
 
 const emOf = (font: PdfFont, unit: number): number => {
   const usualWidth = font.isType3Font ? unit * quantile(Object.values(font.widths).filter(Boolean), 0.5) : 0;
@@ -55,7 +42,7 @@ const toTypeface = (font: PdfFont, parts: PdfFontParts): Typeface => {
   const shapes = new Map<PdfFontGlyph, Shape>();
   const shapeOf = (glyph: PdfFontGlyph): Shape => {
     const isKnown = !hasNoMap && (font.toUnicode.has(glyph.originalCharCode) || (!font.composite && !parts.toUnicode));
-    const { text, kind } = toLetter(isKnown ? glyph.unicode : UNREADABLE);
+    const { text, kind } = toLetter(isKnown ? glyph.unicode : glyph.isSpace ? ' ' : UNREADABLE);
     const advance = unit * Math.abs((font.vertical && glyph.vmetric?.[0]) || glyph.width);
     return { text, kind, advance, takesWordSpacing: glyph.isSpace };
   };
