@@ -6,6 +6,7 @@ const TURN_LOCK = 'database-turn';
 /** Held for as long as a page lives, as its SQLite worker keeps the files open for that long. */
 const FILES_LOCK = 'database-files';
 const TAKEN_OVER_FLAG = 'database-taken-over';
+const PATIENCE_MS = 4_000;
 
 const hold = (name: string, options: LockOptions, onStolen?: () => void): Promise<void> =>
   new Promise((resolve) => {
@@ -18,7 +19,7 @@ const hold = (name: string, options: LockOptions, onStolen?: () => void): Promis
   });
 
 /** Only one tab can hold the database. expo-sqlite never ends its worker, so letting go takes a reload. */
-export const openDatabase: OpenDatabase = async (onLost) => {
+export const openDatabase: OpenDatabase = async ({ onLost, onKeptWaiting }) => {
   if (!window.isSecureContext) {
     return 'insecure';
   }
@@ -31,7 +32,10 @@ export const openDatabase: OpenDatabase = async (onLost) => {
     sessionStorage.setItem(TAKEN_OVER_FLAG, 'yes');
     location.reload();
   });
+  // A phone's browser may have frozen the other tab, which then lets go only when it is shown or closed.
+  const patience = setTimeout(onKeptWaiting, PATIENCE_MS);
   await hold(FILES_LOCK, {});
+  clearTimeout(patience);
   void navigator.storage.persist();
   return openSqlite();
 };

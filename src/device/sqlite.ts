@@ -8,7 +8,9 @@ export const openSqlite = async (): Promise<Database> => {
   return {
     exec: (sql) => database.execAsync(sql),
     run: async (sql, params) => {
-      await database.runAsync(sql, params);
+      const statement = await database.prepareAsync(sql);
+      // Finalizing a failed statement fails too, and in `runAsync` that error hides the cause, such as a full disk.
+      await statement.executeAsync(params).finally(() => statement.finalizeAsync().catch(() => undefined));
     },
     all: (sql, params) => database.getAllAsync(sql, params),
   };

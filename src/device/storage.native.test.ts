@@ -8,7 +8,8 @@ import { secrets } from './secrets';
 import { defaultServerUrl } from './serverAddress';
 import { takeFiles } from './takeFiles';
 
-const mockSqlite = { execAsync: jest.fn(), runAsync: jest.fn(), getAllAsync: jest.fn(async () => [{ value: 1 }]) };
+const mockStatement = { executeAsync: jest.fn(), finalizeAsync: jest.fn() };
+const mockSqlite = { execAsync: jest.fn(), prepareAsync: async () => mockStatement };
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => mockSqlite }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
@@ -59,15 +60,18 @@ it('keeps a secret until it is removed', async () => {
   expect(await secrets.get('session')).toBeNull();
 });
 
-it('opens a database that is on disk at each commit, and binds values rather than pasting them', async () => {
-  const database = await openDatabase(async () => undefined);
+it('opens a database that is on disk at each commit, and passes on why a write has failed', async () => {
+  const database = await openDatabase({ onLost: jest.fn(), onKeptWaiting: jest.fn() });
   if (typeof database === 'string') {
     throw new Error(database);
   }
-  await database.run('INSERT INTO settings VALUES (?, ?)', ['id', "it's"]);
   expect(mockSqlite.execAsync).toHaveBeenCalledWith(expect.stringContaining('synchronous = FULL'));
-  expect(mockSqlite.runAsync).toHaveBeenCalledWith('INSERT INTO settings VALUES (?, ?)', ['id', "it's"]);
-  expect(await database.all('SELECT 1 AS value', [])).toEqual([{ value: 1 }]);
+
+  mockStatement.executeAsync.mockRejectedValue(new Error('Error code 13: database or disk is full'));
+  mockStatement.finalizeAsync.mockRejectedValue(new Error('Error finalizing statement'));
+  await expect(database.run('INSERT INTO settings VALUES (?, ?)', ['id', "it's"])).rejects.toThrow('disk is full');
+  expect(mockStatement.executeAsync).toHaveBeenCalledWith(['id', "it's"]);
+  expect(mockStatement.finalizeAsync).toHaveBeenCalled();
 });
 
 it('counts a network without internet as one, and looks again when the app comes to the front', () => {

@@ -11,8 +11,7 @@ import type { Draft, ProjectDraft } from '../../store/engine/transaction';
 import { applyTakes } from './applyTakes';
 
 export const applyProjectFields = (draft: Draft, record: ProjectRecord, project: ServerProject): void => {
-  const { role, shared, roomCode, isOwnerPremium, downloadsEndAt } = project;
-  const invitationLink = roomCode === record.roomCode ? record.invitationLink : null;
+  const { role, shared, roomCode, invitationLink, isOwnerPremium, downloadsEndAt } = project;
   Object.assign(record, { role, shared, roomCode, invitationLink, isOwnerPremium, downloadsEndAt });
   if (itemsOf(draft, record, 'project').length === 0) {
     Object.assign(record, fieldsOf(project));
@@ -79,6 +78,7 @@ export const applyChanges = (project: ProjectDraft, changes: ProjectChanges, isS
   applyTakes(project, changes, isRejoined);
   content.members = changes.members ?? content.members;
   content.removedMembers = changes.removedMembers ?? content.removedMembers;
+  record.epoch = changes.project.epoch;
   // What was passed over may be newer than my own change, so it is asked for again.
   const hasPassedOver = applyPersonal(project, changes);
   record.cursor = hasPassedOver ? (record.cursor ?? 0) : changes.project.cursor;

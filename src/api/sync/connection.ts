@@ -25,6 +25,7 @@ export const openConnection = (
   onUnauthorized: () => void,
 ): Connection => {
   const { serverUrl, scope } = session;
+  store.state.setState({ isOnline: true, downloads: {}, pullProblems: {} });
   const lifetime = new AbortController();
   const { signal } = lifetime;
   const onReach = (isOnline: boolean): void => store.state.setState({ isOnline });

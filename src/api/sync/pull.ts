@@ -30,7 +30,9 @@ const addFromServer = (
 
 /** The server was restored from a backup. */
 const isRewound = (record: ProjectRecord, project: ServerProject): boolean =>
-  project.cursor < (record.cursor ?? 0) || project.revision < record.revision;
+  project.epoch !== (record.epoch ?? project.epoch) ||
+  project.cursor < (record.cursor ?? 0) ||
+  project.revision < record.revision;
 
 /** `isStale` says that the server has just refused the first unsent revision, so that it is safe to merge. */
 export const pullProject = async (link: Link, id: string, isStale = false): Promise<void> => {
@@ -68,7 +70,7 @@ const endProject = (project: ProjectDraft, reason: EndReason): void => {
 const isWorthPulling = (link: Link, project: ServerProject): boolean => {
   const record = recordOf(link, project.id);
   if (record) {
-    return record.cursor !== project.cursor || record.revision !== project.revision;
+    return record.cursor !== project.cursor || record.revision !== project.revision || isRewound(record, project);
   }
   // Without a revision or a room, it is an import that another device has yet to finish.
   return project.revision > 0 || project.shared;

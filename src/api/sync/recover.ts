@@ -53,6 +53,13 @@ export const recoverProject = (project: ProjectDraft, changes: ProjectChanges): 
 export const recreateProject = (project: ProjectDraft): void => {
   dequeue(project, () => true);
   takeBackUploads(project, new Set());
-  Object.assign(project.record, { cursor: null, revision: 0, shared: false, roomCode: null, invitationLink: null });
+  Object.assign(project.record, {
+    cursor: null,
+    revision: 0,
+    epoch: null,
+    shared: false,
+    roomCode: null,
+    invitationLink: null,
+  });
   enqueueProject(project);
 };

@@ -1,4 +1,5 @@
 import { Problem, type ProblemCode } from '../../../core/contract/problems';
+import { canDownloadTakes } from '../../../core/plans/gates';
 import { itemsOf, retryItems } from '../../store/engine/outbox';
 import { syncedRecords } from '../../store/engine/selectors';
 import type { State } from '../../store/engine/state';
@@ -114,10 +115,10 @@ export const startRounds = (link: Link, downloads: Downloads, signal: AbortSigna
   );
 
   const fetchOwnTakes = coalesce(createQueue(), async () => {
-    for (const { id, lacksOwnTakes } of syncedRecords(store.state.getState(), link.scope)) {
-      if (lacksOwnTakes && !signal.aborted) {
+    for (const record of syncedRecords(store.state.getState(), link.scope)) {
+      if (record.lacksOwnTakes && canDownloadTakes(record, store.parts.clock.now()) && !signal.aborted) {
         // A failure shows on the take, and the next round tries again.
-        await downloads.fetchOwn(id).catch(() => undefined);
+        await downloads.fetchOwn(record.id).catch(() => undefined);
       }
     }
   });

@@ -50,7 +50,10 @@ describe('a script that changes', () => {
     owner.network.fateOf = (request) => (request.startsWith('POST') ? 'loseReply' : 'deliver');
     await owner.save(id, rewording(0, 'Regretted'));
     await owner.sync();
+    owner.network.fateOf = (request) =>
+      request.startsWith('POST') ? Response.json({ error: 'busy' }, { status: 503 }) : 'deliver';
     await owner.save(id, rewording(0, FIRST));
+    await owner.sync();
     owner.network.fateOf = () => 'deliver';
     await owner.sync();
     expect([owner.project(id).revision, textsOf(await pullScript(apiOf(owner), id))]).toEqual([3, [FIRST, SECOND]]);

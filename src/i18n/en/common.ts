@@ -22,7 +22,8 @@ export const common = {
   projectsTab: 'Projects',
   accountTab: 'Account',
   takenOver: 'The app is open in another tab',
-  takenOverHint: 'Only one tab can use your scripts at a time. Nothing is lost.',
+  takenOverHint:
+    'Only one tab can use your scripts at a time. Nothing is lost. If this one won’t start, close the other.',
   useHere: 'Use it here',
   insecure: 'This page needs https',
   insecureHint:

@@ -24,22 +24,31 @@ const syncStateOf = (take: StoredTake, upload: OutboxItem | undefined, record: P
   return upload.problem ? 'failed' : 'uploading';
 };
 
-const viewTakes = (state: State, record: ProjectRecord, { script, takes }: StoredContent, earlier: Take[]): Take[] => {
+const takeViews = new WeakMap<StoredTake, Take>();
+
+/** A take keeps its view until that would differ, so a download redraws one row of thousands. */
+const viewTakes = (state: State, record: ProjectRecord, { script, takes }: StoredContent): Take[] => {
   const uploads = new Map(itemsOf(state, record, 'upload').map((item) => [item.takeId, item]));
-  const earlierById = new Map(earlier.map((take) => [take.id, take]));
-  const views = takes.map((take) => {
-    const view: Take = {
-      ...take,
-      characterId: characterById(script, take.characterId)?.id ?? take.characterId,
-      isMine: take.userId === record.userId,
-      syncState: syncStateOf(take, uploads.get(take.id), record),
-      downloadState: take.file ? 'ready' : (state.downloads[take.id] ?? 'notDownloaded'),
-    };
-    const same = earlierById.get(take.id);
-    return same && shallow(same, view) ? same : view;
+  return takes.map((take) => {
+    const characterId = characterById(script, take.characterId)?.id ?? take.characterId;
+    const syncState = syncStateOf(take, uploads.get(take.id), record);
+    const downloadState = take.file ? 'ready' : (state.downloads[take.id] ?? 'notDownloaded');
+    const earlier = takeViews.get(take);
+    if (
+      earlier?.characterId === characterId &&
+      earlier.syncState === syncState &&
+      earlier.downloadState === downloadState
+    ) {
+      return earlier;
+    }
+    const view: Take = { ...take, characterId, syncState, downloadState, isMine: take.userId === record.userId };
+    takeViews.set(take, view);
+    return view;
   });
-  return shallow(views, earlier) ? earlier : views;
 };
+
+const earlierIfEqual = (earlier: Take[] | undefined, takes: Take[]): Take[] =>
+  earlier?.length === takes.length && takes.every((take, index) => take === earlier[index]) ? earlier : takes;
 
 type ContentSelector = (state: State) => ProjectContent | undefined;
 
@@ -93,7 +102,7 @@ const createProjectSelector = (id: string): ContentSelector => {
       takes: memo<Take[]>(
         'takes',
         [characters, takes, state.outbox, state.downloads, record.isOwnerPremium],
-        (earlier) => viewTakes(state, record, content, earlier ?? []),
+        (earlier) => earlierIfEqual(earlier, viewTakes(state, record, content)),
       ),
     };
     return memo('view', Object.values(view), () => view);

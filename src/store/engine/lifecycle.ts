@@ -2,10 +2,11 @@ import { createStore as createState } from 'zustand/vanilla';
 import { createQueue } from '../../api/queue';
 import { migrate } from './migrations';
 import type { Clock, Database, Parts } from './parts';
-import { DEFAULT_SETTINGS, readData, readFilesInUse } from './reading';
+import { DEFAULT_SETTINGS, readData } from './reading';
 import { disconnect, resumeSession } from './session';
 import type { State, Store } from './state';
-import { databaseOf, transact } from './transaction';
+import { sweepFiles } from './sweepFiles';
+import { transact } from './transaction';
 
 export const SYSTEM_CLOCK: Clock = {
   now: () => Date.now(),
@@ -42,13 +43,6 @@ export const closeStore = async (store: Store): Promise<void> => {
   });
 };
 
-/** Removes audio that a crash left without a row. It is listed before any action can write more. */
-const sweepFiles = async (store: Store): Promise<void> => {
-  const { takeFiles } = store.parts;
-  const [files, inUse] = await Promise.all([takeFiles.list(), store.inTurn(() => readFilesInUse(databaseOf(store)))]);
-  await Promise.all(files.filter((file) => !inUse.has(file)).map(takeFiles.remove));
-};
-
 const load = async (store: Store, database: Database): Promise<void> => {
   await migrate(database);
   store.state.setState(await readData(database));
@@ -67,11 +61,11 @@ const load = async (store: Store, database: Database): Promise<void> => {
 };
 
 export const openStore = async (store: Store): Promise<void> => {
-  store.state.setState({ status: 'opening' });
+  const showTakenOver = (): void => store.state.setState({ status: 'takenOver' });
   try {
-    const opened = await store.parts.openDatabase(async () => {
-      await closeStore(store);
-      store.state.setState({ status: 'takenOver' });
+    const opened = await store.parts.openDatabase({
+      onLost: () => closeStore(store).then(showTakenOver),
+      onKeptWaiting: showTakenOver,
     });
     if (typeof opened !== 'string') {
       await load(store, opened);

@@ -7,8 +7,14 @@ export interface Database {
   all: <Row>(sql: string, params: SqlValue[]) => Promise<Row[]>;
 }
 
-/** `onLost` is called when another tab wants the database, which is given up once it resolves. */
-export type OpenDatabase = (onLost: () => Promise<void>) => Promise<Database | 'takenOver' | 'insecure'>;
+interface OtherTabs {
+  /** Another tab wants the database, which is given up once this resolves. */
+  onLost: () => Promise<void>;
+  /** The tab that has the database is slow to give it up. */
+  onKeptWaiting: () => void;
+}
+
+export type OpenDatabase = (otherTabs: OtherTabs) => Promise<Database | 'takenOver' | 'insecure'>;
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 

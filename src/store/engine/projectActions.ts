@@ -38,6 +38,7 @@ const UNSYNCED = {
   sharesTakes: null,
   cursor: null,
   revision: 0,
+  epoch: null,
 } as const;
 
 export const fieldsOf = ({ title, scriptLanguage, sourceType }: ProjectFields): ProjectFields => ({

@@ -81,12 +81,13 @@ export const readContent = async (database: Database, key: string): Promise<Stor
 export const readSource = async (database: Database, key: string): Promise<Source | null> =>
   (await readValues<Source>(database, 'SELECT value FROM sources WHERE project_key = ?', key))[0] ?? null;
 
-/** The audio files that any project points to, whichever account it belongs to. */
-export const readFilesInUse = async (database: Database): Promise<Set<string>> => {
-  const [files] = await readValues<string[]>(
+/** The audio files that any project points to, whichever account it belongs to, with that project's key. */
+export const readFilesInUse = async (database: Database): Promise<Map<string, string>> => {
+  const [pairs] = await readValues<[string, string][]>(
     database,
-    `SELECT json_group_array(items.value ->> 'file') AS value
-     FROM projects CROSS JOIN items ON project_key = key AND kind = 'takes'`,
+    `SELECT json_group_array(json_array(items.value ->> 'file', key)) AS value
+     FROM projects CROSS JOIN items ON project_key = key AND kind = 'takes'
+     WHERE items.value ->> 'file' IS NOT NULL`,
   );
-  return new Set(files);
+  return new Map(pairs);
 };

@@ -41,6 +41,8 @@ export interface ProjectRecord extends Project {
   /** How much of the server's project this device has; null until the server is known to hold it. */
   cursor: number | null;
   revision: number;
+  /** Changes when the server is restored from a backup; null before the first pull. */
+  epoch: number | null;
   /** Some take of mine is on the server only. */
   lacksOwnTakes: boolean;
   preferences: Record<string, unknown>;

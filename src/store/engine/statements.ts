@@ -3,8 +3,8 @@ import type { Database, SqlValue } from './parts';
 
 export type Statement = [sql: string, ...params: SqlValue[]];
 
-/** How SQLite, a browser, Android and iOS each say it; none gives a code that reaches JavaScript. */
-const FULL_DISK = /disk is full|quota|no space|out of space|enough space/i;
+/** How SQLite, SQLite in a browser, IndexedDB and Android each say it; none gives a code that reaches JavaScript. */
+const FULL_DISK = /disk is full|disk I\/O error|quota|no space/i;
 
 /** Rethrows a full disk as a problem that the user can be told about. */
 export const explainFullDisk = (error: unknown): never => {
