@@ -16,7 +16,8 @@ export const runPhone = async () => {
   });
   const devServer = runTool('expo', ['start', LOOPBACK_HOSTS.includes(host) ? '--localhost' : '--lan'], {
     signal,
-    env: { EXPO_PUBLIC_SERVER_PORT: port, EXPO_NO_TELEMETRY: '1' },
+    // Offline, Expo asks for no account and needs no internet.
+    env: { EXPO_PUBLIC_SERVER_PORT: port, EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1', EXPO_NO_TELEMETRY: '1' },
   });
   await Promise.race([backend, devServer]).finally(() => ending.abort());
 };
