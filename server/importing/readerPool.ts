@@ -94,7 +94,7 @@ export const createReaderPool = (limits: Partial<typeof LIMITS> = {}): ReaderPoo
     });
 
   const release = (reader: ReaderProcess): void => {
-    if (reader.isAlive && !reader.isBusy) {
+    if (reader.isReusable) {
       idle.unshift(reader);
       wakeWaiting();
     } else {

@@ -11,10 +11,12 @@ type TaskResult<Name extends TaskName> = Awaited<ReturnType<ReaderTasks[Name]>>;
 
 /** A child process that reads files, so that no file can stall or exhaust the server. It answers tasks in turn. */
 export class ReaderProcess {
-  isAlive = true;
   readonly ended: Promise<void>;
   private readonly child: ChildProcess;
   private turn: Promise<unknown> = Promise.resolve();
+  private isAlive = true;
+  /** It holds so much after a large file that the next might be blamed for it. */
+  private isBloated = false;
   private unanswered = 0;
   private settle?: (reply: TaskReply) => void;
 
@@ -25,7 +27,10 @@ export class ReaderProcess {
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });
-    this.child.on('message', (reply: TaskReply) => this.settle?.(reply));
+    this.child.on('message', (reply: TaskReply & { heldBytes: number }) => {
+      this.isBloated = reply.heldBytes > maxMemoryBytes / 2;
+      this.settle?.(reply);
+    });
     this.ended = new Promise((resolve) => {
       const end = (wasKilled: boolean): void => {
         this.isAlive = false;
@@ -37,8 +42,8 @@ export class ReaderProcess {
     });
   }
 
-  get isBusy(): boolean {
-    return this.unanswered > 0;
+  get isReusable(): boolean {
+    return this.isAlive && !this.isBloated && this.unanswered === 0;
   }
 
   run<Name extends TaskName>(name: Name, ...args: Parameters<ReaderTasks[Name]>): Promise<TaskResult<Name>> {

@@ -13,9 +13,9 @@ export interface ReadFile extends Source {
 export interface ReaderTasks {
   pdfPages(bytes: Uint8Array, share: number, shareCount: number): Promise<PrintedPage[]>;
   word(bytes: Uint8Array): Promise<Source>;
-  text(bytes: Uint8Array): Promise<Source>;
+  text(bytes: Uint8Array): Source;
   /** Loads the readers ahead of the first file. */
-  warm(): Promise<void>;
+  warm(): void;
 }
 
 export type TaskName = keyof ReaderTasks;

@@ -47,14 +47,8 @@ export const toPoints = (length: string | undefined, unitsPerPoint = TWIPS_PER_P
   return Number.isFinite(points) ? points : undefined;
 };
 
-const withoutMissing = <Format extends object>(format: Format): Format => {
-  for (const key in format) {
-    if (format[key] === undefined) {
-      delete format[key];
-    }
-  }
-  return format;
-};
+const withoutMissing = <Format extends object>(format: Format): Partial<Format> =>
+  Object.fromEntries(Object.entries(format).filter(([, value]) => value !== undefined)) as Partial<Format>;
 
 export const readRunFormat = (properties: XmlElement | undefined): RunFormat => {
   const format: RunFormat = {};

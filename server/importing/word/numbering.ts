@@ -3,7 +3,7 @@ import { toNumeral } from './numerals';
 import { childOf, childrenOf, valueOf, type XmlElement } from './xml';
 
 /** What Word prints before a paragraph of a list. Scripts use it for "Scene 3", and even for speakers' names. */
-export interface ListMarker {
+interface ListMarker {
   text: string;
   run: RunFormat;
   paragraph: ParagraphFormat;

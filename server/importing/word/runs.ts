@@ -8,9 +8,14 @@ export interface WordPiece extends StyledPiece {
 }
 
 /** What a paragraph shows. A soft line break is a piece of its own, with the text '\n'. */
-export interface Inline {
+interface Inline {
   pieces: WordPiece[];
   textBoxes: XmlElement[];
+}
+
+interface Reading extends Inline {
+  paragraphFormat: RunFormat;
+  styles: Styles;
 }
 
 export const DEFAULT_SIZE_POINTS = 10;
@@ -39,7 +44,7 @@ export const toPiece = (typed: string, format: RunFormat): WordPiece => {
   };
 };
 
-const formatOfRun = (run: XmlElement, paragraph: RunFormat, styles: Styles): RunFormat => {
+const formatOfRun = (run: XmlElement, { paragraphFormat: paragraph, styles }: Reading): RunFormat => {
   const properties = childOf(run, 'rPr');
   const style = styles.characterStyle(valueOf(properties, 'rStyle'));
   return {
@@ -52,21 +57,27 @@ const formatOfRun = (run: XmlElement, paragraph: RunFormat, styles: Styles): Run
   };
 };
 
-export const readInline = (paragraph: XmlElement, paragraphFormat: RunFormat, styles: Styles): Inline => {
-  const inline: Inline = { pieces: [], textBoxes: [] };
-  const visit = (element: XmlElement, format: RunFormat): void => {
-    for (const child of element.children) {
-      const text =
-        child.name === 't' ? child.text.replace(UNPRINTABLE, '').replace(/[\n\u2028]/g, ' ') : SIGNS.get(child.name);
-      if (text && !format.isHidden) {
-        inline.pieces.push(toPiece(text, format));
-      } else if (child.name === 'txbxContent') {
-        inline.textBoxes.push(child);
-      } else if (!UNSEEN.has(child.name)) {
-        visit(child, child.name === 'r' ? formatOfRun(child, paragraphFormat, styles) : format);
-      }
+const collect = (element: XmlElement, format: RunFormat, reading: Reading): void => {
+  for (const child of element.children) {
+    const text =
+      child.name === 't' ? child.text.replace(UNPRINTABLE, '').replace(/[\r\n\u2028]/g, ' ') : SIGNS.get(child.name);
+    if (text && !format.isHidden) {
+      reading.pieces.push(toPiece(text, format));
+    } else if (child.name === 'txbxContent') {
+      reading.textBoxes.push(child);
+    } else if (!UNSEEN.has(child.name)) {
+      collect(child, child.name === 'r' ? formatOfRun(child, reading) : format, reading);
     }
-  };
-  visit(paragraph, paragraphFormat);
-  return inline;
+  }
 };
+
+export const readInline = (paragraph: XmlElement, paragraphFormat: RunFormat, styles: Styles): Inline => {
+  const reading: Reading = { pieces: [], textBoxes: [], paragraphFormat, styles };
+  collect(paragraph, paragraphFormat, reading);
+  return reading;
+};
+
+export const hasInk = (piece: WordPiece): boolean => piece.text.trim() !== '';
+
+export const withoutBlankEnds = <Item>(items: Item[], isInked: (item: Item) => boolean): Item[] =>
+  items.slice(Math.max(0, items.findIndex(isInked)), items.findLastIndex(isInked) + 1);

@@ -1,7 +1,7 @@
 import { isOn, readParagraphFormat, readRunFormat, type ParagraphFormat, type RunFormat } from './formats';
 import { childOf, childrenOf, valueOf, type XmlElement } from './xml';
 
-export interface Style {
+interface Style {
   id?: string;
   /** Missing for the default style. */
   name?: string;

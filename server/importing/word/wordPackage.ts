@@ -7,7 +7,7 @@ import { MAX_UNPACKED_BYTES } from '../../../core/plans/limits';
 import { childrenOf, parseXml, type XmlElement } from './xml';
 
 /** The parts of a .docx that hold its text and decide how that looks. */
-export interface WordPackage {
+interface WordPackage {
   styles?: XmlElement;
   numbering?: XmlElement;
   readBody(onBlock: (block: XmlElement) => void): Promise<void>;

@@ -2,7 +2,7 @@ import type { RowLayout, Source } from '../../../core/extraction/source';
 import { Tally, toRowLayout } from '../measures';
 import { joinPieces } from '../styledText';
 import type { WordRow } from './paragraphs';
-import { DEFAULT_SIZE_POINTS, type WordPiece } from './runs';
+import { DEFAULT_SIZE_POINTS, hasInk, withoutBlankEnds, type WordPiece } from './runs';
 
 const TAB_POINTS = 36;
 const SPACE_EMS = 0.3;
@@ -16,8 +16,7 @@ const commonestSize = (pieces: WordPiece[]): number | undefined => {
 
 /** Takes the blanks off both ends of a row. Those at its start were typed as an indent, and are measured as one. */
 const trim = (pieces: WordPiece[], em: number): { inked: WordPiece[]; typedIndent: number } => {
-  const hasInk = (piece: WordPiece): boolean => piece.text.trim() !== '';
-  const inked = pieces.slice(Math.max(0, pieces.findIndex(hasInk)), pieces.findLastIndex(hasInk) + 1);
+  const inked = withoutBlankEnds(pieces, hasInk);
   if (inked.length === 0) {
     return { inked, typedIndent: 0 };
   }
