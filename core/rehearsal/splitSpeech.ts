@@ -28,7 +28,7 @@ export const splitSpeech = (text: string): string[] => {
   return [...pieces, text.slice(start)].map((piece) => piece.trim()).filter(Boolean);
 };
 
-const CUE_CHARS = 120;
+export const CUE_CHARS = 120;
 
 /** The end of a long speech, which is the part that an actor listens for. */
 export const closingWords = (text: string): string => {

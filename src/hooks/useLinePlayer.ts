@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { chooseTake, shortlistTakes, type Shortlist } from '../../core/rehearsal/chooseTake';
 import type { Performer } from '../../core/rehearsal/conductor';
 import { turnMs } from '../../core/rehearsal/timing';
@@ -11,6 +11,7 @@ import { refreshVoices } from '../device/sound/deviceVoices';
 import { playLine, preloadAudio, type AudioSource, type SoundTrouble } from '../device/sound/player';
 import type { Project, ProjectContent, Take } from '../store/types';
 import { takeAudio } from './takeAudio';
+import { useLatestCallback } from './useLatestCallback';
 
 export type Trouble = SoundTrouble | 'microphone';
 
@@ -40,41 +41,34 @@ export const useLinePlayer = (project: Project, content: ProjectContent, usesTak
     },
     [project.id, shortlist],
   );
-  const soundOf = (line: Line): Parameters<typeof playLine>[0] => ({
-    audio: audioOf(line),
-    utterance: utteranceOf(script, line, voices, project.scriptLanguage),
-  });
-  const latestSoundOf = useRef(soundOf);
-  useLayoutEffect(() => {
-    latestSoundOf.current = soundOf;
-  });
+  const say = (line: Line, signal: AbortSignal): Promise<SoundOutcome> =>
+    playLine(
+      { audio: audioOf(line), utterance: utteranceOf(script, line, voices, project.scriptLanguage) },
+      signal,
+      setTrouble,
+    );
 
   useEffect(() => {
     void refreshVoices();
     return () => preloadAudio(null);
   }, []);
 
-  const perform = useCallback<Performer>(async (task, signal) => {
-    const listen = async (text: string): Promise<SoundOutcome> => {
-      const outcome = await listenFor(text, signal);
-      if (outcome !== 'failed') {
-        return outcome;
-      }
-      setTrouble('microphone');
-      return wait(turnMs(text), signal);
-    };
-    const run = (): Promise<SoundOutcome> => {
-      switch (task.type) {
-        case 'wait':
-          return wait(task.ms, signal);
-        case 'listen':
-          return listen(spokenText(task.line.text));
-        case 'say':
-          return playLine(latestSoundOf.current(task.line), signal, setTrouble);
-      }
-    };
-    return (await run()) === 'interrupted' ? 'interrupted' : 'done';
-  }, []);
+  const listen = async (line: Line, signal: AbortSignal): Promise<SoundOutcome> => {
+    const text = spokenText(line.text);
+    const outcome = await listenFor(text, signal);
+    if (outcome !== 'failed') {
+      return outcome;
+    }
+    setTrouble('microphone');
+    return wait(turnMs(text), signal);
+  };
+
+  const perform: Performer = useLatestCallback(async (task, signal) => {
+    const outcome = await (task.type === 'wait'
+      ? wait(task.ms, signal)
+      : { say, listen }[task.type](task.line, signal));
+    return outcome === 'interrupted' ? outcome : 'done';
+  });
 
   const takeOf = useCallback((line: Line) => chooseTake(shortlist, line), [shortlist]);
   const preload = useCallback((line: Line | undefined) => preloadAudio(line ? audioOf(line) : null), [audioOf]);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_TAKE_MS } from '../../../core/plans/limits';
 import type { Line } from '../../../core/script/script';
+import { takeStatus } from '../../../core/script/takeStatus';
 import { useStayAwake } from '../../device/presence';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useTakePlayer } from '../../hooks/useTakePlayer';
@@ -39,6 +40,7 @@ export const LineRecorder = ({ project, content, line, position, onDone }: Props
   const { playingId, toggle, toggleAudio } = useTakePlayer(project.id);
   const guard = useDraftGuard(stage !== 'idle');
   const saved = content.takes.find((take) => take.isMine && take.lineId === line.id && take.downloadState === 'ready');
+  const savedStatus = saved && takeStatus(content.script, saved);
   const hasNext = position.number < position.total;
   const listenIcon = playingId ? 'stop' : 'play';
   useStayAwake();
@@ -112,10 +114,10 @@ export const LineRecorder = ({ project, content, line, position, onDone }: Props
       <LineCard script={content.script} line={line} isMyTurn={stage === 'recording'}>
         <LineExtras content={content} line={line} />
       </LineCard>
-      {saved && stage === 'idle' && (
+      {saved && savedStatus !== 'recast' && stage === 'idle' && (
         <Notice
-          kind={saved.lineTextHash === line.textHash ? 'success' : 'warning'}
-          message={t(saved.lineTextHash === line.textHash ? 'record.hasTake' : 'record.hasStaleTake')}
+          kind={savedStatus === 'current' ? 'success' : 'warning'}
+          message={t(savedStatus === 'current' ? 'record.hasTake' : 'record.hasStaleTake')}
           action={{
             label: t(playingId ? 'record.stopListening' : 'record.listenToSaved'),
             onPress: () => toggle(saved),

@@ -1,17 +1,14 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+
 import type { TakeRecorder } from '../../hooks/useTakeRecorder';
-import { colors, hues, radius, space } from '../../theme/tokens';
-import { AppText } from '../kit/AppText';
-import { Icon } from '../kit/Icon';
-import { Tappable } from '../kit/Tappable';
+import { AdvanceBar } from '../rehearsal/AdvanceBar';
 
 const LOOKS = {
-  idle: { label: 'record.start', icon: 'microphone', fill: hues.berry.strong, ink: colors.stage },
-  starting: { label: 'record.starting', icon: 'microphone', fill: hues.berry.soft, ink: hues.berry.strong },
-  recording: { label: 'record.stop', icon: 'stop', fill: hues.red.strong, ink: colors.stage },
-  review: { label: 'record.redo', icon: 'microphone', fill: hues.berry.soft, ink: hues.berry.strong },
+  idle: { label: 'record.start', icon: 'microphone', hue: 'berry' },
+  starting: { label: 'record.starting', icon: 'microphone', hue: 'berry', isSoft: true },
+  recording: { label: 'record.stop', icon: 'stop', hue: 'red' },
+  review: { label: 'record.redo', icon: 'microphone', hue: 'berry', isSoft: true },
 } as const;
 
 /** A thumb wanders during a long speech. */
@@ -22,7 +19,6 @@ export const RecordButton = ({ recorder: { stage, start, stop } }: { recorder: T
   const { t } = useTranslation();
   const press = useRef({ hasStarted: false, isHeld: false });
   const isResting = stage === 'idle' || stage === 'review';
-  const { label, icon, fill, ink } = LOOKS[stage];
 
   const handlePressIn = (): void => {
     press.current = { hasStarted: isResting, isHeld: false };
@@ -48,31 +44,14 @@ export const RecordButton = ({ recorder: { stage, start, stop } }: { recorder: T
   };
 
   return (
-    <Tappable
+    <AdvanceBar
+      {...LOOKS[stage]}
+      label={t(LOOKS[stage].label)}
       onPressIn={handlePressIn}
       onLongPress={() => (press.current.isHeld = true)}
       onPressOut={handlePressOut}
       onPress={handlePress}
       pressRetentionOffset={HOLD_SLACK}
-      style={[styles.button, { backgroundColor: fill }]}
-    >
-      <Icon name={icon} size={28} color={ink} />
-      <AppText variant="button" isCentered selectable={false} style={[styles.label, { color: ink }]}>
-        {t(label)}
-      </AppText>
-    </Tappable>
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  button: {
-    minHeight: 70,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    padding: space.md,
-    borderRadius: radius.card,
-  },
-  label: { flexShrink: 1 },
-});

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Line, Script } from '../../../core/script/script';
 import { useTextScale } from '../../hooks/useStageOptions';
-import { hues } from '../../theme/tokens';
+import { hues, sizes } from '../../theme/tokens';
 import { AppText } from '../kit/AppText';
 import { HiddenLine, type Hiding } from './HiddenLine';
 import { LineText } from './LineText';
@@ -25,9 +25,12 @@ const NAME_SIZE = 22;
 const LINE_SIZE = 26;
 const LONG_LINE_SIZE = 20;
 const LONG_LINE_CHARS = 140;
+/** Centred text is hard to follow for more than a few rows. */
+const MONOLOGUE_CHARS = 400;
+const WIDE_SCALE = 1.25;
 
 export const LineCard = ({ script, line, isMyTurn, prompt, hiding, children }: Props) => {
-  const scale = useTextScale();
+  const scale = useTextScale() * (useWindowDimensions().width > sizes.column ? WIDE_SCALE : 1);
   const fontSize = scale * (line.isDirection || line.text.length > LONG_LINE_CHARS ? LONG_LINE_SIZE : LINE_SIZE);
   return (
     <StageCard isMyTurn={isMyTurn} testID="current-line">
@@ -35,7 +38,12 @@ export const LineCard = ({ script, line, isMyTurn, prompt, hiding, children }: P
       {hiding ? (
         <HiddenLine {...hiding} line={line} fontSize={fontSize} />
       ) : (
-        <LineText line={line} fontSize={fontSize} isCentered style={isMyTurn && styles.mine} />
+        <LineText
+          line={line}
+          fontSize={fontSize}
+          isCentered={line.text.length < MONOLOGUE_CHARS}
+          style={isMyTurn && styles.mine}
+        />
       )}
       {prompt ? (
         <AppText role="status" variant="label" hue={isMyTurn ? 'red' : 'navy'} isCentered>

@@ -8,6 +8,7 @@ interface Props {
   line: Pick<Line, 'text' | 'isDirection'>;
   fontSize: number;
   isCentered?: boolean;
+  numberOfLines?: number;
   /** Rewrites what is said, and leaves the directions as they are. */
   mask?: (said: string) => string;
   style?: StyleProp<TextStyle>;
@@ -16,8 +17,13 @@ interface Props {
 const LEADING = 1.45;
 
 /** A line's words, with its directions in grey italics. */
-export const LineText = ({ line, fontSize, isCentered, mask, style }: Props) => (
-  <AppText isUserText={line.text} isCentered={isCentered} style={[{ fontSize, lineHeight: fontSize * LEADING }, style]}>
+export const LineText = ({ line, fontSize, isCentered, numberOfLines, mask, style }: Props) => (
+  <AppText
+    isUserText={line.text}
+    isCentered={isCentered}
+    numberOfLines={numberOfLines}
+    style={[{ fontSize, lineHeight: fontSize * LEADING }, style]}
+  >
     {(line.isDirection ? [line] : textParts(line.text)).map(({ text, isDirection }, index) =>
       isDirection ? (
         <Text key={index} style={styles.direction}>

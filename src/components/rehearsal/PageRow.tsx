@@ -16,6 +16,7 @@ import { SpeakerName } from './SpeakerName';
 interface Props {
   script: Script;
   content: ProjectContent;
+  line: Line;
   /** Into the script's lines. */
   index: number;
   fontSize: number;
@@ -32,6 +33,7 @@ interface Props {
 const Row = ({
   script,
   content,
+  line,
   index,
   fontSize,
   isMine,
@@ -43,7 +45,7 @@ const Row = ({
   onRecord,
 }: Props) => {
   const { t } = useTranslation();
-  const line = script.lines[index];
+
   const canRecord = (isMine || isCurrent) && line.characterIds.length > 0;
   return (
     <View

@@ -6,7 +6,7 @@ import { isMyLine } from '../../../core/script/selectors';
 import type { ChangeOptions, StageOptions } from '../../hooks/useStageOptions';
 import { hues, space } from '../../theme/tokens';
 import { AppText } from '../kit/AppText';
-import { Badge } from '../kit/Badge';
+
 import { Chip, ChipRow } from '../kit/Chip';
 import { Icon } from '../kit/Icon';
 import { ListRow } from '../kit/ListRow';
@@ -34,6 +34,7 @@ export const ScenesSheet = ({ playback, options, onChange, onJump, onClose }: Pr
     const myCount = script.lines
       .slice(span.start, span.end)
       .filter((line) => isMyLine(script, line, myCharacterIds)).length;
+    const lines = t('common.lines', { count: span.end - span.start });
     const isChosen = chosenSceneIds.includes(id);
     const toggled = isChosen ? chosenSceneIds.filter((other) => other !== id) : [...chosenSceneIds, id];
     return (
@@ -55,12 +56,9 @@ export const ScenesSheet = ({ playback, options, onChange, onJump, onClose }: Pr
         <View style={styles.fill}>
           <ListRow
             title={title}
-            detail={t('common.lines', { count: span.end - span.start })}
+            detail={myCount > 0 ? t('projects.myLines', { lines, count: myCount }) : lines}
             icon={span === current ? 'play' : undefined}
             hue="violet"
-            trailing={
-              myCount > 0 ? <Badge hue="green" label={t('rehearsal.myLines', { count: myCount })} /> : undefined
-            }
             onPress={() => onJump(id)}
           />
         </View>

@@ -14,6 +14,9 @@ interface Props {
 }
 
 const LEADING = 1.3;
+/** A long name must not push its line off the stage. */
+const LONG_NAME_CHARS = 20;
+const LONG_NAME_SIZE = 16;
 
 export const SpeakerName = ({ script, line, fontSize, isMine, isCentered }: Props) => {
   const { t } = useTranslation();
@@ -21,14 +24,17 @@ export const SpeakerName = ({ script, line, fontSize, isMine, isCentered }: Prop
     return null;
   }
   const hue = isMine ? 'red' : characterHue(characterById(script, line.characterIds[0])?.color);
+  const names = speakerNames(script, line).join(t('common.listSeparator')) || t('rehearsal.unassigned');
+  const size = names.length > LONG_NAME_CHARS ? Math.min(fontSize, LONG_NAME_SIZE) : fontSize;
   return (
     <AppText
+      numberOfLines={2}
       isUserText
       isCentered={isCentered}
       hue={hue}
-      style={[styles.name, { fontSize, lineHeight: fontSize * LEADING }]}
+      style={[styles.name, { fontSize: size, lineHeight: size * LEADING }]}
     >
-      {speakerNames(script, line).join(t('common.listSeparator')) || t('rehearsal.unassigned')}
+      {names}
     </AppText>
   );
 };

@@ -7,6 +7,7 @@ import type { Line } from '../../../core/script/script';
 import { linesOfScene } from '../../../core/script/selectors';
 import { useStayAwake } from '../../device/presence';
 import { useLinePlayer } from '../../hooks/useLinePlayer';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { usePlayback, useStaging } from '../../hooks/usePlayback';
 import { useRememberedPlace } from '../../hooks/useRememberedPlace';
 import { useStageKeys } from '../../hooks/useStageKeys';
@@ -40,7 +41,8 @@ export const Stage = ({ project, content, sceneId }: OpenProject & { sceneId?: s
   });
   const { staging, index, phase, isPlaying } = playback;
   const { scene, start, end } = spanAt(staging.spans, index);
-  const line = phase === 'title' || phase === 'ended' ? undefined : staging.script.lines[index];
+  const line = staging.script.lines[index];
+  const isOnLine = phase !== 'title' && phase !== 'ended';
 
   useStayAwake();
   useRememberedPlace(project.id, playback);
@@ -50,13 +52,16 @@ export const Stage = ({ project, content, sceneId }: OpenProject & { sceneId?: s
     ({ id }: Line) => navigation.navigate('Record', { projectId: project.id, lineIds: [id] }),
     [navigation, project.id],
   );
+  // The same function from line to line, so that the controls are not drawn again for each.
+  const handleRecordCurrent = useLatestCallback(() => handleRecord(line));
   const shown = { playback, send, content, takeOf: player.takeOf };
   const controls = (
     <StageControls
       {...{ phase, isPlaying, send }}
       hasRole={roles.ids.length > 0}
-      onNote={line && (() => setSheet('note'))}
-      onRecord={line?.characterIds.length && isSpoken(line) ? () => handleRecord(line) : undefined}
+      canRecord={isOnLine && line.characterIds.length > 0 && isSpoken(line)}
+      onOpen={setSheet}
+      onRecord={handleRecordCurrent}
     />
   );
 
@@ -71,9 +76,9 @@ export const Stage = ({ project, content, sceneId }: OpenProject & { sceneId?: s
       />
       <LineProgress number={(phase === 'ended' ? end - 1 : index) - start + 1} total={end - start} />
       <ScrollView style={styles.notices} contentContainerStyle={styles.stack}>
-        {roles.isUndecided && <RoleOffer script={staging.script} roles={roles} onOpen={setSheet} />}
         <SoundNotice trouble={player.trouble} />
         <DownloadNotice project={project} shortlist={player.shortlist} lines={linesOfScene(staging.script, scene.id)} />
+        {roles.isUndecided && <RoleOffer script={staging.script} roles={roles} onOpen={setSheet} />}
       </ScrollView>
       {options.view === 'page' && phase !== 'ended' ? (
         <PageView {...shown} onRecord={handleRecord} />

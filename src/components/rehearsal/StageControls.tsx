@@ -22,7 +22,14 @@ interface ControlProps {
 const Control = ({ icon, label, hue = 'navy', isMain, onPress }: ControlProps) => (
   <Tappable disabled={!onPress} onPress={() => onPress?.()} style={[styles.control, isMain && styles.main]}>
     <Icon name={icon} size={26} color={hues[hue].strong} />
-    <AppText variant="caption" hue={hue} isCentered>
+    <AppText
+      variant="caption"
+      hue={hue}
+      isCentered
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.2}
+      style={styles.caption}
+    >
       {label}
     </AppText>
   </Tappable>
@@ -44,18 +51,24 @@ interface Props {
   isPlaying: boolean;
   hasRole: boolean;
   send: Send;
-  onNote?: () => void;
-  onRecord?: () => void;
+  canRecord: boolean;
+  onOpen: (sheet: 'note') => void;
+  onRecord: () => void;
 }
 
-const Controls = ({ phase, isPlaying, hasRole, send, onNote, onRecord }: Props) => {
+const Controls = ({ phase, isPlaying, hasRole, canRecord, send, onOpen, onRecord }: Props) => {
   const { t } = useTranslation();
   const bar = BARS[phase];
   const playOrPause = isPlaying ? 'pause' : 'play';
   return (
-    <>
-      <View style={styles.row}>
-        <Control icon="note-edit-outline" hue="amber" label={t('rehearsal.note')} onPress={onNote} />
+    <View style={styles.controls}>
+      <View style={[styles.row, styles.part]}>
+        <Control
+          icon="note-edit-outline"
+          hue="amber"
+          label={t('rehearsal.note')}
+          onPress={phase === 'title' || phase === 'ended' ? undefined : () => onOpen('note')}
+        />
         <Control icon="skip-previous" label={t('rehearsal.previous')} onPress={() => send({ type: 'previous' })} />
         <Control
           isMain
@@ -69,24 +82,34 @@ const Controls = ({ phase, isPlaying, hasRole, send, onNote, onRecord }: Props) 
           label={t('rehearsal.nextCue')}
           onPress={hasRole && phase !== 'ended' ? () => send({ type: 'nextCue' }) : undefined}
         />
-        <Control icon="microphone-outline" hue="berry" label={t('rehearsal.record')} onPress={onRecord} />
+        <Control
+          icon="microphone-outline"
+          hue="berry"
+          label={t('rehearsal.record')}
+          onPress={canRecord ? onRecord : undefined}
+        />
       </View>
-      <AdvanceBar
-        {...bar}
-        label={t(bar.label)}
-        onPress={() => send({ type: phase === 'ended' ? 'restart' : 'next' })}
-      />
-    </>
+      <View style={styles.part}>
+        <AdvanceBar
+          {...bar}
+          label={t(bar.label)}
+          onPress={() => send({ type: phase === 'ended' ? 'restart' : 'next' })}
+        />
+      </View>
+    </View>
   );
 };
 
 export const StageControls = memo(Controls);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Side by side where there is room, which leaves a low window more of the line.
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  part: { flexGrow: 1, flexShrink: 1, flexBasis: 290 },
+  row: { flexDirection: 'row' },
+  caption: { maxWidth: '100%' },
   control: {
-    flexGrow: 1,
-    minWidth: '20%',
+    flex: 1,
     alignItems: 'center',
     paddingVertical: space.xs,
     borderRadius: radius.small,

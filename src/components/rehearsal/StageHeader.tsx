@@ -68,7 +68,7 @@ const Header = ({ sceneTitle, staging, view, onChange, onOpen }: Props) => {
 export const StageHeader = memo(Header);
 
 const styles = StyleSheet.create({
-  header: { gap: space.sm, paddingTop: space.sm },
-  row: { flexDirection: 'row', alignItems: 'stretch' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.sm },
+  row: { flexGrow: 1, flexShrink: 1, flexBasis: 290, flexDirection: 'row' },
   spaced: { gap: space.sm },
 });

@@ -48,8 +48,6 @@ export const rehearsal = {
     chosen: 'Tick the scenes to play. Tap a scene to go there.',
   },
   includeScene: 'Play {{title}}',
-  myLines_one: '{{count, number}} is yours',
-  myLines_other: '{{count, number}} are yours',
 
   roles: 'Your roles',
   whoAreYou: 'Who do you play?',

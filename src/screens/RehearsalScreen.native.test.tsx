@@ -1,0 +1,126 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState, Linking, type AppStateStatus } from 'react-native';
+import { playOf } from '../../core/rehearsal/testing/staging';
+import { audio, resetAudio } from '../device/testing/fakeAudio';
+import { engine, resetEngine } from '../device/testing/fakeSpeech';
+import '../i18n/setup';
+import type { StackParams } from '../navigation/routes';
+import { saveTake } from '../store/takes';
+import { RecordScreen } from './RecordScreen';
+import { RehearsalScreen } from './RehearsalScreen';
+
+const mockProject = { id: 'p', scriptLanguage: 'en', role: 'owner', place: { lineId: 's0-0' }, downloadsEndAt: null };
+const mockContent = {
+  script: playOf(['BOB: Tea?', 'ANN: Coffee.', 'BOB: We have none.', 'ALL: Shame!']),
+  myCharacterIds: ['ANN'],
+  ...{ seenScript: null, takes: [], voices: [], notes: [], members: [], heardUserIds: {} },
+};
+
+jest.mock('expo-audio', () => jest.requireActual('../device/testing/fakeAudio'));
+jest.mock('expo-speech', () => jest.requireActual('../device/testing/fakeSpeech'));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ bytes: async () => Uint8Array.of(1) })) }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('../components/kit/Icon', () => ({ Icon: () => null }));
+jest.mock('../store/personal', () => ({}));
+jest.mock('../store/takes', () => ({ saveTake: jest.fn() }));
+jest.mock('../store/projects', () => ({
+  useProject: () => mockProject,
+  useProjectContent: () => mockContent,
+  updateProject: async () => {},
+}));
+jest.mock('../store/preferences', () => ({
+  usePreference: (_key: string, fallback: unknown) => fallback,
+  useProjectPreference: (_id: string, _key: string, fallback: unknown) => fallback,
+}));
+
+jest.useFakeTimers();
+const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+const press = async (name: string, thenMs = 100) => {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await pass(thenMs);
+};
+
+const setAppState = async (state: AppStateStatus, thenMs: number) => {
+  AppState.currentState = state;
+  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
+  await pass(thenMs);
+};
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const open = async (...lineIds: string[]) => {
+  const params = { projectId: 'p', lineIds };
+  const routes = [{ name: 'Rehearsal', params }, ...(lineIds.length > 0 ? [{ name: 'Record', params }] : [])];
+  render(
+    <NavigationContainer initialState={{ routes }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Rehearsal" component={RehearsalScreen} />
+        <Stack.Screen name="Record" component={RecordScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  await pass(200);
+};
+
+const said = () => engine.said.map(({ text }) => text);
+
+beforeEach(() => {
+  resetAudio();
+  resetEngine();
+  jest.clearAllMocks();
+});
+
+it.each(['inactive', 'background'] as const)(
+  'falls silent while the app is %s, then says the same line and waits for mine',
+  async (state) => {
+    await open();
+    await setAppState(state, 60_000);
+    expect([said(), engine.queue]).toEqual([['Tea?'], []]);
+    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+
+    await setAppState('active', 60_000);
+    expect(said()).toEqual(['Tea?', 'Tea?']);
+    expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(2);
+    await press('Done');
+    expect(said().at(-1)).toBe('We have none.');
+  },
+);
+
+it('records lines in a row, each under its cue, and the rehearsal then plays on', async () => {
+  await open('s0-1', 'cut', 's0-3');
+  for (const [cue, save] of [
+    ['Tea?', 'Save and go on'],
+    ['We have none.', 'Save'],
+  ]) {
+    expect(screen.getByText(cue)).toBeTruthy();
+    await press('Hold or tap to record', 1_000);
+    await press('Stop recording', 500);
+    expect(said()).toEqual([]);
+    await press(save);
+  }
+  await pass(200);
+  expect(jest.mocked(saveTake).mock.calls.map(([, take]) => take)).toMatchObject([
+    { lineId: 's0-1', characterId: 'ANN', format: 'm4a' },
+    { lineId: 's0-3', characterId: 'ALL', format: 'm4a' },
+  ]);
+  expect(said()).toEqual(['Tea?']);
+});
+
+it('leads to the settings when the microphone is denied', async () => {
+  audio.isAllowed = false;
+  await open('s0-1');
+  await press('Hold or tap to record');
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
