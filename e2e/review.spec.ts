@@ -173,6 +173,13 @@ test('a review survives a reload, and Accept leads to the overview', async ({ pa
   await expect(button(page, 'See what changed')).toBeHidden();
 });
 
+test('an import can be discarded', async ({ page }) => {
+  await review(page);
+  await button(page, 'Discard this import').click();
+  await press(page, 'Discard this import');
+  await expect(page.getByText('No scripts yet')).toBeVisible();
+});
+
 test('a scene is typed into an empty script, the speakers taking turns', async ({ page }) => {
   await button(page, 'New project').click();
   await button(page, 'Type it yourself').click();

@@ -34,6 +34,12 @@ describe('a change summary', () => {
     expect(countsOf(moveLine(script, three.id, { sceneId: four.sceneId, afterLineId: null }))).toEqual([0, 0, 0, 1]);
   });
 
+  it('names the line that was picked up, of two that swapped', () => {
+    const movedIn = (after: Script) => summariseChanges(script, after).scenes[0].lines.map(({ line }) => line.text);
+    expect(movedIn(moveLine(script, two.id, placeAfter(three)))).toEqual(['two']);
+    expect(movedIn(moveLine(script, three.id, placeAfter(one)))).toEqual(['three']);
+  });
+
   it('never counts more moves than were made', () => {
     const long = scriptOf(...Array.from({ length: 20 }, (_, index) => `${index}`));
     fc.assert(

@@ -1,4 +1,4 @@
-import { groupBy, itemById, positionOf } from './lists';
+import { differingMiddles, groupBy, itemById, positionOf } from './lists';
 import { longestRisingRun } from './risingRun';
 import type { Character, Line, Scene, Script } from './script';
 import { characterById, isSameSpeaker, lineById, sceneById } from './selectors';
@@ -39,18 +39,20 @@ export interface ChangeSummary extends ChangeCounts {
 }
 
 /** The most lines that can be said to have stayed. Starting a scene, or joining two, moves no line. */
-const unmovedLines = (before: Script, after: Script): Set<Line> =>
-  new Set(
-    longestRisingRun(after.lines, (line) => {
-      const position = positionOf(before.lines, line.id);
-      if (position < 0) {
-        return NaN;
-      }
-      const { sceneId } = before.lines[position];
-      const hasChangedScene = sceneId !== line.sceneId && sceneById(after, sceneId) && sceneById(before, line.sceneId);
-      return hasChangedScene ? NaN : position;
-    }),
+const unmovedLines = (before: Script, after: Script): Set<Line> => {
+  const rankOf = (line: Line): number => {
+    const old = lineById(before, line.id);
+    const hasChangedScene =
+      old && old.sceneId !== line.sceneId && sceneById(after, old.sceneId) && sceneById(before, line.sceneId);
+    return !old || hasChangedScene ? NaN : positionOf(before.lines, line.id);
+  };
+  const longest = longestRisingRun(after.lines, rankOf);
+  // Either of two swapped lines explains the new order; the one that was picked up has a new `order`.
+  const untouched = longestRisingRun(after.lines, (line) =>
+    lineById(before, line.id)?.order === line.order ? rankOf(line) : NaN,
   );
+  return new Set(untouched.length === longest.length ? untouched : longest);
+};
 
 /** In reading order: a removed line stands after the last unmoved line that came before it. */
 const lineChanges = (before: Script, after: Script): LineChange[] => {
@@ -101,7 +103,7 @@ const sceneChanges = (before: Script, after: Script, changes: LineChange[]): Sce
 const castChanges = (before: Script, after: Script): CastChange[] => [
   ...before.characters
     .map((character) => ({ before: character, after: characterById(after, character.id) }))
-    .filter((change) => change.before.name !== change.after?.name),
+    .filter(({ before: old, after: now }) => old.name !== now?.name || old.isEveryone !== now.isEveryone),
   ...after.characters.filter(({ id }) => !itemById(before.characters, id)).map((character) => ({ after: character })),
 ];
 
@@ -114,7 +116,8 @@ export const countChanges = (changes: LineChange[]): ChangeCounts => ({
 
 /** The net change between any two versions of a script, by line id. */
 export const summariseChanges = (before: Script, after: Script): ChangeSummary => {
-  const changes = lineChanges(before, after);
+  const [old, fresh] = differingMiddles(before.lines, after.lines);
+  const changes = lineChanges({ ...before, lines: old }, { ...after, lines: fresh });
   return {
     ...countChanges(changes),
     scenes: sceneChanges(before, after, changes),

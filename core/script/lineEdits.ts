@@ -3,7 +3,7 @@ import { arranged, UNPLACED } from './order';
 import type { Line, Script, Speaker, Wording } from './script';
 import { lineById, presentCharacterIds, sceneById, speakerNames } from './selectors';
 import { hashText } from './textHash';
-import { hashWords } from './words';
+import { spokenWordsOf } from './words';
 
 export interface Place {
   sceneId: string;
@@ -30,7 +30,7 @@ export const withText = (line: Line, text: string): Line => {
   if (text === line.text) {
     return line;
   }
-  const printedWords = line.isAdded ? undefined : (line.printedWords ?? hashWords(line.text));
+  const printedWords = line.isAdded ? undefined : (line.printedWords ?? hashText(spokenWordsOf(line.text)));
   return { ...line, text, textHash: hashText(text), printedWords, doubt: undefined };
 };
 

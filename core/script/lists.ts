@@ -47,6 +47,20 @@ export const inserted = <Item>(items: Item[], position: number, added: Item[]): 
 export const updated = <Item extends Identified>(items: Item[], id: string, change: (item: Item) => Item): Item[] =>
   items.map((item) => (item.id === id ? change(item) : item));
 
+/** Two versions of a list without their identical ends. An edit leaves little else, which spares looking up the rest. */
+export const differingMiddles = <Item>(before: Item[], after: Item[]): [Item[], Item[]] => {
+  const shorter = Math.min(before.length, after.length);
+  let head = 0;
+  while (head < shorter && before[head] === after[head]) {
+    head += 1;
+  }
+  let tail = 0;
+  while (head + tail < shorter && before[before.length - 1 - tail] === after[after.length - 1 - tail]) {
+    tail += 1;
+  }
+  return [before.slice(head, before.length - tail), after.slice(head, after.length - tail)];
+};
+
 /** Equality as JSON would have it: the order of keys and undefined fields make no difference. */
 export const isSame = (one: unknown, other: unknown): boolean => {
   if (one === other) {

@@ -57,6 +57,17 @@ describe('a new draft', () => {
     expect(idsOf(match(current, [...ROWS.slice(1, 4), 'OTTO: Yes.']).lines)).not.toContain(current.lines[0].id);
   });
 
+  it('leaves the id with the spoken words where a long direction is split off', () => {
+    const direction = '(She comes slowly down the stairs, a candle in each hand.)';
+    const current = scriptOf(`MARA: ${direction} Who is there?`);
+    expect(match(current, [`MARA: ${direction}`, 'MARA: Who is there?']).lines[1].id).toBe(current.lines[0].id);
+  });
+
+  it('finds a line that was both moved and reworded', () => {
+    const rows = [...ROWS.slice(0, 3), ...ROWS.slice(4), 'MARA: And you did not even think to call me?'];
+    expect(match(script, rows).lines.at(-1)?.id).toBe(call.id);
+  });
+
   it('knows a character whom the author renamed', () => {
     const matched = match(
       script,

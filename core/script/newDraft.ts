@@ -4,15 +4,13 @@ import { withPresentScenes } from './draft/draftScenes';
 import type { Comparable } from './draft/likeness';
 import { pairLines } from './draft/pairLines';
 import { printedNames, validSpeaker } from './lineEdits';
-import { changed, memoised } from './lists';
+import { changed } from './lists';
 import { UNPLACED, withOrders } from './order';
 import { isOwnersCut } from './passages';
 import type { Line, Passage, Script } from './script';
 import { lineById, sceneById } from './selectors';
 import { hashText } from './textHash';
-import { withoutTypography, wordsOf } from './words';
-
-const wordsOfLine = memoised((line: Line) => wordsOf(line.text));
+import { spokenWordsOf, withoutTypography } from './words';
 
 /** Lines cut in the app take part too: a draft that brings one back brings back its takes. */
 const pairWithDraft = (current: Script, draft: Script): Pair<Line>[] => {
@@ -23,7 +21,8 @@ const pairWithDraft = (current: Script, draft: Script): Pair<Line>[] => {
   const comparable = (line: Line): Comparable => {
     const speaker = speakerKey(printedNames(draft, line));
     const printedSpeaker = line.printedSpeakers ? speakerKey(line.printedSpeakers) : speaker;
-    return { words: wordsOfLine(line), key: hashText(wordsOfLine(line)), speaker, printedSpeaker };
+    const words = spokenWordsOf(line.text);
+    return { words, key: hashText(words), speaker, printedSpeaker };
   };
   const fresh = draft.lines.map(comparable);
   const freshKeys = new Set(fresh.map(({ key }) => key));

@@ -1,4 +1,4 @@
-import { isSame, itemById, positionOf, type Identified } from './lists';
+import { differingMiddles, isSame, itemById, positionOf, type Identified } from './lists';
 import { byOrder } from './order';
 import type { Line, Script, ScriptPatch } from './script';
 
@@ -10,17 +10,7 @@ interface Changes<Item> {
 export const EMPTY_SCRIPT: Script = { characters: [], scenes: [], lines: [], passages: [] };
 
 const changesBetween = <Item extends Identified>(before: Item[], after: Item[]): Changes<Item> => {
-  // An edit leaves most of a list as it was, so only what lies between the untouched ends is looked up.
-  const shorter = Math.min(before.length, after.length);
-  let head = 0;
-  while (head < shorter && before[head] === after[head]) {
-    head += 1;
-  }
-  let tail = 0;
-  while (head + tail < shorter && before[before.length - 1 - tail] === after[after.length - 1 - tail]) {
-    tail += 1;
-  }
-  const [old, fresh] = [before, after].map((items) => items.slice(head, items.length - tail));
+  const [old, fresh] = differingMiddles(before, after);
   return {
     put: fresh.filter((item) => !isSame(item, itemById(old, item.id))),
     remove: old.filter((item) => positionOf(fresh, item.id) < 0).map((item) => item.id),

@@ -1,4 +1,4 @@
-import { hashText } from './textHash';
+import { textParts } from './spokenText';
 
 /** The words alone, whatever their case, punctuation and spacing; a line without any, such as "…", stays as it is. */
 export const wordsOf = (text: string): string =>
@@ -8,7 +8,14 @@ export const wordsOf = (text: string): string =>
     .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
     .trim() || text;
 
-export const hashWords = (text: string): string => hashText(wordsOf(text));
+/** What a take of the line holds, by which the line is known in another draft. */
+export const spokenWordsOf = (text: string): string => {
+  const said = textParts(text)
+    .filter((part) => !part.isDirection)
+    .map((part) => part.text)
+    .join(' ');
+  return wordsOf(/[\p{L}\p{N}]/u.test(said) ? said : text);
+};
 
 /** The text less what differs between two printings of it: line wrapping, and the style of quotes and dashes. */
 export const withoutTypography = (text: string): string =>

@@ -82,7 +82,7 @@ export const expectTotals = async (
   page: Page,
   totals: Partial<Record<'Added' | 'Removed' | 'Edited' | 'Moved', number>>,
 ): Promise<void> => {
-  const all = Object.entries({ Added: 0, Removed: 0, Edited: 0, Moved: 0, ...totals });
+  const all = Object.entries({ Added: 0, Removed: 0, Edited: 0, Moved: 0, ...totals }).filter(([, total]) => total > 0);
   await expect(page.getByTestId('totals').filter({ visible: true })).toHaveText(
     all.map((total) => total.join(': ')).join(''),
   );

@@ -1,17 +1,21 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { withoutDoubts } from '../../core/script/lineEdits';
 import { DraftChanges } from '../components/changes/DraftChanges';
 import { Workbench } from '../components/editor/Workbench';
 import { AppText } from '../components/kit/AppText';
 import { Button } from '../components/kit/Button';
 import { confirm } from '../components/kit/confirm';
+import { IconButton } from '../components/kit/IconButton';
 import { ProjectGate, type OpenProject } from '../components/kit/ProjectGate';
 import { useScriptEdits } from '../hooks/useScriptEdits';
 import type { ScreenProps } from '../navigation/routes';
 import { giveUpImport } from '../store/importing/giveUpImport';
+import { getProject } from '../store/projects';
 import { commitWorkingCopy, editWorkingCopy, markChangesSeen } from '../store/scripts';
+import { space } from '../theme/tokens';
 
 const Review = ({ project: { id: projectId }, content }: OpenProject) => {
   const { t } = useTranslation();
@@ -28,11 +32,14 @@ const Review = ({ project: { id: projectId }, content }: OpenProject) => {
     await markChangesSeen(projectId);
     toOverview();
   };
+  const giveUpLabel = isNewDraft ? t('editor.giveUpDraft') : t('importing.giveUp');
   const handleGiveUp = async (): Promise<void> => {
-    const title = t('editor.giveUpDraft');
-    if (await confirm({ title, message: t('editor.giveUpQuestion'), confirmLabel: title, isDestructive: true })) {
+    const message = isNewDraft ? t('editor.giveUpQuestion') : t('editor.discardImportQuestion');
+    if (await confirm({ title: giveUpLabel, message, confirmLabel: giveUpLabel, isDestructive: true })) {
       await giveUpImport(projectId);
-      toOverview();
+      if (getProject(projectId)) {
+        toOverview();
+      }
     }
   };
 
@@ -41,12 +48,16 @@ const Review = ({ project: { id: projectId }, content }: OpenProject) => {
     t('common.characters', { count: characters.length }),
     t('common.lines', { count: lines.length }),
   ];
+  const hint = lines.length > 0 ? `${totals.join(' · ')}\n${t('editor.reviewHint')}` : t('editor.blankHint');
   const header = isNewDraft ? (
-    <Button variant="link" isSmall hue="red" icon="close" label={t('editor.giveUpDraft')} onPress={handleGiveUp} />
+    <Button variant="link" isSmall hue="red" icon="close" label={giveUpLabel} onPress={handleGiveUp} />
   ) : (
-    <AppText variant="hint" isCentered>
-      {lines.length > 0 ? `${totals.join(' · ')}\n${t('editor.reviewHint')}` : t('editor.blankHint')}
-    </AppText>
+    <View style={styles.header}>
+      <AppText variant="hint" style={styles.hint}>
+        {hint}
+      </AppText>
+      <IconButton icon="trash-can-outline" hue="red" label={giveUpLabel} onPress={handleGiveUp} />
+    </View>
   );
 
   return (
@@ -65,3 +76,8 @@ const Review = ({ project: { id: projectId }, content }: OpenProject) => {
 export const ReviewScreen = ({ route }: ScreenProps<'Review'>) => (
   <ProjectGate projectId={route.params.projectId}>{(open) => <Review {...open} />}</ProjectGate>
 );
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingStart: space.sm },
+  hint: { flex: 1 },
+});

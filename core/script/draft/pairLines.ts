@@ -18,6 +18,7 @@ const SAME_SPEAKER_BONUS = 0.25;
 const TELLING_CHARS = 20;
 /** A phrase found in more lines than this tells none of them apart. */
 const RARE_PHRASE_LINES = 3;
+const LONG_WORD_CHARS = 7;
 
 const isFree = (entry: Entry | undefined): entry is Entry => entry !== undefined && !entry.partner;
 
@@ -81,8 +82,11 @@ const pairNeighbours = ([old, fresh]: Drafts): void => {
   }
 };
 
+/** Long words, and short ones with the word that follows. */
 const phrasesOf = ({ words }: Entry): string[] =>
-  distinct(words.split(' ').flatMap((word, index, all) => [word, `${word} ${all[index + 1] ?? ''}`]));
+  words
+    .split(' ')
+    .map((word, index, all) => (word.length >= LONG_WORD_CHARS ? word : `${word} ${all[index + 1] ?? ''}`));
 
 /** Lines that were both moved and reworded, found through a rare phrase that they share. */
 const pairByPhrases = ([old, fresh]: Drafts): void => {
@@ -111,7 +115,15 @@ const pairByPhrases = ([old, fresh]: Drafts): void => {
  * in doubt stays unpaired: a take that has to be recorded again is better than one on the wrong line.
  */
 export const pairLines = (old: Comparable[], fresh: Comparable[]): number[] => {
-  const entriesOf = (lines: Comparable[]): Entry[] => lines.map((line, position) => ({ ...line, position }));
+  const entriesOf = (lines: Comparable[]): Entry[] =>
+    lines.map(({ words, key, speaker, printedSpeaker }, position) => ({
+      words,
+      key,
+      speaker,
+      printedSpeaker,
+      position,
+      partner: undefined,
+    }));
   const drafts: Drafts = [entriesOf(old), entriesOf(fresh)];
   pairUnique(drafts, spokenKey);
   pairUnique(drafts, tellingKey);

@@ -19,7 +19,6 @@ import { LongList } from '../editor/LongList';
 import { AppText } from '../kit/AppText';
 import { Badge } from '../kit/Badge';
 import { ChipRow } from '../kit/Chip';
-import { Panel } from '../kit/Panel';
 import { CHANGE_HUES, ChangeCard } from './ChangeCard';
 import { changeRows, type ChangeRow } from './changeRows';
 import { UndoneCard } from './UndoneCard';
@@ -37,6 +36,9 @@ interface Props {
 }
 
 const castSentence = ({ before, after }: CastChange, t: TFunction): string => {
+  if (after && before?.name === after.name) {
+    return t(after.isEveryone ? 'changes.characterEveryone' : 'changes.characterNotEveryone', { name: after.name });
+  }
   if (before && after) {
     return t('changes.characterRenamed', { before: before.name, after: after.name });
   }
@@ -107,18 +109,16 @@ export const ChangeList = ({
   const listHeader = (
     <>
       {header}
-      <Panel>
-        <View testID="totals">
-          <ChipRow>
-            {CHANGE_KINDS.map((kind) => (
-              <Badge key={kind} hue={CHANGE_HUES[kind]} label={t(`changes.counts.${kind}`, { total: summary[kind] })} />
-            ))}
-          </ChipRow>
-        </View>
-        {summary.cast.length > 0 && (
-          <AppText isCentered>{summary.cast.map((change) => castSentence(change, t)).join('\n')}</AppText>
-        )}
-      </Panel>
+      <View testID="totals">
+        <ChipRow>
+          {CHANGE_KINDS.filter((kind) => summary[kind] > 0).map((kind) => (
+            <Badge key={kind} hue={CHANGE_HUES[kind]} label={t(`changes.counts.${kind}`, { total: summary[kind] })} />
+          ))}
+        </ChipRow>
+      </View>
+      {summary.cast.length > 0 && (
+        <AppText isCentered>{summary.cast.map((change) => castSentence(change, t)).join('\n')}</AppText>
+      )}
       {notice}
     </>
   );

@@ -2,7 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { changedWords } from '../../../core/script/changedWords';
 import type { Script, Wording } from '../../../core/script/script';
 import { colors, hues, space } from '../../theme/tokens';
-import { LineText } from '../editor/LineText';
+import { PrintedLine } from '../editor/PrintedLine';
 import { AppText } from '../kit/AppText';
 
 interface Props {
@@ -19,19 +19,22 @@ interface Props {
 export const LineVersion = ({ caption, script, line, against, isOld }: Props) => (
   <View style={[styles.version, { borderColor: isOld ? hues.red.edge : hues.green.edge }]}>
     {caption ? <AppText variant="caption">{caption}</AppText> : null}
-    <LineText isAlwaysLabelled script={script} line={line}>
-      {against &&
-        changedWords(line.text, against.text).map(({ text, isChanged }, index) => (
-          <Text key={index} style={isChanged && (isOld ? styles.gone : styles.fresh)}>
-            {text}
-          </Text>
-        ))}
-    </LineText>
+    <PrintedLine isAlwaysLabelled script={script} line={line}>
+      {against && (
+        <AppText variant="reading" isUserText={line.text}>
+          {changedWords(line.text, against.text).map(({ text, isChanged }, index) => (
+            <Text key={index} style={isChanged && (isOld ? styles.gone : styles.fresh)}>
+              {text}
+            </Text>
+          ))}
+        </AppText>
+      )}
+    </PrintedLine>
   </View>
 );
 
 const styles = StyleSheet.create({
   version: { paddingStart: space.sm, borderStartWidth: 3 },
-  gone: { color: hues.red.strong, backgroundColor: hues.red.soft, textDecorationLine: 'line-through' },
+  gone: { color: hues.red.strong, backgroundColor: hues.red.soft, fontWeight: '700' },
   fresh: { color: colors.body, backgroundColor: hues.green.soft, fontWeight: '700' },
 });

@@ -11,7 +11,7 @@ import { Button } from '../kit/Button';
 import { ButtonRow } from '../kit/ButtonRow';
 import { Sheet } from '../kit/Sheet';
 import { SpeakerField, TextField, wordingOf, type LineValues } from './LineFields';
-import { LineText } from './LineText';
+import { PrintedLine } from './PrintedLine';
 
 interface Props {
   edits: ScriptEdits;
@@ -55,7 +55,7 @@ export const AddLineSheet = ({ edits: { script, edit }, place, onClose }: Props)
     <Sheet title={t('editor.addLine')} onClose={handleClose} footer={footer}>
       {previous && (
         <View aria-live="polite">
-          <LineText script={script} line={previous} numberOfLines={2} />
+          <PrintedLine script={script} line={previous} numberOfLines={2} />
         </View>
       )}
       <SpeakerField control={form.control} script={script} nearLineId={afterLineId} />

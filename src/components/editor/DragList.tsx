@@ -15,7 +15,7 @@ import { colors, hues, sizes, space } from '../../theme/tokens';
 import { Button } from '../kit/Button';
 import { Icon } from '../kit/Icon';
 import { runHandler, Tappable } from '../kit/Tappable';
-import { LineText } from './LineText';
+import { PrintedLine } from './PrintedLine';
 
 interface Props {
   script: Script;
@@ -41,7 +41,7 @@ const DragRow = ({ script, line, isPicked, onPick }: RowProps) => {
   return (
     <View style={[styles.row, isPicked && styles.picked]}>
       <Tappable role="radio" aria-checked={isPicked} onPress={() => onPick(line.id)} style={styles.words}>
-        <LineText isAlwaysLabelled script={script} line={line} numberOfLines={1} />
+        <PrintedLine isAlwaysLabelled script={script} line={line} numberOfLines={1} />
       </Tappable>
       <Pressable aria-hidden tabIndex={-1} testID="handle" onPressIn={drag} style={[styles.handle, NO_BROWSER_PAN]}>
         <Icon name="drag-horizontal-variant" color={colors.muted} />

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { textDirection } from '../../../core/text/textDirection';
 import { hues, radius, sizes, space, type Hue } from '../../theme/tokens';
 import { AppText } from '../kit/AppText';
+import { DirectionView } from '../kit/DirectionView';
 
 interface Props {
   title: string;
@@ -13,7 +15,7 @@ interface Props {
 
 /** Opens a scene, or any other group of lines, in a long list. */
 export const HeadingRow = ({ title, detail, hue = 'violet', children }: Props) => (
-  <View style={styles.spacing}>
+  <DirectionView direction={textDirection(title) ?? undefined} style={styles.spacing}>
     <View style={[styles.heading, { backgroundColor: hues[hue].soft }]}>
       <View style={styles.words}>
         <AppText variant="section" hue={hue} isUserText style={styles.title}>
@@ -23,7 +25,7 @@ export const HeadingRow = ({ title, detail, hue = 'violet', children }: Props) =
       </View>
       {children}
     </View>
-  </View>
+  </DirectionView>
 );
 
 const styles = StyleSheet.create({

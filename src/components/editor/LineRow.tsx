@@ -4,7 +4,7 @@ import type { Character, Line } from '../../../core/script/script';
 import { colors, hues, radius, space } from '../../theme/tokens';
 import { AppText } from '../kit/AppText';
 import { Tappable } from '../kit/Tappable';
-import { LineText } from './LineText';
+import { PrintedLine } from './PrintedLine';
 
 interface Props {
   characters: Character[];
@@ -18,7 +18,7 @@ const Row = ({ characters, line, mark, note, onPress }: Props) => {
   const style = [styles.row, mark && styles[mark]];
   const content = (
     <>
-      <LineText script={{ characters }} line={line} />
+      <PrintedLine script={{ characters }} line={line} />
       {note ? (
         <AppText hue="amber" isUserText style={styles.note}>
           {note}

@@ -36,6 +36,7 @@ export const LongList = <Row extends ListedRow>({ rows, renderRow, header, foote
       initialScrollIndex={start > 0 ? start : undefined}
       drawDistance={DRAW_DISTANCE_PX}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
     />

@@ -37,6 +37,7 @@ export const NameSheet = ({ kind, title, name, hint, refuse, isNew, onName, onCl
   const store = async (values: { name: string }): Promise<void> => {
     if (isNew || isDirty) {
       await onName(values.name.trim());
+      form.reset(values);
     }
   };
   const keepName = (): Promise<void> => form.handleSubmit(store)();

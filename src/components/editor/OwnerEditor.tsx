@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useScriptEdits } from '../../hooks/useScriptEdits';
 import { commitWorkingCopy, discardWorkingCopy } from '../../store/scripts';
+import { ConflictsNotice } from '../changes/ConflictsNotice';
 import { Button } from '../kit/Button';
 import { ButtonRow } from '../kit/ButtonRow';
 import { confirm } from '../kit/confirm';
@@ -60,7 +61,12 @@ export const OwnerEditor = ({ project: { id: projectId }, content, lineId }: Ope
           )}
         </ButtonRow>
       }
-      footer={<Button icon="check" label={t('common.save')} isDisabled={!isUnsaved} onPress={handleSave} />}
+      footer={
+        <>
+          <ConflictsNotice projectId={projectId} count={content.conflicts.length} />
+          <Button icon="check" label={t('common.save')} isDisabled={!isUnsaved} onPress={handleSave} />
+        </>
+      }
     />
   );
 };

@@ -9,7 +9,7 @@ import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
 import { EmptyState } from '../kit/EmptyState';
 import { Sheet } from '../kit/Sheet';
-import { LineText, openingWords } from './LineText';
+import { PrintedLine, openingWords } from './PrintedLine';
 import { SheetList } from './SheetList';
 
 interface Props {
@@ -29,7 +29,7 @@ export const RestoreSheet = ({ edits: { script, edit }, onShow, onClose }: Props
       <View style={styles.row}>
         <View style={styles.words}>
           <AppText variant="caption">{[t(`editor.reasons.${reason}`), ...whereFrom].join(' · ')}</AppText>
-          <LineText script={script} line={lines[0]} numberOfLines={PREVIEW_ROWS} />
+          <PrintedLine script={script} line={lines[0]} numberOfLines={PREVIEW_ROWS} />
         </View>
         <Button
           isSmall

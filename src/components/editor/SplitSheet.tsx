@@ -12,7 +12,7 @@ import { Chip, ChipRow } from '../kit/Chip';
 import { DirectionView } from '../kit/DirectionView';
 import { Sheet } from '../kit/Sheet';
 import { Tappable } from '../kit/Tappable';
-import { openingWords } from './LineText';
+import { openingWords } from './PrintedLine';
 
 interface Props {
   edits: ScriptEdits;

@@ -17,16 +17,15 @@ interface Props {
   onOpen: (tool: Tool) => void;
 }
 
-/** Stays above the script, so it keeps to one row at any text size. */
 export const Toolbar = ({ tools, onOpen }: Props) => {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
       {tools.map((tool) => (
-        <Tile key={tool} {...TOOLS[tool]} label={t(`editor.${tool}`)} numberOfLines={1} onPress={() => onOpen(tool)} />
+        <Tile key={tool} {...TOOLS[tool]} label={t(`editor.${tool}`)} onPress={() => onOpen(tool)} />
       ))}
     </View>
   );
 };
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row', gap: space.xs } });
+const styles = StyleSheet.create({ bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs } });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IMPORT_ROUTES } from '../../navigation/importRoute';
+import { ConflictsNotice } from '../changes/ConflictsNotice';
 import { Notice } from '../kit/Notice';
 import type { OpenProject } from '../kit/ProjectGate';
 import { SyncNotices } from '../projects/SyncNotices';
@@ -25,13 +26,7 @@ export const OverviewNotices = ({ project, content: { seenScript, conflicts, wor
           }}
         />
       )}
-      {conflicts.length > 0 && (
-        <Notice
-          kind="warning"
-          message={t('projects.conflicts', { count: conflicts.length })}
-          action={{ label: t('projects.resolve'), onPress: () => navigation.navigate('Conflicts', { projectId }) }}
-        />
-      )}
+      <ConflictsNotice projectId={projectId} count={conflicts.length} />
       {(importing || workingCopy) && (
         <Notice
           message={importing ? t('projects.draftWaiting') : t('projects.unsavedEdits')}

@@ -1,7 +1,7 @@
 export const changes = {
   title: 'What changed',
-  none: 'Nothing has changed',
-  noneHint: 'You have seen the script as it is now.',
+  none: 'No line has changed',
+  noneHint: 'You have the script as it is now.',
   draftIsSame: 'The new draft changes nothing in the script.',
   counts: {
     added: 'Added: {{total, number}}',
@@ -20,6 +20,8 @@ export const changes = {
   characterAdded: '{{name}} is new in the cast.',
   characterRemoved: '{{name}} is no longer in the cast.',
   characterRenamed: '{{before}} is now {{after}}.',
+  characterEveryone: 'The lines of {{name}} now belong to everyone.',
+  characterNotEveryone: 'The lines of {{name}} no longer belong to everyone.',
   needsRecording: 'Needs re-recording',
   myStaleTakes_one: '{{count, number}} of your recordings has the old words.',
   myStaleTakes_other: '{{count, number}} of your recordings have the old words.',

@@ -11,6 +11,7 @@ export const editor = {
   discardQuestion: 'The script goes back to how it was last saved.',
   giveUpDraft: 'Give up this draft',
   giveUpQuestion: 'Your script stays as it is, and the new draft is thrown away.',
+  discardImportQuestion: 'This script, with your corrections, will be removed.',
   importDraft: 'Import a new draft',
   saveFirst: 'Save your changes first?',
   saveFirstHint: 'The new draft is compared with the saved script.',

@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text } from 'react-native';
 import type { Script, Wording } from '../../../core/script/script';
 import { characterById, isUnassigned, speakerNames } from '../../../core/script/selectors';
-import { textParts } from '../../../core/script/spokenText';
 import { textDirection } from '../../../core/text/textDirection';
-import { characterHue, colors } from '../../theme/tokens';
+import { characterHue, typography } from '../../theme/tokens';
 import { AppText } from '../kit/AppText';
+import { LineText } from '../rehearsal/LineText';
 
 interface Props {
   script: Pick<Script, 'characters'>;
@@ -35,19 +34,8 @@ const speakerLabel = (script: Props['script'], line: Wording, t: TFunction): str
   return speakerNames(script, line).join(t('common.listSeparator'));
 };
 
-const withDirectionsSet = (text: string): ReactNode[] =>
-  textParts(text).map((part, index) =>
-    part.isDirection ? (
-      <Text key={index} style={styles.direction}>
-        {part.text}
-      </Text>
-    ) : (
-      part.text
-    ),
-  );
-
 /** A line as a script prints it. The speaker stands on the side where the text begins. */
-export const LineText = ({ script, line, numberOfLines, isAlwaysLabelled, children }: Props) => {
+export const PrintedLine = ({ script, line, numberOfLines, isAlwaysLabelled, children }: Props) => {
   const { t } = useTranslation();
   const direction = textDirection(line.text) ?? undefined;
   const hue = isUnassigned(line) ? 'red' : characterHue(characterById(script, line.characterIds[0])?.color);
@@ -58,16 +46,7 @@ export const LineText = ({ script, line, numberOfLines, isAlwaysLabelled, childr
           {speakerLabel(script, line, t)}
         </AppText>
       )}
-      <AppText
-        variant="reading"
-        direction={direction}
-        numberOfLines={numberOfLines}
-        style={line.isDirection && styles.direction}
-      >
-        {children ?? withDirectionsSet(line.text)}
-      </AppText>
+      {children ?? <LineText line={line} fontSize={typography.reading.fontSize} numberOfLines={numberOfLines} />}
     </>
   );
 };
-
-const styles = StyleSheet.create({ direction: { fontStyle: 'italic', color: colors.muted } });
