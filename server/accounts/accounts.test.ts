@@ -86,10 +86,12 @@ describe('wrong passwords', () => {
     const { url } = await serverForTest({ env });
     const from = (forwarded: string) => ({ 'x-forwarded-for': forwarded });
     for (let count = 0; count < 200; count++) {
-      expect(await guess(url, `pupil ${count}`, from(`192.0.2.${count}, 198.51.100.1`))).toBe('401 wrong_credentials');
+      expect(await guess(url, `pupil ${count}`, from(`192.0.2.${count}, 2001:db8:0:1::${count}`))).toBe(
+        '401 wrong_credentials',
+      );
     }
-    expect(await guess(url, 'teacher', from('198.51.100.1'))).toBe('429 too_many_attempts');
-    expect(await guess(url, 'teacher', from('198.51.100.2'))).toBe(outcome);
+    expect(await guess(url, 'teacher', from('2001:db8:0:1::abc'))).toBe('429 too_many_attempts');
+    expect(await guess(url, 'teacher', from('2001:db8:0:2::abc'))).toBe(outcome);
   });
 });
 

@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { Problem, type ProblemCode } from '../../core/contract/problems';
 import type { Database } from '../database/database';
 import type { Db } from '../database/tables';
@@ -22,6 +23,12 @@ interface Counter {
 }
 
 const accountKey = (secret: Guess['secret'], account: string): string => digest(secret, 'account', account);
+
+/** One IPv6 subscriber has a whole /64 of addresses to choose from. */
+const networkOf = (address: string): string => {
+  const parsed = ipaddr.isValid(address) ? ipaddr.process(address) : address;
+  return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
+};
 
 const countFailure = (db: Db, keys: string[], now: number): Promise<Counter[]> =>
   db
@@ -55,7 +62,7 @@ export const throttled = async <Found>(
 ): Promise<Found> => {
   const limits = {
     [accountKey(secret, account)]: FAILURES_PER_ACCOUNT,
-    [digest(secret, 'address', address)]: FAILURES_PER_ADDRESS,
+    [digest(secret, 'address', networkOf(address))]: FAILURES_PER_ADDRESS,
   };
   const keys = Object.keys(limits);
   const readCounters = (): Promise<Counter[]> =>

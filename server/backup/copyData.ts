@@ -1,14 +1,17 @@
 import { type Kysely, sql } from 'kysely';
 import type { AudioStore } from '../audio/audioStore';
-import { inBatches } from '../database/batches';
-import type { Database } from '../database/database';
+import type { Database, Tx } from '../database/database';
 import type { Db, Tables } from '../database/tables';
-import { lockProject } from '../projects/access';
-import { deleteRecordings, storedRecordings } from '../recordings/recordings';
+import { deleteRecordings, type StoredRecording, storedRecordings } from '../recordings/recordings';
 
-export interface Storage {
+interface Storage {
   database: Database;
   audio: AudioStore;
+}
+
+interface Counts {
+  copied: number;
+  missing: number;
 }
 
 interface Paging<Column = string> {
@@ -32,6 +35,7 @@ const TABLES: { [Name in keyof Tables]: Paging<keyof Tables[Name] & string> | nu
   takeIds: { key: ['id'], rowsPerPage: 500 },
   recordings: { key: ['id'], rowsPerPage: 500 },
   jobs: { key: ['id'], rowsPerPage: 5 },
+  jobSources: { key: ['jobId'], rowsPerPage: 5 },
   throttles: null,
   looseAudio: null,
   instances: null,
@@ -63,36 +67,34 @@ const copyTables = async (from: Db, to: Db): Promise<void> => {
   }
 };
 
-/**
- * Copies one moment of the database and then its audio, between any two set-ups, and commits only when all is there.
- * A take whose audio has gone since that moment was deleted, and is so in the copy.
- */
-export const copyData = (from: Storage, to: Storage): Promise<{ takes: number; missing: number }> =>
+/** A take whose audio has gone since the tables were read was deleted meanwhile, and so it is in the copy. */
+const copyAudio = async (tx: Tx, from: AudioStore, to: AudioStore): Promise<Counts> => {
+  const counts = { copied: 0, missing: 0 };
+  // Asking page by page also keeps PostgreSQL from ending the transaction as idle.
+  const pageAfter = (id: string): Promise<StoredRecording[]> =>
+    storedRecordings(tx.db).where('id', '>', id).orderBy('id').limit(PARALLEL_COPIES).execute();
+  const copy = async ({ id, projectId, audioKey }: StoredRecording): Promise<void> => {
+    const bytes = await from.get(audioKey);
+    counts[bytes ? 'copied' : 'missing'] += 1;
+    // The epoch is new, so every device pulls from the start and no cursor needs to move.
+    await (bytes ? to.put(audioKey, bytes) : deleteRecordings(tx, { id: projectId, cursor: 1 }, { ids: [id] }));
+  };
+  for (let takes = await pageAfter(''); takes.length > 0; takes = await pageAfter(takes[takes.length - 1].id)) {
+    await Promise.all(takes.map(copy));
+  }
+  return counts;
+};
+
+export const hasAccounts = async (db: Db): Promise<boolean> =>
+  (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) !== undefined;
+
+/** Copies one moment of the database and then its audio, between any two set-ups, and commits only when all is there. */
+export const copyData = (from: Storage, to: Storage): Promise<Counts> =>
   to.database.write(async (tx) => {
-    if (await tx.db.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
+    if (await hasAccounts(tx.db)) {
       throw new Error('The database has accounts in it already; only an empty one is filled.');
     }
     await from.database.read((db) => copyTables(db, tx.db));
     await tx.db.updateTable('projects').set({ epoch: tx.now }).execute();
-    const takes = await storedRecordings(tx.db)
-      .clearSelect()
-      .select(['id', 'projectId', 'audioKey'])
-      .$narrowType<{ audioKey: string }>()
-      .execute();
-    const missing: typeof takes = [];
-    for (const batch of inBatches(takes, PARALLEL_COPIES)) {
-      await Promise.all(
-        batch.map(async (take) => {
-          const bytes = await from.audio.get(take.audioKey);
-          return bytes ? to.audio.put(take.audioKey, bytes) : missing.push(take);
-        }),
-      );
-    }
-    for (const { id, projectId } of missing) {
-      const project = await lockProject(tx, projectId);
-      if (project) {
-        await deleteRecordings(tx, project, { ids: [id] });
-      }
-    }
-    return { takes: takes.length - missing.length, missing: missing.length };
+    return copyAudio(tx, from.audio, to.audio);
   });

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { openAudioStore } from '../audio/audioStore';
-import { copyData } from '../backup/copyData';
+import { copyData, hasAccounts } from '../backup/copyData';
 import { type Database, openDatabase } from '../database/database';
 import { DATABASE_FILE } from '../database/sqlite';
 import { readSettings, type StorageSettings } from '../settings';
@@ -11,8 +11,8 @@ import { onlyArgument } from './usageError';
 const copyInto = async (database: Database, from: StorageSettings, to: StorageSettings): Promise<string> => {
   const source = { database, audio: await openAudioStore(from) };
   const target = { audio: await openAudioStore(to), database: await openDatabase(to) };
-  const { takes, missing } = await copyData(source, target).finally(target.database.close);
-  return `Recordings copied: ${takes}.${missing > 0 ? ` Left out, as their audio was gone: ${missing}.` : ''}`;
+  const { copied, missing } = await copyData(source, target).finally(target.database.close);
+  return `Recordings copied: ${copied}.${missing > 0 ? ` Left out, as their audio was gone: ${missing}.` : ''}`;
 };
 
 /** Whatever the server runs on, a backup is a folder that can serve as a DATA_DIR. */
@@ -33,7 +33,13 @@ export const runRestore = async (args: string[]): Promise<number> => {
     throw new Error(`There is no backup in ${dataDir}.`);
   }
   const database = await openDatabase({ dataDir });
-  const counts = await copyInto(database, { dataDir }, settings).finally(database.close);
-  console.log(`The backup is restored. ${counts}`);
+  try {
+    if (!(await hasAccounts(database.db))) {
+      throw new Error(`The backup in ${dataDir} has no accounts. It was cut short, or made of an unused server.`);
+    }
+    console.log(`The backup is restored. ${await copyInto(database, { dataDir }, settings)}`);
+  } finally {
+    await database.close();
+  }
   return 0;
 };

@@ -4,6 +4,8 @@ import { readSettings, type Settings } from '../settings';
 import { startServer } from '../startServer';
 import { UsageError } from './usageError';
 
+const MAX_SHUTDOWN_MS = 20_000;
+
 const explain = (error: unknown, { host, port }: Settings): unknown => {
   const unknownHost = `HOST is ${host}, which is not an address of this machine.`;
   const sentences: Record<string, string> = {
@@ -31,6 +33,8 @@ export const runServe = async (args: string[]): Promise<number> => {
   server.services.readers.warm();
   server.services.jobs.warm();
   await stopAsked;
+  // What was acknowledged is stored already, so a database that hangs need not be waited for.
+  setTimeout(() => process.exit(1), MAX_SHUTDOWN_MS).unref();
   await server.close();
   return 0;
 };

@@ -8,6 +8,7 @@ const CHANNEL = 'rehearsal_notices';
 /** A payload must stay under 8,000 bytes. */
 const NOTICES_PER_PAYLOAD = 40;
 const RECONNECT_MS = 1000;
+const KEEP_ALIVE_MS = 10_000;
 const CONNECT_TIMEOUT_MS = 10_000;
 /** An instance that freezes must not hold a room's lock for good. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
@@ -61,6 +62,7 @@ export const openPostgres = (connectionString: string): Engine => {
     connectionString,
     types,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   };

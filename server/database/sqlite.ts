@@ -6,6 +6,7 @@ import {
   type Dialect,
   Kysely,
   SqliteAdapter,
+  type SqliteDatabase,
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
@@ -15,6 +16,9 @@ import { makePrivateFolder } from '../files';
 import type { Engine } from './engine';
 
 export const DATABASE_FILE = 'rehearsal.sqlite';
+
+/** Lists of different lengths make different statements, so there is no end to them. */
+const MAX_KEPT_STATEMENTS = 200;
 
 /** A write takes its lock at once, and so waits for an operator's command instead of failing halfway. */
 class LockingDriver extends SqliteDriver {
@@ -32,6 +36,25 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+/** Kysely prepares each statement anew, which costs more than running most of them. */
+const withKeptStatements = (database: Sqlite.Database): SqliteDatabase => {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    close: () => database.close(),
+    prepare: (text) => {
+      if (statements.size >= MAX_KEPT_STATEMENTS) {
+        statements.clear();
+      }
+      const statement = statements.get(text) ?? database.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+  };
+};
+
 export const openSqlite = async (dataDir: string): Promise<Engine> => {
   await makePrivateFolder(dataDir);
   const database = new Sqlite(join(dataDir, DATABASE_FILE));
@@ -40,7 +63,7 @@ export const openSqlite = async (dataDir: string): Promise<Engine> => {
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
   const dialect: Dialect = {
-    createDriver: () => new LockingDriver({ database }),
+    createDriver: () => new LockingDriver({ database: withKeptStatements(database) }),
     createAdapter: () => new AtomicMigrationAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),

@@ -85,8 +85,7 @@ export interface JobRow {
   /** The month that was charged; null for the free allowance. */
   periodStart: number | null;
   cast: Json<CastMember[]>;
-  /** The very text that was charged for, until the job ends. */
-  source: Json<Source> | null;
+
   result: Json<ExtractionResult> | null;
   error: ProblemCode | null;
   /** The instance that is running it. */
@@ -122,6 +121,8 @@ export interface Tables {
   /** Audio that no recording points to: an upload under way, or a deleted take's. */
   looseAudio: { key: string; removeAt: number };
   jobs: JobRow;
+  /** The very text that was charged for, until the job ends. Apart, or storing progress would rewrite it. */
+  jobSources: { jobId: string; source: Json<Source> };
   instances: { id: string; seenAt: number };
   liveScenes: { projectId: string; state: Json<LiveState>; emptySince: number | null };
 }

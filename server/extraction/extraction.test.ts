@@ -36,6 +36,17 @@ describe('with the model', () => {
     expect((await owner.call('GET /projects/:id', { params: { id: projectId } })).project.revision).toBe(0);
   });
 
+  it('reads a text the same with any line ends and a byte order mark', async () => {
+    const owner = await signUp(await serverForTest());
+    const text = `SCENE 1\n\n${playText(1040)}`;
+    const results = [];
+    for (const saved of [text, `\ufeff${text.replaceAll('\n', '\r\n')}`, text.replaceAll('\n', '\r')]) {
+      results.push((await endOfJob(owner, await startJob(owner, saved))).result?.scenes);
+    }
+    expect(results[0]?.[0].lines.length).toBeGreaterThan(10);
+    expect(results).toEqual(Array(3).fill(results[0]));
+  });
+
   it('goes on to the next job after one was cancelled midway', async () => {
     const owner = await signUp(await serverForTest());
     await owner.call('POST /billing/purchase');

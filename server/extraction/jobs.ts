@@ -2,14 +2,14 @@ import type { ExtractionJob } from '../../core/contract/extraction';
 import { Problem } from '../../core/contract/problems';
 import type { Database, Tx } from '../database/database';
 import { fromJson } from '../database/json';
-import type { Db, JobRow } from '../database/tables';
+import type { Db, JobRow, Tables } from '../database/tables';
 import { refundQuota } from '../plans/quota';
 
 /** A text that has brought down this many runs is not tried again. */
 const MAX_ATTEMPTS = 3;
 
 export type JobOutcome = Pick<JobRow, 'state'> & Partial<Pick<JobRow, 'percent' | 'result' | 'error'>>;
-export type ClaimedJob = Pick<JobRow, 'id' | 'cast'> & { source: NonNullable<JobRow['source']> };
+export type ClaimedJob = Pick<JobRow, 'id' | 'cast'> & Pick<Tables['jobSources'], 'source'>;
 
 type JobFilter = Partial<Pick<JobRow, 'id' | 'projectId' | 'userId' | 'instanceId'>>;
 
@@ -17,13 +17,16 @@ type JobFilter = Partial<Pick<JobRow, 'id' | 'projectId' | 'userId' | 'instanceI
 export const endJobs = async (tx: Tx, filter: JobFilter, outcome: JobOutcome): Promise<void> => {
   const ended = await tx.db
     .updateTable('jobs')
-    .set({ ...outcome, source: null, instanceId: null })
+    .set({ ...outcome, instanceId: null })
     .where((eb) => eb.and(filter))
     .where('state', 'in', ['queued', 'running'])
-    .returning(['userId', 'charCount', 'periodStart'])
+    .returning(['id', 'userId', 'charCount', 'periodStart'])
     .execute();
-  for (const charge of outcome.state === 'done' ? [] : ended) {
-    await refundQuota(tx, charge);
+  for (const job of ended) {
+    await tx.db.deleteFrom('jobSources').where('jobId', '=', job.id).execute();
+    if (outcome.state !== 'done') {
+      await refundQuota(tx, job);
+    }
   }
 };
 
@@ -61,10 +64,11 @@ export const claimJob = async (db: Db, instanceId: string): Promise<ClaimedJob |
     .set((eb) => ({ state: 'running', instanceId, attempts: eb('attempts', '+', 1) }))
     .where('id', '=', next.id)
     .where('state', '=', 'queued')
-    .returning(['id', 'cast', 'source'])
-    .$narrowType<ClaimedJob>()
+    .returning(['id', 'cast'])
     .executeTakeFirst();
-  return claimed ?? claimJob(db, instanceId);
+  const text =
+    claimed && (await db.selectFrom('jobSources').select('source').where('jobId', '=', next.id).executeTakeFirst());
+  return claimed && text ? { ...claimed, ...text } : claimJob(db, instanceId);
 };
 
 /** False when the job is no longer this instance's to run. */

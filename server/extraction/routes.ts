@@ -54,12 +54,16 @@ const queueJob = async (tx: Tx, id: string, projectId: string, userId: string, c
       projectId,
       ...charge,
       cast: toJson(cast),
-      source: sources.select('source'),
+
       state: 'queued',
       percent: 0,
       attempts: 0,
       createdAt: now,
     })
+    .execute();
+  await db
+    .insertInto('jobSources')
+    .values({ jobId: id, source: sources.select('source') })
     .execute();
 };
 

@@ -43,6 +43,7 @@ export const createApp = ({ logLevel, trustProxy }: Settings, stream: LogStream)
     trustProxy: trustProxy === true ? (_, hop) => hop === 0 : trustProxy,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendProblem,
+    return503OnClosing: false,
   });
 
 export const addRoutes = async (app: FastifyInstance, services: Services): Promise<void> => {

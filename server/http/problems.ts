@@ -16,6 +16,11 @@ const CODES: Record<string, ProblemCode> = {
   // PostgreSQL: the disk is full; the row's account or project was deleted meanwhile.
   '53100': 'storage_full',
   '23503': 'not_found',
+  // PostgreSQL or the bucket is down, stopping, starting or out of connections.
+  ECONNREFUSED: 'busy',
+  '57P01': 'busy',
+  '57P03': 'busy',
+  '53300': 'busy',
 };
 
 /** Fastify and its plugins give what they refuse a status. */

@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { summariseChanges } from '../../core/script/changeSummary';
 import { applyPatch, EMPTY_SCRIPT, patchBetween } from '../../core/script/patch';
 import type { Script } from '../../core/script/script';
+import { randomEdits } from '../../core/script/testing/randomEdit';
+import { diceOf } from '../../core/script/testing/seeded';
 import { signIn, signUp } from '../testing/client';
 import {
   createProject,
@@ -154,6 +157,24 @@ describe('revisions', () => {
       { fromRevision: 1, toRevision: 2, added: 0, removed: 0, edited: 1, moved: 0, staleRecordingIds: [stale.id] },
       { fromRevision: 2, toRevision: 3, added: 1, removed: 1, edited: 0, moved: 1, staleRecordingIds: [] },
     ]);
+  });
+
+  it('take every edit that the app can make, and count it as the app does', async () => {
+    const dice = diceOf(1);
+    const { owner, id, params, script } = await openRoom(await serverForTest(), 0, makeScript(60, 10));
+    const expected = [];
+    let held = script;
+    for (let base = 1; base <= 150; base++) {
+      const next = randomEdits(held, dice, 1 + dice.below(2));
+      await owner.call(REVISE, revision(id, base, held, next));
+      const { added, removed, edited, moved } = summariseChanges(held, next);
+      expected.push({ added, removed, edited, moved });
+      held = next;
+    }
+    expect(await pullScript(owner, id)).toEqual(held);
+    expect((await owner.call('GET /projects/:id/revisions', { params, query: { since: 1 } })).summaries).toMatchObject(
+      expected,
+    );
   });
 
   it('are refused, and change nothing, when they would leave the script incoherent', async () => {

@@ -2,9 +2,10 @@ import { Problem } from '../../core/contract/problems';
 import type { RevisionSummary } from '../../core/contract/projects';
 import { MAX_CAST, MAX_LINES } from '../../core/plans/limits';
 import { summariseChanges } from '../../core/script/changeSummary';
+import { type Identified, isSame, itemById } from '../../core/script/lists';
 import { applyPatch } from '../../core/script/patch';
 import type { Script, ScriptPatch } from '../../core/script/script';
-import { characterById, lineById, sceneById } from '../../core/script/selectors';
+import { characterById, sceneById } from '../../core/script/selectors';
 import type { Tx } from '../database/database';
 import { toJson } from '../database/json';
 import type { Db } from '../database/tables';
@@ -24,27 +25,29 @@ interface Revision {
 
 const sizeOf = (items: StoredItem[]): number => items.reduce((sum, { item }) => sum + (item?.length ?? 0), 0);
 
-/** Rewording, recasting, adding and removing lines says nothing about the other lines, so those stay unread. */
+/** Whether a patch can move, recast or strand a line that it does not name. */
+const reachesOtherLines = (script: Script, { lines, scenes, characters }: ScriptPatch): boolean => {
+  const alters = <Item extends Identified>(items: Item[], put: Item[], part: (item: Item) => unknown): boolean =>
+    put.some((item) => !isSame(part(item), part(itemById(items, item.id) ?? item)));
+  return (
+    scenes.remove.length + characters.remove.length > 0 ||
+    alters(script.lines, lines.put, ({ sceneId, order }) => [sceneId, order]) ||
+    alters(script.scenes, scenes.put, ({ order }) => order) ||
+    alters(script.characters, characters.put, ({ formerIds }) => formerIds)
+  );
+};
+
+/** The cast, the scenes, and for most edits only the lines that they touch. */
 const loadAffectedScript = async (
   db: Db,
   projectId: string,
   patch: ScriptPatch,
   replaced: StoredItem[],
 ): Promise<Script> => {
-  const touchedLines = replaced.filter(({ kind }) => kind === 'lines');
-  const touched = scriptOf([...(await loadKinds(db, projectId, ['characters', 'scenes'])), ...touchedLines]);
-  const movesLines = patch.lines.put.some((line) => {
-    const old = lineById(touched, line.id);
-    return old && (old.sceneId !== line.sceneId || old.order !== line.order);
-  });
-  const changesFrame =
-    patch.scenes.put.length +
-      patch.scenes.remove.length +
-      patch.characters.put.length +
-      patch.characters.remove.length >
-    0;
-  return movesLines || changesFrame
-    ? scriptOf(await loadKinds(db, projectId, ['characters', 'scenes', 'lines']))
+  const frame = await loadKinds(db, projectId, ['characters', 'scenes']);
+  const touched = scriptOf([...frame, ...replaced.filter(({ kind }) => kind === 'lines')]);
+  return reachesOtherLines(touched, patch)
+    ? scriptOf([...frame, ...(await loadKinds(db, projectId, ['lines']))])
     : touched;
 };
 

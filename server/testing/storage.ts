@@ -7,7 +7,8 @@ import { S3mini } from 's3mini';
 import { AUDIO_FOLDER } from '../audio/folder';
 import { readSettings } from '../settings';
 
-const { TEST_DATABASE_URL, TEST_S3_ENDPOINT, TEST_S3_ACCESS_KEY_ID, TEST_S3_SECRET_ACCESS_KEY } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
+const TEST_S3_ENDPOINT = process.env.TEST_S3_ENDPOINT;
 
 export const HAS_POSTGRES = Boolean(TEST_DATABASE_URL);
 
@@ -43,8 +44,8 @@ export const createTestStorage = async ({ isLocal = false } = {}): Promise<TestS
     Object.assign(env, {
       S3_ENDPOINT: TEST_S3_ENDPOINT,
       S3_BUCKET: name,
-      S3_ACCESS_KEY_ID: TEST_S3_ACCESS_KEY_ID,
-      S3_SECRET_ACCESS_KEY: TEST_S3_SECRET_ACCESS_KEY,
+      S3_ACCESS_KEY_ID: process.env.TEST_S3_ACCESS_KEY_ID,
+      S3_SECRET_ACCESS_KEY: process.env.TEST_S3_SECRET_ACCESS_KEY,
     });
   }
   const { bucket: bucketSettings } = readSettings(env);

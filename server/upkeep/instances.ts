@@ -8,7 +8,15 @@ const addRow = async ({ database, instanceId }: Instance): Promise<void> => {
   await database.db.insertInto('instances').values({ id: instanceId, seenAt: Date.now() }).execute();
 };
 
-/** Resolves with false when the row was missing: at the start, or after others took this instance for dead. */
+/** SQLite serves one instance, so there a row that is found at the start is a dead one's, however fresh. */
+export const enrol = async (instance: Instance): Promise<void> => {
+  if (!instance.database.isShared) {
+    await instance.database.db.deleteFrom('instances').execute();
+  }
+  await addRow(instance);
+};
+
+/** Also strikes off those that have been silent. Resolves with false when this instance had been struck off itself. */
 export const showAlive = async (instance: Instance, timeoutMs: number): Promise<boolean> => {
   const { database, instanceId } = instance;
   const { numUpdatedRows } = await database.db
@@ -19,11 +27,9 @@ export const showAlive = async (instance: Instance, timeoutMs: number): Promise<
   if (!numUpdatedRows) {
     await addRow(instance);
   }
-  // SQLite serves one instance, so there any other row is an earlier run's.
   await database.db
     .deleteFrom('instances')
-    .where('id', '!=', instanceId)
-    .$if(database.isShared, (query) => query.where('seenAt', '<', Date.now() - timeoutMs))
+    .where('seenAt', '<', Date.now() - timeoutMs)
     .execute();
   return numUpdatedRows > 0;
 };

@@ -5,7 +5,7 @@ import type { Hub } from '../live/hub';
 import { sweepScenes } from '../live/scenes';
 import { announceDueChanges } from '../plans/changePlan';
 import type { Services } from '../services';
-import { retire, showAlive } from './instances';
+import { enrol, retire, showAlive } from './instances';
 
 /** An instance is dead when it has missed this many rounds. */
 const MISSED_ROUNDS = 4;
@@ -32,13 +32,12 @@ export const startUpkeep = async (services: Services, hub: Hub, roundMs: number)
     };
   };
 
-  const heartbeat = chore('heartbeat', async () => {
-    if (!(await showAlive(services, MISSED_ROUNDS * roundMs))) {
-      hub.hear({ type: 'gap' });
-    }
-  });
   const chores = [
-    heartbeat,
+    chore('heartbeat', async () => {
+      if (!(await showAlive(services, MISSED_ROUNDS * roundMs))) {
+        hub.hear({ type: 'gap' });
+      }
+    }),
     chore('jobs', jobs.recover),
     chore('scenes', () => sweepScenes(database, hub.isDisconnected)),
     chore('plans', () => announceDueChanges(database)),
@@ -48,7 +47,7 @@ export const startUpkeep = async (services: Services, hub: Hub, roundMs: number)
   ];
   const startAll = (): void => chores.forEach(({ start }) => void start());
 
-  await heartbeat.start();
+  await chore('enrolling', () => enrol(services)).start();
   startAll();
   const timer = setInterval(startAll, roundMs);
   return {

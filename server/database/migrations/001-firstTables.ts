@@ -79,10 +79,12 @@ create table "jobs" (
   "id" text primary key, "projectId" text not null references "projects" on delete cascade, "userId" text not null,
   "state" text not null, "percent" integer not null, "charCount" integer not null, "periodStart" bigint,
   "error" text, "instanceId" text, "attempts" integer not null, "createdAt" bigint not null,
-  "cast" text not null, "source" text, "result" text
+  "cast" text not null, "result" text
 );
 create index "jobsByState" on "jobs" ("state", "createdAt");
 create index "jobsByProject" on "jobs" ("projectId");
+
+create table "jobSources" ("jobId" text primary key references "jobs" on delete cascade, "source" text not null);
 
 create table "instances" ("id" text primary key, "seenAt" bigint not null);
 
