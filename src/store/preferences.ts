@@ -1,12 +1,9 @@
-import { appStore, bind, useAppState } from './appStore';
+import { bind, useAppState } from './appStore';
 import * as actions from './engine/personalActions';
 import { findRecord } from './engine/selectors';
 
 export const usePreference = <Value>(key: string, fallback: Value): Value =>
   useAppState((state) => state.settings.preferences[key] as Value | undefined) ?? fallback;
-
-export const getPreference = <Value>(key: string, fallback: Value): Value =>
-  (appStore.state.getState().settings.preferences[key] as Value | undefined) ?? fallback;
 
 export const useProjectPreference = <Value>(projectId: string, key: string, fallback: Value): Value =>
   useAppState((state) => findRecord(state, projectId)?.preferences[key] as Value | undefined) ?? fallback;

@@ -4,9 +4,8 @@ import type { ProblemCode } from '../../core/contract/problems';
 import { appStore, useAppState } from './appStore';
 import { unsentItems } from './engine/selectors';
 
-export interface SyncStatus {
+interface SyncStatus {
   isOnline: boolean;
-  unsentCount: number;
   /** Changes that are not getting through, in either direction. */
   refused: { id: string; code: ProblemCode }[];
 }
@@ -14,12 +13,11 @@ export interface SyncStatus {
 /** Of one project, or of the whole account. */
 export const useSyncStatus = (projectId?: string): SyncStatus => {
   const isOnline = useAppState((state) => state.isOnline);
-  const items = useAppState(useShallow((state) => unsentItems(state, projectId)));
+  const items = useAppState(useShallow((state) => unsentItems(state, projectId).filter(({ problem }) => problem)));
   const pullProblem = useAppState((state) => (projectId ? state.pullProblems[projectId] : undefined));
   return useMemo(
     () => ({
       isOnline,
-      unsentCount: items.length,
       refused: [...items, { id: 'pull', problem: pullProblem }].flatMap(({ id, problem }) =>
         problem ? [{ id, code: problem }] : [],
       ),

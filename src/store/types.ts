@@ -20,8 +20,6 @@ export interface Project {
   downloadsEndAt: string | null;
   /** Set on the private copy of a lost room, until the user has read why. */
   endReason: EndReason | null;
-  /** On the private copy of a lost room: the room's id. */
-  formerId: string | null;
   sceneCount: number;
   myRoleNames: string[];
   updatedAt: string;

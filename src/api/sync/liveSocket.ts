@@ -16,7 +16,7 @@ interface Settings {
   onUnauthorized: () => void;
 }
 
-export interface LiveSocket {
+interface LiveSocket {
   send: (message: ClientMessage) => void;
   /** Connects at once if it is waiting to, and otherwise makes sure that the socket is alive. */
   check: () => void;

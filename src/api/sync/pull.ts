@@ -10,7 +10,7 @@ import { applyChanges, applyProjectFields } from './applyChanges';
 import { changeIfPresent, recordOf, type Link } from './link';
 import { recoverProject, recreateProject } from './recover';
 
-const fetchChanges = ({ client }: Link, id: string, record?: ProjectRecord): Promise<ProjectChanges> =>
+export const fetchChanges = ({ client }: Link, id: string, record?: ProjectRecord): Promise<ProjectChanges> =>
   client.request('GET /projects/:id', {
     params: { id },
     query: { since: record?.revision ?? 0, after: record?.cursor ?? 0 },

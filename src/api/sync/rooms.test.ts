@@ -79,7 +79,7 @@ describe('a room that ends', () => {
     await syncAll(owner, actor, tablet);
     for (const device of [actor, tablet]) {
       const [copy, ...others] = (await device.start()).projects;
-      expect([copy, others]).toMatchObject([{ endReason, formerId: id, role: 'owner', shared: false }, []]);
+      expect([copy, others]).toMatchObject([{ endReason, role: 'owner', shared: false }, []]);
       expect(copy.id).not.toBe(id);
       expect(await device.content(copy.id)).toMatchObject({
         script: makeScript(),

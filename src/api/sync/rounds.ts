@@ -36,6 +36,13 @@ const hasRenewed = (before: State, after: State): boolean =>
     ({ key, isOwnerPremium }) => isOwnerPremium && before.records[key]?.isOwnerPremium === false,
   );
 
+const falseIfOffline = (error: unknown): false => {
+  if (error instanceof OfflineError) {
+    return false;
+  }
+  throw error;
+};
+
 /** Keeps one account in step with its server, until `signal` aborts. */
 export const startRounds = (link: Link, downloads: Downloads, signal: AbortSignal): Rounds => {
   const { store } = link;
@@ -123,18 +130,22 @@ export const startRounds = (link: Link, downloads: Downloads, signal: AbortSigna
     }
   });
 
-  const syncChanges = coalesce(
+  const syncChanges: () => Promise<void> = coalesce(
     betweenRounds,
     guarded(async () => {
-      await sender.drain('changes');
+      const isSent = await sender.drain('changes').then(() => true, falseIfOffline);
       void sendAudio();
-      if (isListDue) {
+      if (isListDue || !isSent) {
         await pullAccount();
       }
       await pullChanged();
       failures = 0;
       void sendAudio();
       void fetchOwnTakes();
+      if (!isSent) {
+        // The server is there after all, so the trouble was that one item's.
+        void syncChanges();
+      }
     }),
   );
 
@@ -174,7 +185,7 @@ export const startRounds = (link: Link, downloads: Downloads, signal: AbortSigna
     sendUnsent: (id) =>
       betweenRounds(async () => {
         sender.wakeAll();
-        await sender.drain('changes');
+        await sender.drain('changes', id);
         const unsent = itemsOf(store.state.getState(), { scope: link.scope, id }, 'project', 'revision');
         const problem = unsent.map(sender.reasonFor).find(Boolean);
         if (problem) {

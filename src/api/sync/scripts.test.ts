@@ -2,6 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { summariseChanges } from '../../../core/script/changeSummary';
 import type { Script } from '../../../core/script/script';
 import { makeScript, pullScript, withLine } from '../../../server/testing/rooms';
+import { setMyRoles } from '../../store/engine/personalActions';
 import { updateProject } from '../../store/engine/projectActions';
 import { chooseConflict, commitWorkingCopy, editWorkingCopy, markChangesSeen } from '../../store/engine/scriptActions';
 import { openTheatre, syncAll } from '../../store/testing/company';
@@ -57,6 +58,18 @@ describe('a script that changes', () => {
     owner.network.fateOf = () => 'deliver';
     await owner.sync();
     expect([owner.project(id).revision, textsOf(await pullScript(apiOf(owner), id))]).toEqual([3, [FIRST, SECOND]]);
+  });
+
+  it('goes on sending and fetching past a revision that never gets through', async () => {
+    const { id, owner, actor } = await company();
+    owner.network.fateOf = (request) => (request.endsWith('/revisions') ? 'loseRequest' : 'deliver');
+    await setMyRoles(actor.store, id, ['ben']);
+    await actor.sync();
+    await owner.save(id, rewording(0, 'Too large for this line'));
+    await setMyRoles(owner.store, id, ['ada']);
+    await owner.sync();
+    expect(owner.unsent).toMatchObject([{ kind: 'revision', attempts: 0 }]);
+    expect((await owner.content(id)).members[1].characterIds).toEqual(['ben']);
   });
 
   it('lets a later save replace one that the server refused', async () => {

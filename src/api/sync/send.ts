@@ -1,14 +1,14 @@
 import { Problem } from '../../../core/contract/problems';
-import type { OutboxItem } from '../../store/engine/outbox';
+import { MAX_ATTEMPTS, type OutboxItem } from '../../store/engine/outbox';
 import { byId, withItems } from '../../store/engine/patches';
 import { fieldsOf } from '../../store/engine/projectActions';
 import { findSyncedRecord } from '../../store/engine/selectors';
 import type { ProjectRecord } from '../../store/engine/state';
-import { withdrawTakes } from '../../store/engine/takeActions';
+import { forgetTakes, keepAsLocal, withdrawTakes } from '../../store/engine/takeActions';
 import { editRecord, openProject, transact, type Draft } from '../../store/engine/transaction';
 import type { Downloads } from './downloads';
 import { changeIfPresent, recordOf, type Link } from './link';
-import { isNotFound, pullProject } from './pull';
+import { fetchChanges, isNotFound, pullProject } from './pull';
 
 /** What a success changes on the device, in the transaction that takes the item out of the outbox. */
 type Outcome = (draft: Draft, record: ProjectRecord) => void | Promise<void>;
@@ -47,6 +47,24 @@ const sendRevision = async (
   }
 };
 
+/** Another of my devices has withdrawn the same take, and the server refuses a deleted id for good. */
+const shareUnderNewId = async (link: Link, item: OutboxItem<'upload'>): Promise<Outcome> => {
+  // This throws if it is the project that is gone.
+  await fetchChanges(link, item.projectId, recordOf(link, item.projectId));
+  return async (draft, record) => {
+    const project = await openProject(draft, record);
+    const refused = project.content.takes.filter(({ id }) => id === item.takeId);
+    forgetTakes(project, refused);
+    const renamed = keepAsLocal(project, refused).map(({ id: takeId }) => ({
+      ...item,
+      id: draft.store.parts.newId(),
+      takeId,
+      attempts: item.attempts + 1,
+    }));
+    draft.outbox = [...draft.outbox, ...renamed];
+  };
+};
+
 const sendUpload = async (link: Link, item: OutboxItem<'upload'>): Promise<Outcome | void> => {
   const take = await changeIfPresent(link, item.projectId, ({ content }) =>
     content.takes.find(({ id }) => id === item.takeId),
@@ -58,7 +76,14 @@ const sendUpload = async (link: Link, item: OutboxItem<'upload'>): Promise<Outco
   if (!bytes) {
     throw new Problem('damaged_file');
   }
-  await link.client.uploadTake(item.projectId, take, bytes, item.id);
+  try {
+    await link.client.uploadTake(item.projectId, take, bytes, item.id);
+  } catch (error) {
+    if (isNotFound(error) && item.attempts < MAX_ATTEMPTS) {
+      return shareUnderNewId(link, item);
+    }
+    throw error;
+  }
   return async (draft, record) => {
     const { content } = await openProject(draft, record);
     const uploaded = content.takes.filter(({ id }) => id === take.id).map((same) => ({ ...same, isUploaded: true }));

@@ -1,6 +1,6 @@
 import { Problem, PROBLEM_STATUS } from '../../../core/contract/problems';
 import { canUploadTakes } from '../../../core/plans/gates';
-import { subjectOf, type OutboxItem } from '../../store/engine/outbox';
+import { MAX_ATTEMPTS, subjectOf, type OutboxItem } from '../../store/engine/outbox';
 import { transact } from '../../store/engine/transaction';
 import { OfflineError } from '../offlineError';
 import { backoffMs } from './backoff';
@@ -8,16 +8,15 @@ import type { Downloads } from './downloads';
 import { recordOf, type Link } from './link';
 import { sendItem } from './send';
 
-const MAX_ATTEMPTS = 5;
 /** How long a parked item rests when the server names no time. */
 const PARKED_MS = 60_000;
 
 /** Audio has a lane of its own, so that no revision waits behind it. */
-export type Lane = 'changes' | 'audio';
+type Lane = 'changes' | 'audio';
 
-export interface Sender {
-  /** Sends a lane's items until none is due. It throws when the server cannot be reached. */
-  drain: (lane: Lane) => Promise<void>;
+interface Sender {
+  /** Sends a lane's items, of all projects or one, until none is due. It throws at the first that gets no answer. */
+  drain: (lane: Lane, projectId?: string) => Promise<void>;
   /** Why an item is resting. */
   reasonFor: (item: OutboxItem) => Problem | undefined;
   wakeAll: () => void;
@@ -53,6 +52,8 @@ export const createSender = (link: Link, downloads: Downloads, { onAnswer, onDue
   /** An item can leave the outbox while it is being sent, and what follows it must still wait. */
   const inFlight = new Set<OutboxItem>();
 
+  const silences = new WeakMap<OutboxItem, number>();
+
   const rest = ({ id }: OutboxItem, delayMs: number, problem?: Problem): void => {
     const cancel = store.parts.clock.after(delayMs, () => {
       resting.delete(id);
@@ -70,13 +71,17 @@ export const createSender = (link: Link, downloads: Downloads, { onAnswer, onDue
     if (record?.cursor === null) {
       return item.kind === 'project';
     }
+    if (item.kind === 'purge') {
+      // Until the server knows of the cut, it would spare the takes.
+      return !follows('revision');
+    }
     return item.kind !== 'upload' || (record !== undefined && canUploadTakes(record));
   };
 
-  const nextDue = (lane: Lane): OutboxItem | undefined => {
+  const nextDue = (lane: Lane, projectId?: string): OutboxItem | undefined => {
     const earlier = new Set([...inFlight].map((item) => `${item.projectId} ${subjectOf(item)}`));
     return store.state.getState().outbox.find((item) => {
-      if (item.scope !== link.scope) {
+      if (item.scope !== link.scope || item.projectId !== (projectId ?? item.projectId)) {
         return false;
       }
       if (laneOf(item) === lane && isReady(item, earlier)) {
@@ -115,9 +120,11 @@ export const createSender = (link: Link, downloads: Downloads, { onAnswer, onDue
         await noteProblem(item, error);
         return error;
       }
-      if (error instanceof OfflineError && laneOf(item) === 'audio') {
-        // A take too long for this connection lets the shorter ones past.
-        rest(item, backoffMs(MAX_ATTEMPTS));
+      if (error instanceof OfflineError) {
+        // It may be too large for this connection, so it lets the others past.
+        const count = (silences.get(item) ?? 0) + 1;
+        silences.set(item, count);
+        rest(item, backoffMs(count));
       }
       throw error;
     } finally {
@@ -126,8 +133,8 @@ export const createSender = (link: Link, downloads: Downloads, { onAnswer, onDue
   };
 
   return {
-    drain: async (lane) => {
-      for (let item = nextDue(lane); item; item = nextDue(lane)) {
+    drain: async (lane, projectId) => {
+      for (let item = nextDue(lane, projectId); item; item = nextDue(lane, projectId)) {
         onAnswer(item, await attempt(item));
       }
     },

@@ -207,6 +207,22 @@ describe('takes that go', () => {
     expect(await uploadsIn(actor, id)).toHaveLength(1);
   });
 
+  it('shares a take from one device after the other has used up its id', async () => {
+    const { id, actor, actorName } = await sharingCompany('one');
+    const tablet = await deviceOf(actorName);
+    await setSharesTakes(tablet.store, id, false);
+    await syncAll(tablet, actor);
+    tablet.network.setOnline(false);
+    await setSharesTakes(tablet.store, id, true);
+    await setSharesTakes(tablet.store, id, false);
+    tablet.network.setOnline(true);
+    await tablet.sync();
+
+    await setSharesTakes(actor.store, id, true);
+    await syncAll(actor, tablet);
+    expect([(await uploadsIn(actor, id)).length, actor.unsent, await tablet.audioOf(id)]).toEqual([1, [], ['one']]);
+  });
+
   it('purges a cut line’s takes everywhere', async () => {
     const { id, actor, owner } = await sharingCompany('cut', 'kept');
     await owner.save(id, (script) => ({ ...script, lines: script.lines.slice(1) }));

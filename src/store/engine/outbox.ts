@@ -4,6 +4,8 @@ import type { ScriptPatch } from '../../../core/script/script';
 import type { Data, ProjectRecord } from './state';
 import type { Draft } from './transaction';
 
+export const MAX_ATTEMPTS = 5;
+
 export type Change =
   /** Creates the project, or sends its title and language as they then are. */
   | { kind: 'project' }

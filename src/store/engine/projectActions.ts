@@ -22,9 +22,9 @@ import {
 } from './transaction';
 import { writeSource } from './writing';
 
-export type ProjectFields = Pick<Project, 'title' | 'scriptLanguage' | 'sourceType'>;
-export type NewProject = ProjectFields & { script?: Script; source?: Source; importing?: ImportState | null };
-export type ProjectUpdate = Partial<ProjectFields & Pick<Project, 'importing' | 'place' | 'endReason'>>;
+type ProjectFields = Pick<Project, 'title' | 'scriptLanguage' | 'sourceType'>;
+type NewProject = ProjectFields & { script?: Script; source?: Source; importing?: ImportState | null };
+type ProjectUpdate = Partial<ProjectFields & Pick<Project, 'importing' | 'place' | 'endReason'>>;
 
 /** A project that no server knows. */
 const UNSYNCED = {
@@ -56,7 +56,6 @@ export const addProject = (draft: Draft, id: string, fields: ProjectFields): Pro
     scope: DEVICE,
     userId: DEVICE,
     endReason: null,
-    formerId: null,
     sceneCount: 0,
     myRoleNames: [],
     lacksOwnTakes: false,
@@ -151,7 +150,7 @@ export const deleteProject = (store: Store, id: string): Promise<void> =>
 export const keepPrivateCopy = (project: ProjectDraft, endReason: EndReason): void => {
   const { draft, record, content } = project;
   dequeue(project, () => true);
-  Object.assign(record, UNSYNCED, { id: draft.store.parts.newId(), formerId: record.id, endReason });
+  Object.assign(record, UNSYNCED, { id: draft.store.parts.newId(), endReason });
   content.takes = ownTakes(project)
     .filter((take) => take.file)
     .map((take) => ({ ...take, id: draft.store.parts.newId(), isUploaded: false, isKeptHere: true }));

@@ -10,7 +10,7 @@ import type { Store, StoredTake } from './state';
 import { explainFullDisk } from './statements';
 import { changeProject, timestamp, transact, type ProjectDraft } from './transaction';
 
-export type NewTake = Omit<Recording, 'id' | 'userId' | 'createdAt'> & { bytes: Uint8Array };
+type NewTake = Omit<Recording, 'id' | 'userId' | 'createdAt'> & { bytes: Uint8Array };
 
 export const ownTakes = ({ record, content }: Omit<ProjectDraft, 'draft'>): StoredTake[] =>
   content.takes.filter(({ userId }) => userId === record.userId);
@@ -58,13 +58,18 @@ const nextId = (id: string, usedIds: Set<string>): string => {
 };
 
 /** What stays on the device goes on under a new id, which no late deletion of the old one can reach. */
-export const keepAsLocal = ({ content }: ProjectDraft, takes: StoredTake[], removedIds = new Set<string>()): void => {
+export const keepAsLocal = (
+  { content }: ProjectDraft,
+  takes: StoredTake[],
+  removedIds = new Set<string>(),
+): StoredTake[] => {
   const known = new Map(content.takes.map((take) => [take.id, take]));
   const kept = takes.map((take) => {
     const id = nextId(take.id, removedIds);
     return { ...take, id, isKeptHere: true, isUploaded: known.get(id)?.isUploaded ?? false };
   });
   content.takes = withItems(content.takes, kept, byId);
+  return kept;
 };
 
 /** Deletes the server's copies of takes whose audio is on this device. */

@@ -1,6 +1,6 @@
 import type { Clock } from '../engine/parts';
 
-export interface ManualClock extends Clock {
+interface ManualClock extends Clock {
   advance: (ms: number) => void;
 }
 

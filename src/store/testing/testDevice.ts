@@ -158,4 +158,4 @@ export class TestDevice {
 }
 
 /** The audio repeats its label after the 44 bytes of the header. */
-export const labelOf = (wav: Uint8Array): string => Buffer.from(wav).toString('latin1', 44).split(' ')[1];
+const labelOf = (wav: Uint8Array): string => Buffer.from(wav).toString('latin1', 44).split(' ')[1];

@@ -4,7 +4,7 @@ import type { Parts, Socket } from '../engine/parts';
 /** `hang` neither delivers nor fails; a `Response` is given in the server's place. */
 export type Fate = 'deliver' | 'loseRequest' | 'loseReply' | 'duplicate' | 'hang' | Response;
 
-export interface TestNetwork extends Pick<Parts, 'fetch' | 'openSocket' | 'watchNetwork'> {
+interface TestNetwork extends Pick<Parts, 'fetch' | 'openSocket' | 'watchNetwork'> {
   /** Decides what becomes of a request such as `PUT /recordings/1`. A promise holds it up. */
   fateOf: (request: string) => Fate | Promise<Fate>;
   /** Without one, a device hears no nudge and syncs only when it is asked to. */
