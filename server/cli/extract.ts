@@ -91,6 +91,8 @@ const report = async (file: string, pending: Promise<Reading>, cast?: CastMember
 export const runExtract = async (args: string[]): Promise<number> => {
   const { files, cast } = parseCommandLine(args);
   const pool = createReaderPool();
+  // A reader such as `head` may close the pipe early, which is no fault of ours.
+  process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
   let status = 0;
   try {
     let next = read(pool, files[0]);

@@ -3,7 +3,7 @@ import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { MAX_FILE_BYTES, MAX_PAGES, MAX_SOURCE_CHARS, MAX_UNPACKED_BYTES } from '../../core/plans/limits';
 import { createReaderPool, POOL_SIZE } from './readerPool';
 import { endlessPdf, FULL_PAGE_PICTURE, linesAt, makePdf, readFixture, readPdf, textAt } from './testing/pdfs';
-import { makeWord, paragraph, wordParts, zip } from './testing/wordFiles';
+import { makeWord, paragraph, table, wordParts, zip } from './testing/wordFiles';
 
 const LINES = ['MARA: Is the lamp still burning?', 'OTTO: It went out an hour ago.'];
 const TEXT = LINES.join('\n');
@@ -73,6 +73,8 @@ describe('refusals', () => {
     ['text_too_long', 'long.docx', () => makeWord(paragraph('x'.repeat(MAX_SOURCE_CHARS + 1)))],
     ['unpacked_too_large', 'packed.docx', () => makeWord(' '.repeat(MAX_UNPACKED_BYTES))],
     ['unpacked_too_large', 'packed.pdf', () => makePdf([deflateSync(Buffer.alloc(MAX_UNPACKED_BYTES + 1024, ' '))])],
+    ['too_many_lines', 'blank-rows.docx', () => makeWord('<w:p/>'.repeat(400_000))],
+    ['file_too_complex', 'wide.docx', () => makeWord(table(Array(300).fill(paragraph('PIP'))))],
     ['file_too_complex', 'nested.docx', () => makeWord(`${'<w:sdt>'.repeat(500)}${'</w:sdt>'.repeat(500)}`)],
   ])('says %s of %s', async (code, name, make) => {
     await expect(pool.read(await make(), name)).rejects.toMatchObject({ code });

@@ -1,3 +1,4 @@
+import { Problem } from '../../../core/contract/problems';
 import { isOn, toPoints } from './formats';
 import { readParagraph, type WordContext, type WordRow } from './paragraphs';
 import { joinTableRow } from './tableRows';
@@ -6,6 +7,8 @@ import { childOf, childrenOf, valueOf, type XmlElement } from './xml';
 /** Content controls and tracked insertions wrap paragraphs, rows and cells without changing them. */
 const WRAPPERS = new Set(['sdt', 'sdtContent', 'customXml', 'ins', 'moveTo', 'AlternateContent', 'Choice']);
 const USUAL_CELL_POINTS = 100;
+/** Word itself stops at 63. */
+const MAX_CELLS_ACROSS = 256;
 
 const unwrap = (elements: XmlElement[]): XmlElement[] =>
   elements.flatMap((element) => (WRAPPERS.has(element.name) ? unwrap(element.children) : element));
@@ -23,7 +26,11 @@ const readTable = (table: XmlElement, context: WordContext): WordRow[] => {
   const readCells = (row: XmlElement): WordRow[][] => {
     let column = 0;
     let offset = 0;
-    return partsOf(row, 'tc').map((cell, i) => {
+    const cells = partsOf(row, 'tc');
+    if (cells.length > MAX_CELLS_ACROSS) {
+      throw new Problem('file_too_complex');
+    }
+    return cells.map((cell, i) => {
       const rows = readBlocks(cell.children, { ...context, cellFormat: i === 0 ? firstColumnFormat : undefined });
       const placed = rows.map((each) => ({ ...each, indent: each.indent + offset }));
       const span = Number(valueOf(childOf(cell, 'tcPr'), 'gridSpan')) || 1;

@@ -1,6 +1,6 @@
 import { Problem } from '../../../core/contract/problems';
 import type { Source } from '../../../core/extraction/source';
-import { MAX_SOURCE_CHARS } from '../../../core/plans/limits';
+import { MAX_LINES, MAX_SOURCE_CHARS } from '../../../core/plans/limits';
 import { countChars } from '../../../core/plans/quota';
 import { checkSourceText } from '../../../core/reading/sourceText';
 import { readBlocks } from './blocks';
@@ -9,6 +9,9 @@ import type { WordRow } from './paragraphs';
 import { readStyles } from './styles';
 import { openWordPackage } from './wordPackage';
 import { wordSource } from './wordSource';
+
+/** Room for the longest script, with each line's label, verses and blank paragraphs. */
+const MAX_ROWS = 6 * MAX_LINES;
 
 /** The body of a .docx as Word shows it with all changes accepted: no headers, footers, notes or comments. */
 export const readWord = async (bytes: Uint8Array): Promise<Required<Source>> => {
@@ -29,6 +32,9 @@ export const readWord = async (bytes: Uint8Array): Promise<Required<Source>> => 
     }
     if (charCount + rows.length - 1 > MAX_SOURCE_CHARS) {
       throw new Problem('text_too_long');
+    }
+    if (rows.length > MAX_ROWS) {
+      throw new Problem('too_many_lines');
     }
   });
   const source = wordSource(rows);
