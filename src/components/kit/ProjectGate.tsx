@@ -1,5 +1,5 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { useProject, useProjectContent } from '../../store/projects';
 import type { Project, ProjectContent } from '../../store/types';
 import { Loading } from './Loading';
@@ -15,12 +15,21 @@ interface Props {
   children: (open: OpenProject) => ReactNode;
 }
 
+/** A screen under another is not drawn again for each line that the one above it plays. */
+const WhileFocused = memo(
+  function WhileFocused({ render }: { isFocused: boolean; render: () => ReactNode }) {
+    return render();
+  },
+  (_, next) => !next.isFocused,
+);
+
 /** Waits for a project to load. If it goes away, the list of projects says why. */
 export const ProjectGate = ({ projectId, children }: Props) => {
   const navigation = useNavigation();
   const project = useProject(projectId);
   const content = useProjectContent(projectId);
-  const mustLeave = useIsFocused() && !project;
+  const isFocused = useIsFocused();
+  const mustLeave = isFocused && !project;
 
   useEffect(() => {
     if (mustLeave) {
@@ -35,5 +44,5 @@ export const ProjectGate = ({ projectId, children }: Props) => {
       </Screen>
     );
   }
-  return children({ project, content });
+  return <WhileFocused isFocused={isFocused} render={() => children({ project, content })} />;
 };

@@ -26,7 +26,7 @@ export const problems = {
   too_many_pages: 'This PDF has more than 2,000 pages. Import it in parts, or paste the text.',
   unpacked_too_large: 'This file unpacks to more than 100 MB. Save it without pictures, or paste the text.',
   too_many_lines: 'A script can have at most 50,000 lines.',
-  cast_too_large: 'A script can have at most 500 characters.',
+  cast_too_large: 'A script can have at most 500 roles.',
   take_too_large: 'A take can be at most 60 seconds long and 3 MB in size.',
   project_audio_full: 'This project’s recordings have reached 2 GB. Remove takes that are no longer needed.',
   unsupported_file: 'This kind of file can’t be read. Use a PDF, Word (.docx) or text file, or paste the text.',
