@@ -8,7 +8,10 @@ import { openDevice } from './support/device';
 import { LIGHTHOUSE } from './support/plays';
 import { expect, test } from './support/test';
 
-test('the sign-in form puts each error beside its field and keeps what was typed', async ({ page, newDevice }) => {
+test('the sign-in form puts each error beside its field, keeps what was typed, and outlives a lost reply', async ({
+  page,
+  newDevice,
+}) => {
   const username = await signUp(await newDevice());
   await openTab(page, 'Account');
   await expectAccessible(page);
@@ -28,10 +31,13 @@ test('the sign-in form puts each error beside its field and keeps what was typed
   await field(page, 'Password').press('Enter');
   await expect(page.getByRole('alert')).toHaveText('That username is taken.');
 
-  await page.context().setOffline(true);
+  // The account is made, but the reply is lost.
+  await page.context().route('**/auth/signup', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await field(page, 'Username').fill(`${username}-2`);
   await button(page, 'Create account').click();
   await expect(page.getByRole('alert')).toHaveText(/The server can’t be reached/);
+  await button(page, 'Create account').click();
+  await expect(button(page, 'Sign out')).toBeVisible();
 });
 
 test('the plan goes from free through the one trial to Premium', async ({ page }) => {

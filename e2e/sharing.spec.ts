@@ -1,3 +1,6 @@
+import { MAX_ROOM_MEMBERS } from '../core/plans/limits';
+import { DAY_MS } from '../core/plans/subscription';
+import { openRoom as openRoomOnServer } from '../server/testing/rooms';
 import { createAccount, field, signUp, signUpWithTrial, startTrial } from './pages/account';
 import { button, importPlay, openProject } from './pages/importing';
 import { answer, claim, goBack, joinAs, openRoom, roomCode, sendCode, shown, TITLE } from './pages/room';
@@ -173,4 +176,31 @@ test('leaving and closing a room leave each member a private copy', async ({ pag
   await button(cleo, 'Join with code').click();
   await sendCode(cleo, code);
   await expect(shown(cleo, 'Code not found')).toBeVisible();
+});
+
+test('the 31st person is told that the room is full', async ({ newDevice, backend }) => {
+  const { code } = await openRoomOnServer(backend, MAX_ROOM_MEMBERS - 1);
+  const page = await newDevice({ path: `/join/${code}` });
+  await createAccount(page);
+  await expect(page.getByRole('alert')).toHaveText(/Room is full \(max 30\)/);
+});
+
+test('the owner is warned as the trial runs out, and told when downloads have ended', async ({ page, backend }) => {
+  const reopenAfter = async (days: number) => {
+    await page.clock.setSystemTime(Date.now() + days * DAY_MS);
+    await page.reload();
+    await openProject(page, TITLE);
+  };
+  const { username } = await openRoom(page);
+  await expect(button(page, 'Share')).toBeVisible();
+  await expect(button(page, 'Keep Premium')).toBeHidden();
+  await reopenAfter(5);
+  await expect(button(page, 'Keep Premium')).toBeVisible();
+
+  await backend.command('revoke-premium', username);
+  await reopenAfter(31);
+  await expect(shown(page, /can’t be downloaded until Premium is renewed/)).toBeVisible();
+  await button(page, 'Share').click();
+  await expect(button(page, 'Stop sharing')).toBeVisible();
+  await expect(roomCode(page)).toBeHidden();
 });

@@ -5,6 +5,8 @@ import { claim, goBack, joinAs, openRoom, shown, TITLE } from './pages/room';
 import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/test';
 
+const FIRST_LINE = 'Bring me every candle in the house.';
+
 const expectLine = (phones: Page[], words: string) =>
   Promise.all(phones.map((phone) => expect(currentLine(phone)).toContainText(words)));
 
@@ -50,8 +52,12 @@ test('three people rehearse a scene together', async ({ page: dana, newDevice })
   await button(ben, 'Join the scene').click();
   await button(cleo, 'Join the scene').click();
   await Promise.all(all.map((phone) => expect(shown(phone, 'Here: Dana, Ben, Cleo')).toBeVisible()));
-  await expectLine(all, 'Bring me every candle');
+  await expectLine(all, FIRST_LINE);
   expect(await spokenTexts(dana)).toEqual([]);
+
+  await button(cleo, 'Turn sound on').click();
+  await expect.poll(() => spokenTexts(cleo)).toEqual([FIRST_LINE]);
+  await button(cleo, 'Turn sound off').click();
 
   // Nobody plays MARA, so the starter's phone does.
   await button(dana, 'Start the scene').click();
@@ -61,13 +67,13 @@ test('three people rehearse a scene together', async ({ page: dana, newDevice })
   await expectAccessible(cleo);
   await button(cleo, 'Done').click();
   await expectLine(all, 'Nobody touches the duck');
-  expect(await Promise.all(all.map(spokenTexts))).toEqual([['Bring me every candle in the house.'], [], []]);
+  expect(await Promise.all(all.map(spokenTexts))).toEqual([[FIRST_LINE], [], [FIRST_LINE]]);
 
   await goBack(dana);
   await expect(shown(ben, 'Here: Ben, Cleo')).toBeVisible();
   await button(ben, 'Done').click();
   await Promise.all([ben, cleo].map((phone) => expect(shown(phone, 'End of the scene')).toBeVisible()));
-  expect(await Promise.all([ben, cleo].map(spokenTexts))).toEqual([['Then the ship must steer by two.'], []]);
+  expect(await Promise.all([ben, cleo].map(spokenTexts))).toEqual([['Then the ship must steer by two.'], [FIRST_LINE]]);
 
   await goBack(ben);
   await goBack(cleo);
@@ -112,5 +118,5 @@ test('two taps at once move one line, and a phone that drops out rejoins at the 
   await expect(shown(dana, 'Here: Dana, Ben')).toBeVisible();
   await button(dana, 'Done').click();
   await button(ben, /^Next scene: /).click();
-  await expectLine(both, 'Bring me every candle');
+  await expectLine(both, FIRST_LINE);
 });

@@ -1,7 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { signInSchema, signUpSchema } from '../../core/contract/accounts';
+import { Problem } from '../../core/contract/problems';
+import { OfflineError } from '../api/offlineError';
 import { saveUiLanguage, signIn, signUp, useAccount } from '../store/account';
 import { useChosenLanguage } from './useLanguage';
 import { useSubmit } from './useSubmit';
@@ -21,9 +24,24 @@ export const useSignInForm = (
     defaultValues: { username: useAccount()?.user.username ?? '', password: '', displayName: '' },
   });
 
+  const unansweredUsername = useRef<string | null>(null);
+
+  /** On poor Wi-Fi, the account that holds the name may be the one that the last try made. */
+  const createAccount = (values: Values): Promise<void> =>
+    signUp(values).catch((error: unknown) => {
+      const { username, password } = values;
+      if (error instanceof Problem && error.code === 'username_taken' && unansweredUsername.current === username) {
+        return signIn({ username, password }).catch(() => Promise.reject(error));
+      }
+      if (error instanceof OfflineError) {
+        unansweredUsername.current = username;
+      }
+      throw error;
+    });
+
   const send = async ({ displayName, ...credentials }: Values): Promise<void> => {
     if (isNew) {
-      await signUp({ ...credentials, displayName });
+      await createAccount({ ...credentials, displayName });
       void saveUiLanguage(language);
     } else {
       await signIn(credentials);
