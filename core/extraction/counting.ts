@@ -40,12 +40,14 @@ export const shareOf = <T>(items: T[], test: (item: T, index: number) => boolean
   items.filter(test).length / Math.max(1, items.length);
 
 /** Remembers one answer for each key. */
-export const memoize = <K, V>(compute: (key: K) => V): ((key: K) => V) => {
+export const memoize = <K, V extends NonNullable<unknown>>(compute: (key: K) => V): ((key: K) => V) => {
   const known = new Map<K, V>();
   return (key) => {
-    if (!known.has(key)) {
-      known.set(key, compute(key));
+    let value = known.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      known.set(key, value);
     }
-    return known.get(key) as V;
+    return value;
   };
 };

@@ -1,11 +1,22 @@
 /** Chinese and Japanese, which are printed twice as wide and without spaces. */
-export const WIDE_LETTERS = '\\u2e80-\\u9fff\\uf900-\\ufaff\\uff01-\\uff60';
+const WIDE_LETTERS = '\\u2e80-\\u9fff\\uf900-\\ufaff\\uff01-\\uff60';
 
 const WIDE_LETTER = new RegExp(`[${WIDE_LETTERS}]`);
+const NARROW_LETTERS = new RegExp(`[^${WIDE_LETTERS}]`, 'g');
+const ENDINGS = ['.。।', '?!？！؟', ':：', ',，、;،', '-–—…', ')]）〕】', '"”»」』’'];
 const SENTENCE_END = /[.!?…。！？؟।۔:;)\]）〕】」』"”»’]$/;
 const SPACED_OUT = /^(?:\p{L} {1,3}){2,}\p{L}(?!\p{L})/u;
 
 export const hasWideLetter = (text: string): boolean => WIDE_LETTER.test(text);
+
+/** The width of an average letter, which puts plain text and printed pages on one scale. */
+export const LETTER_EMS = 0.5;
+
+export const widthOf = (text: string): number =>
+  (text.length + (hasWideLetter(text) ? text.replace(NARROW_LETTERS, '').length : 0)) * LETTER_EMS;
+
+export const endingOf = (text: string): number =>
+  ENDINGS.findIndex((signs) => signs.includes(text[text.length - 1])) + 1;
 
 export const hasLetter = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
 
@@ -18,7 +29,7 @@ export const startsUpper = (text: string): boolean => text.charAt(0) !== text.ch
 export const isCapitals = (text: string): boolean =>
   text !== text.toLowerCase() && text.replace('ß', 'SS') === text.toUpperCase();
 
-export const squeeze = (text: string): string => text.replace(/\s+/g, ' ').trim();
+export const squeeze = (text: string): string => text.replace(/\s\s+|[^\S ]/g, ' ').trim();
 
 /** Undoes the spacing that stands for emphasis in typescripts: `L a d y  A n n e`. */
 export const closeUp = (text: string): string =>

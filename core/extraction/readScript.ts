@@ -1,12 +1,13 @@
 import { Problem } from '../contract/problems';
 import { MAX_CAST, MAX_LINES, MAX_SOURCE_CHARS } from '../plans/limits';
-import { gatherSegments, hasWords, type Segment } from './assembly/segments';
+import { gatherSegments, hasWords, type Segment, toPiece } from './assembly/segments';
 import { type Character, findCharacters } from './cast/characters';
 import { gatherParts, type Parts } from './cast/parts';
 import type { Walk } from './chunks';
 import { findLabels, labelRows, unpackLexicon, type Weights } from './model/labelRows';
 import weightsFile from './model/weights.json';
 import { type Profile, profileScript } from './profile/profile';
+import { createRowDescriber } from './profile/rowTraits';
 import { prepareRows } from './rows/prepareRows';
 import type { Row } from './rows/row';
 import type { Source } from './source';
@@ -24,6 +25,7 @@ export interface Reading {
 const MAX_PARTS = 2 * MAX_CAST;
 
 const weights: Weights = weightsFile;
+const lexicon = unpackLexicon(weights);
 
 const isTooLong = (text: string): boolean =>
   text.length > MAX_SOURCE_CHARS && text.replace(/[\udc00-\udfff]/g, '').length > MAX_SOURCE_CHARS;
@@ -33,22 +35,26 @@ const withoutSilentLabels = (segments: Segment[]): Segment[] => {
   const isSpoken = segments.map((segment) => segment.type === 'speech' && hasWords(segment));
   const speakers = new Set(segments.filter((_, index) => isSpoken[index]).map(({ label }) => label?.key));
   return segments.map((segment, index) => {
-    const { label, row, pieces } = segment;
-    if (!label || isSpoken[index] || (pieces.length > 0 && (label.separator === 'colon' || speakers.has(label.key)))) {
+    const { label, first, pieces } = segment;
+    if (
+      !label ||
+      isSpoken[index] ||
+      (pieces.length > 0 && (label.opening.separator === 'colon' || speakers.has(label.key)))
+    ) {
       return segment;
     }
-    const rest = pieces.filter((piece) => piece.sourceIndex !== row.sourceIndex);
+    const rows = [first, ...pieces.map(({ from }) => from).filter((row) => row !== first)];
     return {
       ...segment,
       type: 'direction',
       label: undefined,
-      pieces: [row, ...rest].map((piece) => ({ ...piece, isDirection: true })),
+      pieces: rows.map((row) => toPiece(row, true)),
     };
   });
 };
 
 const readProfile = async (rows: Row[], profile: Profile, walk: Walk): Promise<Reading> => {
-  const labels = await labelRows(profile, weights.rows, walk);
+  const labels = await labelRows(profile, await createRowDescriber(profile, walk), weights.rows, walk);
   const segments = withoutSilentLabels(await gatherSegments(profile.rows, labels, walk));
   if (segments.filter(({ type }) => type === 'speech' || type === 'direction').length > MAX_LINES) {
     throw new Problem('too_many_lines');
@@ -58,8 +64,8 @@ const readProfile = async (rows: Row[], profile: Profile, walk: Walk): Promise<R
       label
         ? [
             {
-              name: label.name.normalize('NFC'),
-              hasStop: label.signs.includes('.'),
+              name: label.opening.name.normalize('NFC'),
+              hasStop: label.opening.signs.includes('.'),
               isReply: segments[index - 1]?.type === 'speech',
             },
           ]
@@ -70,7 +76,7 @@ const readProfile = async (rows: Row[], profile: Profile, walk: Walk): Promise<R
     throw new Problem('cast_too_large');
   }
   const unspoken = segments.flatMap(({ type, pieces }) =>
-    type === 'speech' || type === 'back' ? [] : pieces.map(({ text }) => text),
+    type === 'front' || type === 'direction' ? pieces.map(({ text }) => text) : [],
   );
   const characters = findCharacters([...parts.byKey.values()], unspoken, profile.vocabulary);
   if (characters.length > MAX_CAST) {
@@ -84,7 +90,7 @@ export const readScript = async (source: Source, walk: Walk): Promise<Reading> =
     throw new Problem('text_too_long');
   }
   const { all, body } = await prepareRows(source, walk);
-  const profile = await profileScript(body, unpackLexicon(weights), walk);
+  const profile = await profileScript(body, lexicon, walk);
   await findLabels(profile, weights.openings, walk);
   return readProfile(all, profile, walk);
 };
@@ -94,7 +100,7 @@ export const readWithNames = async (reading: Reading, keys: Set<string>, walk: W
   let isChanged = false;
   await walk(keys.size > 0 ? reading.profile.rows : [], (row) => {
     const named = row.candidates.find(
-      ({ key, separator, belief }) => keys.has(key) && (separator === 'colon' || belief > 0.03),
+      ({ key, opening, belief }) => keys.has(key) && (opening.separator === 'colon' || belief > 0.03),
     );
     if (named && (row.label?.belief ?? 0) < (named === row.label ? 0.99 : 0.5)) {
       row.candidates.forEach((candidate) => (candidate.belief = candidate === named ? 0.99 : 0));

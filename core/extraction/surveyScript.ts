@@ -22,8 +22,8 @@ const titleOf = ({ rows, segments }: Reading): string | null => {
   const front = segments
     .slice(0, TITLE_PAGE_ROWS)
     .filter(({ type }) => type === 'front')
-    .map(({ row }) => row);
-  const largest = front.reduce((best, row) => (row.size > best.size ? row : best), front[0]);
+    .map(({ first }) => first);
+  const largest = front.reduce((best, row) => (row.row.size > best.row.size ? row : best), front[0]);
   const isTitle =
     largest && largest.keyword !== 'cast' && largest.text.length <= MAX_PRINTED_TITLE_CHARS && hasLetter(largest.text);
   const title = field?.text.replace(TITLE_FIELD, '').slice(0, MAX_PRINTED_TITLE_CHARS) ?? (isTitle ? largest.text : '');

@@ -1,105 +1,176 @@
-import { Chain, KIND_COUNT, stepOdds } from '../../core/extraction/model/chain';
+import { Chain, KIND_COUNT, STEP_SCALE, stepOdds } from '../../core/extraction/model/chain';
 import { type PackedModel, packWeights, sumWeights, type TraitSheet } from '../../core/extraction/model/features';
-import type { RowModel } from '../../core/extraction/model/labelRows';
+import { DIRECTION_KINDS, LABEL_KINDS, type RowModel } from '../../core/extraction/model/labelRows';
 import { JOINS } from '../../core/extraction/profile/shape';
-import { Learner, Weights } from './learner';
+import { AveragedWeights, Learner } from './learner';
 import type { Random } from './random';
 import { OPENING_TABLES, ROW_TABLES } from './tables';
 
-const EPOCHS = 3;
+const EPOCHS = Number(process.env.EPOCHS ?? 3);
+const OPENING_RATE = 0.06;
+const ROW_RATE = Number(process.env.RATE ?? 0.04);
+const STEP_RATE = 0.08;
 const STEP_COUNT = KIND_COUNT * KIND_COUNT;
 
+/** The rows of one script are all alike, so it is learnt from in short stretches, shuffled among all the others'. */
+const STRETCH_ROWS = 16;
+const STRETCHES_PER_SAMPLE = 200;
+
+/** A row that the rules of the chain keep from its kind teaches nothing. */
+const IMPOSSIBLE = 1e-60;
+
+/** Kinds that look alike learn from each other's examples. */
+const KIN = [DIRECTION_KINDS, LABEL_KINDS];
+
+/** One row's candidates: their place in the script's sheets, and which is right (-1 for none). */
+export interface Choice {
+  first: number;
+  count: number;
+  right: number;
+}
+
 export interface OpeningExample {
-  sheet: TraitSheet;
-  /** For each row: its first candidate's place in the sheet, how many it has, and which is right (-1 for none). */
-  choices: Int32Array;
+  sheets: TraitSheet[];
+  choices: Choice[];
 }
 
 export interface RowExample {
   sheets: TraitSheet[];
   joins: Uint8Array;
+  labelOdds: Float32Array;
   kinds: Uint8Array;
 }
 
-const inEpochs = <T>(examples: T[], random: Random): T[] =>
-  Array.from({ length: EPOCHS }, () => random.shuffled(examples)).flat();
+/** Goes over all the stretches of all the scripts, several times, and now and then takes a sample for the average. */
+const descend = (
+  lengths: number[],
+  random: Random,
+  learn: (script: number, start: number, end: number) => void,
+  sample: () => void,
+): void => {
+  for (let epoch = 0; epoch < EPOCHS; epoch++) {
+    const shift = random.between(0, STRETCH_ROWS - 1);
+    const stretches = lengths.flatMap((length, script) =>
+      Array.from({ length: Math.ceil((length + shift) / STRETCH_ROWS) }, (_, index) => ({
+        script,
+        start: index * STRETCH_ROWS - shift,
+      })),
+    );
+    random.shuffled(stretches).forEach(({ script, start }, index) => {
+      const end = Math.min(lengths[script], start + STRETCH_ROWS);
+      if (end > Math.max(0, start)) {
+        learn(script, Math.max(0, start), end);
+      }
+      if (epoch > 0 && index % STRETCHES_PER_SAMPLE === 0) {
+        sample();
+      }
+    });
+  }
+};
 
 /** Logistic regression over each row's candidates. */
 export const fitOpenings = (examples: OpeningExample[], random: Random): PackedModel => {
   const learner = new Learner(
-    examples.map(({ sheet }) => [sheet]),
+    examples.map(({ sheets }) => sheets),
     OPENING_TABLES,
     1,
+    OPENING_RATE,
+    random,
   );
-  for (const { sheet, choices } of inEpochs(examples, random)) {
-    const cells = learner.cellsOf([sheet], random);
-    const scores = new Float64Array(sheet.count);
-    for (let at = 0; at < choices.length; at += 3) {
-      const [first, end] = [choices[at], choices[at] + choices[at + 1]];
+  const learn = (script: number, start: number, end: number): void => {
+    const choices = examples[script].choices.slice(start, end);
+    const [{ first: offset }, last] = [choices[0], choices[choices.length - 1]];
+    const cells = learner.cellsOf(script, offset, last.first + last.count - offset);
+    const scores = new Float64Array(cells.length);
+    for (const { first, count, right } of choices) {
+      const own = cells.slice(first - offset, first - offset + count);
       let sum = 1;
-      for (let item = first; item < end; item++) {
-        sumWeights(learner.weights.values, cells[item], 1, scores, item);
-        sum += scores[item] = Math.exp(scores[item]);
-      }
-      for (let item = first; item < end; item++) {
-        learner.learn(cells[item], 0, Number(item - first === choices[at + 2]) - scores[item] / sum);
-      }
+      own.forEach((candidate, index) => {
+        sumWeights(learner.weights.values, candidate, 1, scores, index);
+        sum += scores[index] = Math.exp(scores[index]);
+      });
+      own.forEach((candidate, index) => learner.learn(candidate, 0, Number(index === right) - scores[index] / sum));
     }
-  }
+  };
+  descend(
+    examples.map(({ choices }) => choices.length),
+    random,
+    learn,
+    () => learner.weights.sample(),
+  );
   return learner.pack();
 };
 
 /** Moves the steps towards the one that the row really took, and away from those that were expected. */
-const learnStep = (steps: Weights, chain: Chain, row: number, taken: number, expected: Float64Array): void => {
+const learnStep = (steps: AveragedWeights, chain: Chain, row: number, taken: number): void => {
   const [at, table] = [row * KIND_COUNT, chain.joins[row] * STEP_COUNT];
-  let sum = 0;
-  for (let step = 0; step < STEP_COUNT; step++) {
+  const expected = chain.steps.slice(table, table + STEP_COUNT).map((odds, step) => {
     const to = at + (step % KIND_COUNT);
-    sum += expected[step] =
-      chain.before[at + Math.floor(step / KIND_COUNT)] * chain.steps[table + step] * chain.odds[to] * chain.after[to];
-  }
-  for (let step = 0; step < STEP_COUNT; step++) {
-    const gradient = Number(step === taken) - expected[step] / sum;
-    if (Math.abs(gradient) > 0.002) {
-      steps.nudge(table + step, gradient * 3);
+    return chain.before[at + Math.floor(step / KIND_COUNT)] * odds * chain.odds[to] * chain.after[to];
+  });
+  const sum = expected.reduce((total, odds) => total + odds, 0);
+  expected.forEach((odds, step) => {
+    const gradient = Number(step === taken) - odds / sum;
+    if (Math.abs(gradient) > 0.002 && chain.steps[table + step] > 0) {
+      steps.nudge(table + step, gradient);
+      chain.steps[table + step] = Math.exp(steps.values[table + step] * STEP_SCALE);
     }
-  }
+  });
 };
 
-/** A conditional random field, by stochastic gradient ascent on each script's likelihood. */
+const learnKind = (learner: Learner, cells: Int32Array, kind: number, chances: Float64Array, weight: number): void => {
+  const gradients = Array.from(chances, (chance, output) => Number(output === kind) - chance);
+  gradients.forEach((gradient, output) => {
+    const shared =
+      KIN.find((kin) => kin.includes(output))?.reduce((sum, other) => sum + gradients[other], 0) ?? gradient;
+    learner.learn(cells, output, (weight * (gradient + shared)) / 2);
+  });
+};
+
+/** A conditional random field, by stochastic gradient ascent. A stretch starts from the true kind of the row before it. */
 export const fitRows = (examples: RowExample[], random: Random): RowModel => {
   const learner = new Learner(
     examples.map(({ sheets }) => sheets),
     ROW_TABLES,
     KIND_COUNT,
+    ROW_RATE,
+    random,
   );
-  const steps = new Weights(JOINS.length * STEP_COUNT);
-  const expected = new Float64Array(STEP_COUNT);
-  for (const { sheets, joins, kinds } of inEpochs(examples, random)) {
-    const cells = learner.cellsOf(sheets, random);
-    const chain = new Chain(new Float64Array(kinds.length * KIND_COUNT), stepOdds(steps.values), joins);
-    const chances = new Float64Array(chain.odds.length);
+  const steps = new AveragedWeights(JOINS.length * STEP_COUNT, STEP_RATE);
+  const odds = stepOdds(steps.values);
+
+  const learn = (script: number, start: number, end: number): void => {
+    const { joins, labelOdds, kinds } = examples[script];
+    const cells = learner.cellsOf(script, start, end - start);
+    const chain = new Chain(
+      new Float64Array(cells.length * KIND_COUNT),
+      odds,
+      joins.subarray(start, end),
+      kinds[start - 1],
+    );
     cells.forEach((own, row) => {
       sumWeights(learner.weights.values, own, KIND_COUNT, chain.odds, row * KIND_COUNT);
+      LABEL_KINDS.forEach((kind) => (chain.odds[row * KIND_COUNT + kind] += labelOdds[start + row]));
       chain.forward(row);
     });
-    cells.forEach((_, row) => chain.backward(kinds.length - 1 - row, chances));
-    // One long passage that is all wrong should not count for more than a few mistakes.
-    let wrongRun = 0;
-    kinds.forEach((kind, row) => {
-      const chance = chances[row * KIND_COUNT + kind];
-      wrongRun = chance < 0.5 ? wrongRun + 1 : 0;
-      for (let output = 0; output < KIND_COUNT; output++) {
-        learner.learn(
-          cells[row],
-          output,
-          (Number(output === kind) - chances[row * KIND_COUNT + output]) / (1 + wrongRun / 4),
-        );
-      }
-      if (chance < 0.998 || chances[(row - 1) * KIND_COUNT + kinds[row - 1]] < 0.998) {
-        learnStep(steps, chain, row, (kinds[row - 1] ?? 0) * KIND_COUNT + kind, expected);
+    const chances = new Float64Array(chain.odds.length);
+    cells.forEach((_, row) => chain.backward(cells.length - 1 - row, chances));
+    const rightness = cells.map((_, row) => chances[row * KIND_COUNT + kinds[start + row]]);
+    // A passage that is all wrong is one mistake, not one for each of its rows.
+    const weight = 1 / Math.max(1, Math.sqrt(rightness.filter((chance) => chance < 0.5).length / 2));
+    rightness.forEach((chance, row) => {
+      const kind = kinds[start + row];
+      if (chance > IMPOSSIBLE && Math.min(chance, rightness[row - 1] ?? 1) < 0.998) {
+        learnKind(learner, cells[row], kind, chances.subarray(row * KIND_COUNT, (row + 1) * KIND_COUNT), weight);
+        learnStep(steps, chain, row, (kinds[start + row - 1] ?? 0) * KIND_COUNT + kind);
       }
     });
-  }
-  return { ...learner.pack(), steps: packWeights(steps.values) };
+  };
+  descend(
+    examples.map(({ kinds }) => kinds.length),
+    random,
+    learn,
+    () => [learner.weights, steps].forEach((weights) => weights.sample()),
+  );
+  return { ...learner.pack(), steps: packWeights(steps.average()) };
 };

@@ -5,7 +5,7 @@ import { readPlays } from './readTei';
 import { trainWeights } from './trainWeights';
 
 const WEIGHTS_FILE = new URL('../../core/extraction/model/weights.json', import.meta.url);
-const SCRIPT_COUNT = 1200;
+const SCRIPT_COUNT = Number(process.env.COUNT ?? 1400);
 
 const [folder] = process.argv.slice(2);
 if (!folder) {

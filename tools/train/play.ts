@@ -27,6 +27,8 @@ export interface Heading {
 export interface Direction {
   type: 'direction';
   text: string;
+  /** Set apart from the usual directions. */
+  look?: 'castRow' | 'title' | 'footnote';
 }
 
 export type Block = Speech | Heading | Direction;

@@ -15,6 +15,7 @@ interface Element {
 }
 
 const LEFT_OUT = ['note', 'fw', 'figure', 'teiHeader', 'standOff'];
+const SCENE_TYPES = ['act', 'scene', 'configuration', 'subscene', 'cuadro', 'tableau', 'prologue', 'epilogue'];
 const MAX_NAME_CHARS = 32;
 
 const parseXml = (xml: string): Element => {
@@ -140,7 +141,7 @@ const blocksIn = (element: Element, names: Map<string, string>): Block[] =>
       return child.name === 'castList' ? [] : blocksIn(child, names);
     }
     const text = withoutBrackets(rawText(child));
-    const isHeading = child.name === 'head' && element.name.startsWith('div') && text.length < 90;
+    const isHeading = child.name === 'head' && SCENE_TYPES.includes(element.attributes.type) && text.length < 90;
     const block: Block = isHeading
       ? { type: 'heading', text, isAct: element.attributes.type === 'act' }
       : { type: 'direction', text };

@@ -11,40 +11,46 @@ export const OPENING_TABLES = [
   ),
   ...crossed(
     'nameBelief',
-    'formAccepted formShare placeAccepted nameAccepted extended joint likeness letterCase next scriptSize innerStop keyword',
+    'formAccepted formShare placeShare nameAccepted extended joint likeness letterCase next innerStop keyword',
   ),
-  ...crossed('formAccepted', 'formShare placeShare letterCase wordCount commonWord spokenWord cue scriptSize'),
-  ...crossed('next', 'labelAbove labelBelow nextJoin onlyNames keywordAbove cue letterCase isCentred'),
+  ...crossed('formAccepted', 'formShare letterCase wordCount commonWord spokenWord stageWord scriptSize'),
+  ...crossed(
+    'next',
+    'labelAbove labelBelow nextJoin onlyNames isUnderHeading cue letterCase isCentred stageWord extended separatorShare',
+  ),
   ...crossed('formTurns', 'formRecurs nameCount'),
-  ...crossed('formShare', 'cue joint placeShare'),
+  ...crossed('formShare', 'cue joint scriptSize stageWord nameAccepted'),
+  ...crossed('separatorShare', 'cue placeShare'),
   ...crossed('longerRival', 'extended nameBelief'),
   ...crossed('shorterRival', 'nameBelief joint innerStop'),
-  'join endingAbove',
-  'join placeShare',
-  'letterCase wordCount',
-  'letterCase emphasis',
+  ...crossed('join', 'endingAbove placeShare'),
+  ...crossed('letterCase', 'wordCount emphasis'),
 ];
 
 export const ROW_TABLES = [
   ...terms(`
-    opening@-1 opening@1 opening@2 opening@-2 join@1 ending@-1 keyword@-1 keyword@1 bracketed@-1 bracketed@1 italic@-1 italic@1
-    names@1 names@-1 indentStep@1 width@-1 letterCase@1 formatDirection@1
+    opening@-1 opening@1 opening@2 opening@-2 join@1 ending@-1 keyword@-1 keyword@1 bracketed@-1 bracketed@1 italic@-1
+    italic@1 names@1 indentStep@1 letterCase@1
   `),
   ...crossed(
     'goesOn',
-    'prior odds names firstWord formatSpeech formatDirection indent bracketed italic letterCase paragraphLength keyword indentStep',
+    'prior odds names firstWord formatSpeech contextSpeech indent bracketed italic letterCase paragraphLength keyword indentStep',
   ),
-  ...crossed('opening', 'nameBelief sameSpeaker names landmarkBefore repeatsBefore distinctRun'),
-  ...crossed('bracketedRate', 'bracketed italic meanOdds'),
+  ...crossed('opening', 'sameSpeaker names landmarkBefore repeatsBefore'),
+  ...crossed('bracketedRate', 'bracketed highestPrior meanOdds'),
   ...crossed('italicRate', 'italic meanPrior'),
-  ...crossed('paragraphLength', 'names isExclaimed meanOdds meanPrior'),
+  ...crossed('paragraphLength', 'names isExclaimed meanOdds meanPrior highestPrior paragraphEnding'),
   ...crossed('formatCount', 'formatSpeech formatHeading'),
   ...crossed('headingsBefore', 'repeatsBefore labelsUntilHeading untilLabel'),
-  ...crossed('repeatsAfter', 'sinceLabel landmarkBefore'),
+  ...crossed('headingCount', 'keyword familyHeading'),
+  ...crossed('repeatsBefore', 'keyword formShare distinctRun'),
+  'repeatsAfter sinceLabel',
+  'progress landmarkBefore',
+  'highestPrior lowestPrior',
+  'knownShare prior',
   'gapRate join',
   'aloneRate opening@1',
   'familySize familyHeading',
   'keyword width',
-  'keyword repeatsBefore',
   'letterCase width',
 ];

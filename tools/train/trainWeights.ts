@@ -1,18 +1,19 @@
 import { createWalk } from '../../core/extraction/chunks';
-import { KINDS } from '../../core/extraction/model/chain';
+import { type Kind, KINDS } from '../../core/extraction/model/chain';
 import {
-  beliefsFrom,
+  beliefsAfter,
   findLabels,
   joinsOf,
+  labelOdds,
   labelRows,
+  type RowModel,
   unpackLexicon,
   type Weights,
 } from '../../core/extraction/model/labelRows';
 import { nameKey } from '../../core/extraction/names';
-import { firstBeliefs } from '../../core/extraction/profile/habits';
-import { describeOpenings, tallyBeliefs } from '../../core/extraction/profile/openingTraits';
+import { describeOpenings } from '../../core/extraction/profile/openingTraits';
 import { type Profile, type ProfiledRow, profileScript } from '../../core/extraction/profile/profile';
-import { describeHabits, describeLooks } from '../../core/extraction/profile/rowTraits';
+import { createRowDescriber } from '../../core/extraction/profile/rowTraits';
 import { prepareRows } from '../../core/extraction/rows/prepareRows';
 import { fitOpenings, fitRows, type OpeningExample, type RowExample } from './fit';
 import { isHeldOutLayout } from './heldOut';
@@ -22,46 +23,52 @@ import { type PrintedScript, printScript } from './printing/printScript';
 import { Random } from './random';
 
 const SPEECH_COUNTS = [4, 8, 14, 22, 30, 40, 60, 90, 150, 240];
+const PROSE_SHARE = 0.03;
 const READINGS = 2;
+const MIN_LABEL_ODDS = -9;
+
+/** Page furniture that was not recognised is best taken for a direction. */
+const AFTER_INTERRUPTION: Partial<Record<Kind, Kind>> = {
+  heading: 'setting',
+  label: 'cue',
+  speech: 'direction',
+  more: 'direction',
+};
 
 const walk = createWalk();
 
 /** Which of the row's candidates is the label that was printed. */
 const rightCandidate = (row: ProfiledRow, printed: PrintedScript): number => {
-  const label = printed.rows[row.sourceIndex]?.label;
+  const label = printed.rows[row.row.sourceIndex]?.label;
   const key = label && nameKey(label.name);
   return row.candidates.findIndex(
-    (candidate) => candidate.key === key && (candidate.cueText !== '') === label?.hasUnmarkedCue,
+    (candidate) => candidate.key === key && (candidate.opening.cueText !== '') === label?.hasUnmarkedCue,
   );
 };
 
 const toOpeningExample = async (profile: Profile, printed: PrintedScript): Promise<OpeningExample> => {
   let first = 0;
   const choices = profile.rows.flatMap((row) => {
-    const choice = [first, row.candidates.length, rightCandidate(row, printed)];
-    first += row.candidates.length;
-    return choice[2] < 0 && printed.rows[row.sourceIndex]?.label ? [] : choice;
+    const choice = { first, count: row.candidates.length, right: rightCandidate(row, printed) };
+    first += choice.count;
+    return choice.count === 0 || (choice.right < 0 && printed.rows[row.row.sourceIndex]?.label) ? [] : [choice];
   });
-  return { sheet: await describeOpenings(profile, walk), choices: Int32Array.from(choices) };
+  return { sheets: await describeOpenings(profile, walk), choices };
 };
 
-const toRowExample = async (profile: Profile, printed: PrintedScript, weights: Weights): Promise<RowExample> => {
-  const speakers = await tallyBeliefs(profile, walk);
-  const beliefs =
-    weights.rows.length > 0 ? beliefsFrom(await labelRows(profile, weights.rows, walk)) : firstBeliefs(profile.rows);
-  let kind = 0;
-  const kinds = Uint8Array.from(profile.rows, (row) => {
-    // Page furniture that was not recognised is best taken for a direction, or for more of what it interrupts.
-    const own =
-      printed.rows[row.sourceIndex]?.kind ??
-      ({ heading: 'setting', label: 'cue', speech: 'direction', more: 'direction' } as const)[KINDS[kind] as string];
-    return (kind = own ? KINDS.indexOf(own) : kind);
-  });
-  const sheets = [
-    ...(await describeLooks(profile, speakers, walk)),
-    await describeHabits(profile, speakers, beliefs, walk),
-  ];
-  return { sheets, joins: joinsOf(profile), kinds };
+const toRowExample = async (profile: Profile, printed: PrintedScript, earlier: RowModel[]): Promise<RowExample> => {
+  const describe = await createRowDescriber(profile, walk);
+  const labels = earlier.length > 0 ? await labelRows(profile, describe, earlier, walk) : undefined;
+  let kind: Kind = 'front';
+  const kinds = profile.rows.map(
+    ({ row }) => (kind = printed.rows[row.sourceIndex]?.kind ?? AFTER_INTERRUPTION[kind] ?? kind),
+  );
+  return {
+    sheets: await describe(beliefsAfter(profile, labels)),
+    joins: joinsOf(profile),
+    labelOdds: Float32Array.from(profile.rows, (row) => Math.max(MIN_LABEL_ODDS, labelOdds(row))),
+    kinds: Uint8Array.from(kinds, (own) => KINDS.indexOf(own)),
+  };
 };
 
 /** Trains each reading on fresh scripts, as the readings before it left them. */
@@ -82,7 +89,7 @@ export const trainWeights = async (
     while (examples.length < count) {
       const printed = printScript(
         random.pick(plays),
-        random.pick(SPEECH_COUNTS),
+        random.chance(PROSE_SHARE) ? 0 : random.pick(SPEECH_COUNTS),
         (layout) => !isHeldOutLayout(layout),
         random,
       );
@@ -102,7 +109,7 @@ export const trainWeights = async (
     weights.rows.push(
       fitRows(
         await collect((scriptCount * reading) / READINGS, (profile, printed) =>
-          toRowExample(profile, printed, weights),
+          toRowExample(profile, printed, weights.rows),
         ),
         random,
       ),

@@ -2,6 +2,7 @@ import { MAX_TITLE_CHARS } from '../../plans/limits';
 import type { Walk } from '../chunks';
 import { squeeze } from '../letters';
 import { nameKey } from '../names';
+import { divisionOf } from '../profile/keywords';
 import { wordsIn } from '../profile/words';
 import type { Reading } from '../readScript';
 import type { ExtractedLine, ExtractionResult } from '../result';
@@ -25,20 +26,8 @@ const loneName = (above: Segment[], speakerOf: Map<string, string>): string[] =>
 };
 
 /** An act's heading and its first scene's make one scene; two headings of one sort make two, speeches or not. */
-const isSameSort = (one: Segment, other: Segment): boolean => {
-  const [ours, theirs] = [one, other].map(({ row }) => row.words.open.slice(0, 2));
-  const isNumbered = (segment: Segment): boolean => /umer|umbered/.test(segment.row.keyword);
-  const sharesWord =
-    ours.some((word, place) => word === theirs[place] && ours[1 - place] !== theirs[1 - place]) ||
-    (ours.length === 1 && ours[0] === theirs[0]);
-  return (
-    one.row.keyword === other.row.keyword &&
-    isNumbered(one) &&
-    (sharesWord ||
-      one.row.text.replace(/\d+|[一二三四五六七八九十]/g, '') ===
-        other.row.text.replace(/\d+|[一二三四五六七八九十]/g, ''))
-  );
-};
+const isSameSort = (one: Segment, other: Segment): boolean =>
+  divisionOf(one.first.text) === divisionOf(other.first.text);
 
 /** Turns the segments into scenes and lines. `speakerOf` gives the character for each label's key. */
 export const assemble = async (
@@ -93,7 +82,7 @@ export const assemble = async (
 
   const toSpeech = (segment: Segment, index: number): ExtractedLine => {
     const { text, isGuessed } = speechText(segment, habits, profile);
-    const label = segment.label?.name.normalize('NFC');
+    const label = segment.label?.opening.name.normalize('NFC');
     const keys =
       label === undefined ? [] : (speakerOf.has(nameKey(label)) ? [label] : parts.namesIn(label)).map(nameKey);
     const named =
@@ -136,8 +125,8 @@ export const assemble = async (
   };
 
   await walk(
-    segments.map(({ row }) => row),
-    (row, index) => {
+    segments.map(({ first }) => first),
+    ({ row }, index) => {
       const segment = segments[index];
       putRowsAside(row.sourceIndex);
       if (segment.type === 'heading') {

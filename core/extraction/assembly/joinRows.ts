@@ -32,16 +32,19 @@ const keepsBreak = (pieces: Piece[], index: number): boolean => {
     return !(above.isDirection && pieces.slice(0, Math.min(index, 8)).every(({ isDirection }) => isDirection));
   }
   const isVerse = (row: Piece | undefined): boolean =>
-    row !== undefined && !row.isWrapped && row.gap < 0.3 && !row.isDirection;
+    row !== undefined && !row.from.row.isWrapped && row.from.gap < 0.3 && !row.isDirection;
   const isLongVerse =
     startsUpper(piece.text) && isVerse(below) && !endsSentence(piece.text) && (index < 2 || isVerse(above));
   return (
     isLongVerse ||
-    !(piece.isWrapped || piece.join === 'wrapped' || (piece.join === 'overPage' && startsLower(piece.text)))
+    !(piece.from.row.isWrapped || piece.join === 'wrapped' || (piece.join === 'overPage' && startsLower(piece.text)))
   );
 };
 
 export const joinRows = (pieces: Piece[], vocabulary: Vocabulary): MarkedText => {
+  if (pieces.length === 1 && !pieces[0].isDirection) {
+    return pieces[0];
+  }
   const marks = new Uint8Array(pieces.reduce((length, { text }) => length + text.length + 1, 0));
   const texts: string[] = [];
   let length = 0;
@@ -55,7 +58,7 @@ export const joinRows = (pieces: Piece[], vocabulary: Vocabulary): MarkedText =>
         texts[texts.length - 1] = above.slice(0, -1);
         length--;
       } else if (isBroken || !(isHyphenated || hasWideLetter(above.slice(-1) + piece.text[0]))) {
-        marks[length] = marks[length - 1] & (piece.marks[0] | (isBroken && !piece.isWrapped ? 0 : own));
+        marks[length] = marks[length - 1] & (piece.marks[0] | (isBroken && !piece.from.row.isWrapped ? 0 : own));
         texts.push(isBroken ? '\n' : ' ');
         length++;
       }

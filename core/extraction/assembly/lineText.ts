@@ -8,6 +8,7 @@ import { joinRows, type MarkedText, OWN_ROW, tidyText } from './joinRows';
 import type { Segment } from './segments';
 
 const CUE_SEPARATOR = /^\s*(?:[:：]|[.,;](?!\.)(?: ?[-–—]{1,2})?)/;
+const SLASHED = /^[/<＜] ?([^/<>]*?) ?[/>＞]$/;
 const OPENING_DASH = /^[-–—]{1,2} ?/;
 
 /** What the whole script shows about the inside of its speeches. */
@@ -64,14 +65,14 @@ const balanced = (text: string): string => {
 
 /** A direction without the brackets or slashes that only set it off. */
 const unbracketed = (printed: string): string => {
-  const text = balanced(printed.trim().replace(/^\/ (.*) \/$/s, '$1'));
+  const text = balanced(printed.trim().replace(SLASHED, '($1)'));
   const inner = text.replace(/\.$/, '').slice(1, -1);
   const isEnclosed = OPENING_BRACKETS.includes(text[0]) && /[)\]）】〕］]\.?$/.test(text) && balanced(inner) === inner;
   return isEnclosed && inner.trim() ? inner.trim() + (text.endsWith('.') && !endsSentence(inner) ? '.' : '') : text;
 };
 
 const inBrackets = (text: string): string =>
-  unbracketed(text) === balanced(text) || text[0] === '/' ? `(${unbracketed(text)})` : balanced(text);
+  unbracketed(text) === balanced(text) || SLASHED.test(text) ? `(${unbracketed(text)})` : balanced(text);
 
 const standsApart = (text: string, { start, end }: Span): boolean => {
   const before = text.slice(Math.max(0, start - 3), start);
@@ -89,11 +90,11 @@ const stageOdds = (text: string, { vocabulary }: Profile): number =>
 export const learnSpeechHabits = async (speeches: Segment[], profile: Profile, walk: Walk): Promise<SpeechHabits> => {
   const counts = { italic: 0, apart: 0, bracketed: 0, spoken: 0, dashes: 0 };
   await walk(
-    speeches.map(({ row }) => row),
+    speeches.map(({ first }) => first),
     (_, index) => {
       const { pieces } = speeches[index];
       counts.dashes += OPENING_DASH.test(pieces.find(({ isDirection }) => !isDirection)?.text ?? '') ? 1 : 0;
-      const marked = pieces.some(({ italic, bracketed }) => italic !== 'none' || bracketed !== 'none')
+      const marked = pieces.some(({ from: { shape } }) => shape.italic !== 'none' || shape.bracketed !== 'none')
         ? joinRows(pieces, profile.vocabulary)
         : undefined;
       for (const span of marked ? spansOf(marked) : []) {
@@ -133,7 +134,7 @@ export const speechText = (
     const odds = stageOdds(words, profile);
     const isCue =
       span.start === 0 &&
-      label?.cue === 'italic' &&
+      label?.opening.cue === 'italic' &&
       /^\s*[.:](?!\.)/.test(text.slice(span.end, span.end + 3)) &&
       /^\p{Ll}/u.test(words);
     const isTrailing = /\t| {3}/.test(text.slice(Math.max(0, span.start - 3), span.start));
@@ -154,13 +155,14 @@ export const speechText = (
     const words = text.slice(span.start, span.end);
     result +=
       text.slice(reached, span.start) +
-      (span.mark === BRACKETED ? balanced(words) : inBrackets(words.replace(/:$/, '')));
+      (span.mark === BRACKETED ? balanced(words.replace(SLASHED, '($1)')) : inBrackets(words.replace(/:$/, '')));
     reached = span.end;
-    const isBeforeSeparator = span.start === 0 && label && !/[:：]/.test(label.signs);
+    const isBeforeSeparator = span.start === 0 && label && !/[:：]/.test(label.opening.signs);
     const separator = isBeforeSeparator
-      ? (label.separator === 'dash' && !/[-–—]/.test(label.signs) ? /^\s*[-–—]{1,2}/ : CUE_SEPARATOR).exec(
-          text.slice(reached, reached + 8),
-        )
+      ? (label.opening.separator === 'dash' && !/[-–—]/.test(label.opening.signs)
+          ? /^\s*[-–—]{1,2}/
+          : CUE_SEPARATOR
+        ).exec(text.slice(reached, reached + 8))
       : null;
     if (separator) {
       result += /[\n「]/.test(text.charAt(reached + separator[0].length)) ? '' : ' ';

@@ -1,23 +1,26 @@
 import type { Walk } from '../chunks';
 import { hasLetter } from '../letters';
 import type { Kind } from '../model/chain';
-import { chanceOf, DIRECTION_KINDS, type RowLabels, SPEECH_KINDS } from '../model/labelRows';
+import { chanceOf, kindSet, LABEL_KINDS, type RowLabels, SPEECH_KINDS } from '../model/labelRows';
 import { isContinuationNote } from '../profile/keywords';
 import type { Candidate, ProfiledRow } from '../profile/profile';
-import { carriesOn } from '../profile/shape';
-import { BRACKETED, ITALIC, markEnd, sliceRow } from '../rows/row';
+import { carriesOn, type Join } from '../profile/shape';
+import { BRACKETED, ITALIC, markEnd } from '../rows/row';
 
-/** A row of a speech or direction; a label's row is here without the label. */
-export interface Piece extends ProfiledRow {
+/** A row of a line; a label's row is here without the label. */
+export interface Piece {
+  from: ProfiledRow;
+  text: string;
+  marks: Uint8Array;
+  join: Join;
   isDirection: boolean;
 }
 
 /** A stretch of rows that becomes one line, one heading or one entry of the set-aside list. */
 export interface Segment {
   type: 'front' | 'heading' | 'direction' | 'speech' | 'back';
-  /** The first row, as printed. */
-  row: ProfiledRow;
-  label?: Candidate;
+  first: ProfiledRow;
+  label: Candidate | undefined;
   pieces: Piece[];
   doubt: number;
 }
@@ -34,36 +37,61 @@ const TYPES: Record<Kind, Segment['type']> = {
   back: 'back',
 };
 
-const ALIKE: Record<Segment['type'], Kind[]> = {
-  front: ['front', 'setting', 'heading'],
-  heading: ['heading', 'setting', 'front'],
-  direction: [...DIRECTION_KINDS, 'front', 'back'],
+/** The kinds that a row could have instead at no cost to any actor's lines. */
+const HARMLESS: Record<Segment['type'], number[]> = {
+  front: kindSet('front', 'setting', 'heading'),
+  heading: kindSet('heading', 'setting', 'front'),
+  direction: kindSet('setting', 'cue', 'direction', 'front', 'back'),
   speech: SPEECH_KINDS,
-  back: ['back', 'direction'],
+  back: kindSet('back', 'direction'),
 };
 
-const toPiece = (row: ProfiledRow, isDirection: boolean): Piece => Object.assign(row, { isDirection });
+export const toPiece = (from: ProfiledRow, isDirection: boolean): Piece => ({
+  from,
+  text: from.text,
+  marks: from.row.marks,
+  join: from.shape.join,
+  isDirection,
+});
 
-/** What is left of a row after its label, without the separator that follows a cue and without a `(CONT'D)`. */
-const afterLabel = (row: ProfiledRow, label: Candidate): { pieces: Piece[]; isContinued: boolean } => {
-  const cueEnd = label.cue === 'brackets' ? markEnd(row, BRACKETED, label.textStart) : label.textStart;
-  const note = /^\(([^()]*)\)|\(([^()]*)\)$/.exec(row.text.slice(label.textStart, cueEnd));
-  const isContinued = note !== null && isContinuationNote(note[0]);
-  const start = isContinued && note[0].length === cueEnd - label.textStart ? label.wordsStart : label.textStart;
-  const rest = toPiece({ ...row, ...sliceRow(row, start) }, false);
-  const cue = toPiece({ ...row, text: label.cueText, marks: new Uint8Array(label.cueText.length) }, true);
-  return { pieces: [cue, { ...rest, join: 'wrapped' as const }].filter(({ text }) => text), isContinued };
+const bracketedCue = ({ row }: ProfiledRow, { opening }: Candidate): string =>
+  opening.cue === 'brackets' ? row.text.slice(opening.textStart, markEnd(row, BRACKETED, opening.textStart)) : '';
+
+/** What is left of a row after its label. A `(CONT'D)` belongs to the label. */
+const afterLabel = (from: ProfiledRow, label: Candidate): Piece[] => {
+  const { cueText, textStart, wordsStart } = label.opening;
+  const start = isContinuationNote(bracketedCue(from, label)) ? wordsStart : textStart;
+  const cue: Piece[] = cueText
+    ? [{ from, text: cueText, marks: new Uint8Array(cueText.length), join: 'next', isDirection: true }]
+    : [];
+  const rest: Piece = {
+    from,
+    text: from.text.slice(start),
+    marks: from.row.marks.subarray(start),
+    join: 'wrapped',
+    isDirection: false,
+  };
+  return rest.text ? [...cue, rest] : cue;
 };
 
 export const hasWords = ({ pieces, label }: Segment): boolean =>
   pieces.some(({ text, marks, isDirection }, index) => {
-    const cueMarks = BRACKETED | (index === 0 && label?.cue === 'italic' && label.separator !== 'colon' ? ITALIC : 0);
+    const opensWithItalicCue = index === 0 && label?.opening.cue === 'italic' && label.opening.separator !== 'colon';
+    const unspoken = BRACKETED | (opensWithItalicCue ? ITALIC : 0);
     return (
       !isDirection &&
-      (!(marks[0] & cueMarks) ||
-        hasLetter(text.replace(/[^]/g, (unit, at: number) => (marks[at] & cueMarks ? '' : unit))))
+      (!(marks[0] & unspoken) || marks.some((mark, at) => !(mark & unspoken) && hasLetter(text.charAt(at))))
     );
   });
+
+const doubtOf = (row: ProfiledRow, index: number, labels: RowLabels): number => {
+  const kind = labels.kinds[index];
+  const asLabel = chanceOf(labels, index, LABEL_KINDS);
+  if (kind !== 'label' && kind !== 'speech') {
+    return Math.max(1 - chanceOf(labels, index, HARMLESS[TYPES[kind]]), asLabel, (row.label?.belief ?? 0) / 2);
+  }
+  return Math.max(1 - asLabel, 1 - (row.label?.belief ?? 0));
+};
 
 /** Gathers labelled rows into segments. A direction that a speech goes on after becomes part of that speech. */
 export const gatherSegments = async (rows: ProfiledRow[], labels: RowLabels, walk: Walk): Promise<Segment[]> => {
@@ -79,59 +107,59 @@ export const gatherSegments = async (rows: ProfiledRow[], labels: RowLabels, wal
     return speech;
   };
 
-  const addLabelled = (row: ProfiledRow, label: Candidate, index: number): Segment => {
-    const { pieces, isContinued } = afterLabel(row, label);
-    const isOverPage = row.page !== rows[index - 1]?.page && speechAt === segments.length - 1;
-    const isSameSpeaker = segments[speechAt]?.label?.key === label.key;
-    if (isSameSpeaker && isOverPage && isContinued) {
-      segments[speechAt].pieces.push(...pieces);
+  const addLabelled = (row: ProfiledRow, label: Candidate, above: ProfiledRow | undefined): Segment => {
+    const last = segments.at(-1);
+    const isOverPage = row.row.page !== above?.row.page && last?.label?.key === label.key;
+    if (isOverPage && isContinuationNote(bracketedCue(row, label))) {
+      last.pieces.push(...afterLabel(row, label));
     } else {
-      speechAt = segments.push({ type: 'speech', row, label, pieces, doubt: 0 }) - 1;
+      speechAt = segments.push({ type: 'speech', first: row, label, pieces: afterLabel(row, label), doubt: 0 }) - 1;
     }
     return segments[speechAt];
   };
 
-  const add = (row: ProfiledRow, kind: Kind, index: number): Segment => {
+  const addUnlabelled = (row: ProfiledRow, kind: Kind): Segment => {
     const last = segments.at(-1);
-    if (row.label && (kind === 'label' || kind === 'speech')) {
-      return addLabelled(row, row.label, index);
+    const { join } = row.shape;
+    const type =
+      kind === 'heading' && (row.keyword === 'curtain' || row.keyword === 'ending') ? 'direction' : TYPES[kind];
+    const isInSpeech =
+      type === 'speech' || kind === 'cue' || (type === 'direction' && last?.type === 'speech' && join === 'inBrackets');
+    const goesOn = last?.type === type && (carriesOn(join) || join === 'full' || join === 'soft');
+    const segment = isInSpeech && speechAt >= 0 ? resumeSpeech() : goesOn ? last : undefined;
+    if (!segment) {
+      segments.push({ type, first: row, label: undefined, pieces: [toPiece(row, type === 'direction')], doubt: 0 });
+      speechAt = { speech: segments.length - 1, heading: -1, direction: speechAt, front: -1, back: -1 }[type];
+      return segments[segments.length - 1];
     }
-    const type = TYPES[kind];
-    const isInsideSpeech = last?.type === 'speech' && type === 'direction' && row.join === 'inBrackets';
-    const goesOn = last?.type === type && (carriesOn(row.join) || row.join === 'full' || row.join === 'soft');
-    const segment =
-      (type === 'speech' || kind === 'cue' || isInsideSpeech) && speechAt >= 0
-        ? resumeSpeech()
-        : goesOn
-          ? last
-          : undefined;
-    if (segment) {
-      const isSamePassage = isInsideSpeech || (row.join === 'inBrackets' && segment.type === 'speech');
-      segment.pieces.push(
-        toPiece(row, isSamePassage ? (segment.pieces.at(-1)?.isDirection ?? false) : type === 'direction'),
-      );
-      return segment;
+    // Brackets that run over several rows of a speech mark themselves.
+    const isBracketed = segment.type === 'speech' && join === 'inBrackets';
+    for (
+      let at = segment.pieces.length - 1;
+      isBracketed && segment.pieces[at]?.isDirection && segment.pieces[at].marks[0] & BRACKETED;
+      at--
+    ) {
+      segment.pieces[at].isDirection = false;
     }
-    segments.push({ type, row, pieces: [toPiece(row, type === 'direction')], doubt: 0 });
-    speechAt = type === 'speech' ? segments.length - 1 : type === 'heading' ? -1 : speechAt;
-    return segments[segments.length - 1];
+    segment.pieces.push(toPiece(row, isBracketed ? segment.pieces.at(-1)?.isDirection === true : type === 'direction'));
+    return segment;
   };
 
   await walk(rows, (row, index) => {
     const kind = labels.kinds[index];
-    const isLabel = kind === 'label' || kind === 'speech';
-    const asLabel = chanceOf(labels, index, ['label', 'speech']);
-    const rivals = row.candidates.reduce((sum, other) => sum + (other === row.label ? 0 : other.belief), 0);
-    const doubt = isLabel
-      ? Math.max(1 - asLabel, rivals)
-      : Math.max(1 - chanceOf(labels, index, ALIKE[TYPES[kind]]), asLabel);
+    const doubt = doubtOf(row, index, labels);
     // A row that may be misread may belong to the speech before it.
-    const before = segments[speechAt];
-    for (const segment of [add(row, kind, index), before]) {
-      if (segment) {
-        segment.doubt = Math.max(segment.doubt, doubt);
-      }
+    if (speechAt >= 0) {
+      segments[speechAt].doubt = Math.max(
+        segments[speechAt].doubt,
+        kind === 'label' || kind === 'speech' ? doubt * 0.9 : doubt,
+      );
     }
+    const segment =
+      row.label && (kind === 'label' || kind === 'speech')
+        ? addLabelled(row, row.label, rows[index - 1])
+        : addUnlabelled(row, kind);
+    segment.doubt = Math.max(segment.doubt, doubt);
   });
   return segments;
 };

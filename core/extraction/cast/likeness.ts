@@ -42,6 +42,7 @@ export const isOneSlipApart = (a: string, b: string): boolean => {
 /** `Mrs. W.` for `Mrs. Watmuff`: word for word, each the start of the other's. Numbers and `Mr`/`Mrs` are never cut short. */
 export const abbreviates = (short: string[], long: string[]): boolean =>
   short.length === long.length &&
+  short.join() !== long.join() &&
   short.every((word, index) => {
     const full = long[index];
     return (

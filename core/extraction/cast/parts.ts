@@ -1,6 +1,6 @@
-import { addTo, memoize } from '../counting';
+import { addTo, commonest, memoize } from '../counting';
 import { nameKey } from '../names';
-import { jointParts } from './likeness';
+import { jointParts, nameWords } from './likeness';
 
 /** One printed label, in the order of the script. */
 export interface LabelUse {
@@ -14,6 +14,9 @@ export interface LabelUse {
 /** All the labels that fold to one key. */
 export interface Part {
   key: string;
+  /** The commonest spelling, and the keys of its words. */
+  name: string;
+  words: string[];
   spellings: Map<string, number>;
   count: number;
   stops: number;
@@ -55,7 +58,16 @@ export const gatherParts = (uses: LabelUse[]): Parts => {
   uses.forEach(({ name: label, hasStop, isReply }, first) => {
     const parts = namesIn(label).map((name) => {
       const key = keyOf(name);
-      const part = byKey.get(key) ?? { key, spellings: new Map(), count: 0, stops: 0, first, exchanges: new Map() };
+      const part = byKey.get(key) ?? {
+        key,
+        name,
+        words: [],
+        spellings: new Map(),
+        count: 0,
+        stops: 0,
+        first,
+        exchanges: new Map(),
+      };
       byKey.set(key, part);
       addTo(part.spellings, name);
       part.count++;
@@ -69,5 +81,17 @@ export const gatherParts = (uses: LabelUse[]): Parts => {
     }
     before = parts;
   });
+  byKey.forEach((part) => {
+    part.name = commonest(part.spellings) ?? part.name;
+    part.words = nameWords(part.name);
+  });
   return { byKey, namesIn };
+};
+
+export const usesOf = (parts: Part[]): number => parts.reduce((sum, part) => sum + part.count, 0);
+
+/** People who answer each other are not one person, though an edition may now and then repeat a label. */
+export const converse = (some: Part[], others: Part[]): boolean => {
+  const exchanges = some.flatMap((one) => others.map((other) => one.exchanges.get(other.key) ?? 0));
+  return exchanges.reduce((sum, count) => sum + count, 0) > Math.min(usesOf(some), usesOf(others)) * 0.08;
 };

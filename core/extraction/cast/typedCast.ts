@@ -1,7 +1,8 @@
 import { nameKey } from '../names';
 import type { CastMember } from '../result';
-import { type Character, converse } from './characters';
+import type { Character } from './characters';
 import { abbreviates, isAmong, isOneSlipApart, nameWords, withoutArticle } from './likeness';
+import { converse } from './parts';
 
 /** The member's name under the key of that name and of each alias. A name goes before another member's alias. */
 export const namesByKey = (cast: CastMember[]): Map<string, string> =>

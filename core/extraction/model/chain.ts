@@ -1,3 +1,5 @@
+import { type Join, JOINS } from '../profile/shape';
+
 /**
  * What a row can be. A `setting` is a direction before its scene's first speech, a `label` a name with no words
  * after it, a `cue` a direction between that name and its words, and `more` any further row of a speech.
@@ -20,11 +22,25 @@ const FOLLOWERS: Record<Kind, Kind[]> = {
   back: ['back'],
 };
 
-const IS_ALLOWED = KINDS.flatMap((from) => KINDS.map((to) => FOLLOWERS[from].includes(to)));
+/** A sentence that runs on into the next row starts no heading there, and no speech without a label. */
+const canFollow = (from: Kind, to: Kind, join: Join): boolean => {
+  const isNewPassage =
+    to === 'heading' ? from !== to : to === 'more' && ['heading', 'setting', 'direction'].includes(from);
+  const isMidSentence = join === 'wrapped' || join === 'inBrackets' || (join === 'runsOn' && to === 'heading');
+  return (
+    FOLLOWERS[from].includes(to) &&
+    !(isMidSentence && isNewPassage && !(join === 'inBrackets' && from === 'direction' && to === 'more'))
+  );
+};
+
+const IS_ALLOWED = JOINS.flatMap((join) => KINDS.flatMap((from) => KINDS.map((to) => canFollow(from, to, join))));
+
+/** A step is one weight where a row's score is the sum of many, so it is stored smaller than it counts. */
+export const STEP_SCALE = 3;
 
 /** The odds of each kind after each other, for every way in which rows join. */
 export const stepOdds = (weights: Float64Array): Float64Array =>
-  weights.map((weight, index) => (IS_ALLOWED[index % IS_ALLOWED.length] ? Math.exp(weight) : 0));
+  weights.map((weight, index) => (IS_ALLOWED[index] ? Math.exp(weight * STEP_SCALE) : 0));
 
 const normalise = (values: Float64Array, at: number): void => {
   let sum = 0;
@@ -39,7 +55,7 @@ const normalise = (values: Float64Array, at: number): void => {
 
 /** A linear-chain CRF over a script's rows, stepped a row at a time so that work can stop between chunks. */
 export class Chain {
-  /** Row `r` is at `r + 1`; the script starts as if after front matter. */
+  /** Row `r` is at `r + 1`; a script starts as if after front matter. */
   readonly before: Float64Array;
   readonly after: Float64Array;
   private readonly best: Float64Array;
@@ -50,12 +66,13 @@ export class Chain {
     readonly odds: Float64Array,
     readonly steps: Float64Array,
     readonly joins: Uint8Array,
+    kindBefore = 0,
   ) {
     this.before = new Float64Array(odds.length + KIND_COUNT);
     this.best = new Float64Array(odds.length + KIND_COUNT);
     this.after = new Float64Array(odds.length).fill(1);
     this.cameFrom = new Uint8Array(odds.length);
-    this.before[0] = this.best[0] = 1;
+    this.before[kindBefore] = this.best[kindBefore] = 1;
   }
 
   /** One step of both the forward algorithm and Viterbi's. */

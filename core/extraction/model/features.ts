@@ -14,7 +14,10 @@ export class TraitSheet {
       this.names = Object.keys(traits);
       this.values = new Uint8Array(this.count * this.names.length);
     }
-    this.values.set(Object.values(traits) as number[], this.added++ * this.names.length);
+    let at = this.added++ * this.names.length;
+    for (const name in traits) {
+      this.values[at++] = Number(traits[name]);
+    }
   }
 }
 
@@ -29,7 +32,7 @@ export interface PackedModel {
   tables: Record<string, string>;
 }
 
-const WEIGHT_STEP = 0.08;
+const WEIGHT_STEP = 0.04;
 const WEIGHT_LETTERS = "!#$%&'()*+,-./0123456789:;<=>?@ABCDEFGHIJKLMNOPQRSTUVWXYZ[]^_`abcdefghijklmnopqrstuvwxyz{|}";
 const ZERO = WEIGHT_LETTERS.length >> 1;
 
@@ -38,9 +41,11 @@ export const MAX_WEIGHT = ZERO * WEIGHT_STEP;
 export const packWeights = (weights: Float64Array): string =>
   Array.from(weights, (weight) => WEIGHT_LETTERS[ZERO + Math.round(weight / WEIGHT_STEP)]).join('');
 
-export const unpackWeights = (letters: string): Float64Array => {
+export const unpackWeights = (letters: string, scale: number): Float64Array => {
   const weightOf = new Float64Array(128);
-  [...WEIGHT_LETTERS].forEach((letter, index) => (weightOf[letter.charCodeAt(0)] = (index - ZERO) * WEIGHT_STEP));
+  [...WEIGHT_LETTERS].forEach(
+    (letter, index) => (weightOf[letter.charCodeAt(0)] = (index - ZERO) * WEIGHT_STEP * scale),
+  );
   const weights = new Float64Array(letters.length);
   for (let index = 0; index < letters.length; index++) {
     weights[index] = weightOf[letters.charCodeAt(index)];
@@ -113,8 +118,9 @@ export const sumWeights = (
 export const createScorer = (
   model: PackedModel,
   sheets: TraitSheet[],
+  scale = 1,
 ): { scores: Float64Array; score(item: number): void } => {
-  const weights = unpackWeights(Object.values(model.tables).join(''));
+  const weights = unpackWeights(Object.values(model.tables).join(''), scale);
   const cellsOf = createCellFinder(Object.keys(model.tables), model.sizes, model.outputs, sheets);
   const scores = new Float64Array(sheets[0].count * model.outputs);
   return { scores, score: (item) => sumWeights(weights, cellsOf(item), model.outputs, scores, item * model.outputs) };

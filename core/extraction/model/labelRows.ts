@@ -1,9 +1,10 @@
 import type { Walk } from '../chunks';
 import { type Belief, firstBeliefs } from '../profile/habits';
-import { describeOpenings, seedBeliefs, tallyBeliefs } from '../profile/openingTraits';
-import type { Profile } from '../profile/profile';
-import { describeHabits, describeLooks } from '../profile/rowTraits';
+import { describeOpenings } from '../profile/openingTraits';
+import type { Profile, ProfiledRow } from '../profile/profile';
+import type { RowDescriber } from '../profile/rowTraits';
 import { JOINS } from '../profile/shape';
+import { dropHopeless, seedBeliefs } from '../profile/speakers';
 import type { Lexicon } from '../profile/words';
 import { Chain, type Kind, KIND_COUNT, KINDS, stepOdds } from './chain';
 import { createScorer, type PackedModel, type TraitSheet, unpackWeights } from './features';
@@ -27,48 +28,69 @@ export interface RowLabels {
   chances: Float64Array;
 }
 
-export const chanceOf = ({ chances }: RowLabels, row: number, kinds: Kind[]): number =>
-  kinds.reduce((sum, kind) => sum + chances[row * KIND_COUNT + KINDS.indexOf(kind)], 0);
+/** Real scripts surprise the model more than its training did, so its chances are softened. The best path stays. */
+const SOFTENING = 0.55;
+const MAX_LABEL_ODDS = 5;
 
-export const SPEECH_KINDS: Kind[] = ['label', 'speech', 'more'];
-export const DIRECTION_KINDS: Kind[] = ['setting', 'cue', 'direction'];
+export const kindSet = (...kinds: Kind[]): number[] => kinds.map((kind) => KINDS.indexOf(kind));
 
-/** A row's candidates compete with each other and with there being no label. */
-export const weighOpenings = async (
-  { rows }: Profile,
-  sheet: TraitSheet,
-  model: PackedModel,
-  walk: Walk,
-): Promise<void> => {
-  const { scores, score } = createScorer(model, [sheet]);
-  let item = 0;
-  await walk(rows, ({ candidates }) => {
-    let sum = 1;
-    for (const candidate of candidates) {
-      score(item);
-      candidate.belief = Math.exp(scores[item++]);
-      sum += candidate.belief;
-    }
-    candidates.forEach((candidate) => (candidate.belief /= sum));
-  });
+export const LABEL_KINDS = kindSet('label', 'speech');
+export const SPEECH_KINDS = kindSet('label', 'speech', 'more');
+export const DIRECTION_KINDS = kindSet('setting', 'cue', 'direction');
+const HEADING_KINDS = kindSet('heading');
+
+export const chanceOf = ({ chances }: RowLabels, row: number, kinds: number[]): number => {
+  let sum = 0;
+  for (const kind of kinds) {
+    sum += chances[row * KIND_COUNT + kind];
+  }
+  return sum;
 };
 
-export const joinsOf = ({ rows }: Profile): Uint8Array => Uint8Array.from(rows, (row) => JOINS.indexOf(row.join));
+export const unpackLexicon = ({ lexicon }: Weights): Lexicon => {
+  const unpacked: Lexicon = new Map();
+  Object.entries(lexicon).forEach(([odds, words]) =>
+    words.split(' ').forEach((word) => unpacked.set(word, Number(odds))),
+  );
+  return unpacked;
+};
 
-export const weighRows = async (
-  profile: Profile,
-  sheets: TraitSheet[],
-  model: RowModel,
-  walk: Walk,
-): Promise<RowLabels> => {
+/** Gives every candidate label its belief. A row's candidates compete with each other and with there being none. */
+export const findLabels = async (profile: Profile, models: PackedModel[], walk: Walk): Promise<void> => {
+  await walk(profile.rows, seedBeliefs);
+  for (const model of models) {
+    const { scores, score } = createScorer(model, await describeOpenings(profile, walk));
+    let item = 0;
+    await walk(profile.rows, (row) => {
+      let sum = 1;
+      for (const candidate of row.candidates) {
+        score(item);
+        candidate.belief = Math.exp(scores[item++]);
+        sum += candidate.belief;
+      }
+      for (const candidate of row.candidates) {
+        candidate.belief /= sum;
+      }
+      dropHopeless(row);
+    });
+  }
+};
+
+export const joinsOf = ({ rows }: Profile): Uint8Array =>
+  new Uint8Array(rows.map(({ shape }) => JOINS.indexOf(shape.join)));
+
+/** The log odds of the row's label, from which the row model starts. */
+export const labelOdds = ({ label }: ProfiledRow): number =>
+  label ? Math.min(MAX_LABEL_ODDS, Math.log(label.belief / (1 - label.belief))) : -Infinity;
+
+const weighRows = async (profile: Profile, sheets: TraitSheet[], model: RowModel, walk: Walk): Promise<RowLabels> => {
   const { rows } = profile;
-  const { scores, score } = createScorer(model, sheets);
-  const chain = new Chain(scores, stepOdds(unpackWeights(model.steps)), joinsOf(profile));
+  const { scores, score } = createScorer(model, sheets, SOFTENING);
+  const chain = new Chain(scores, stepOdds(unpackWeights(model.steps, SOFTENING)), joinsOf(profile));
   await walk(rows, (row, index) => {
     score(index);
-    if (!row.label) {
-      scores[index * KIND_COUNT + KINDS.indexOf('label')] = scores[index * KIND_COUNT + KINDS.indexOf('speech')] =
-        -Infinity;
+    for (const kind of LABEL_KINDS) {
+      scores[index * KIND_COUNT + kind] += labelOdds(row) * SOFTENING;
     }
     chain.forward(index);
   });
@@ -77,36 +99,21 @@ export const weighRows = async (
   return { kinds: chain.likeliestKinds(), chances };
 };
 
-export const beliefsFrom = (labels: RowLabels): Belief[] =>
-  labels.kinds.map((_, row) => ({
+/** What the rows are believed to be after these readings; before any, what is plain to see. */
+export const beliefsAfter = (profile: Profile, labels: RowLabels | undefined): Belief[] =>
+  labels?.kinds.map((_, row) => ({
     speech: chanceOf(labels, row, SPEECH_KINDS),
     direction: chanceOf(labels, row, DIRECTION_KINDS),
-    heading: chanceOf(labels, row, ['heading']),
-  }));
-
-/** Gives every candidate label its belief. */
-export const findLabels = async (profile: Profile, models: PackedModel[], walk: Walk): Promise<void> => {
-  await walk(profile.rows, seedBeliefs);
-  for (const model of models) {
-    await weighOpenings(profile, await describeOpenings(profile, walk), model, walk);
-  }
-};
+    heading: chanceOf(labels, row, HEADING_KINDS),
+  })) ?? firstBeliefs(profile.rows);
 
 /** Gives every row its kind. */
-export const labelRows = async (profile: Profile, models: RowModel[], walk: Walk): Promise<RowLabels> => {
-  const speakers = await tallyBeliefs(profile, walk);
-  const looks = await describeLooks(profile, speakers, walk);
-  let labels: RowLabels | undefined;
-  for (const model of models) {
-    const beliefs = labels ? beliefsFrom(labels) : firstBeliefs(profile.rows);
-    labels = await weighRows(profile, [...looks, await describeHabits(profile, speakers, beliefs, walk)], model, walk);
-  }
-  return labels as RowLabels;
+export const labelRows = async (
+  profile: Profile,
+  describe: RowDescriber,
+  models: RowModel[],
+  walk: Walk,
+): Promise<RowLabels> => {
+  const earlier = models.length > 1 ? await labelRows(profile, describe, models.slice(0, -1), walk) : undefined;
+  return weighRows(profile, await describe(beliefsAfter(profile, earlier)), models[models.length - 1], walk);
 };
-
-export const unpackLexicon = ({ lexicon }: Weights): Lexicon =>
-  new Map(
-    Object.entries(lexicon).flatMap(([odds, words]) =>
-      words.split(' ').map((word): [string, number] => [word, Number(odds)]),
-    ),
-  );

@@ -1,9 +1,8 @@
 import type { Walk } from '../chunks';
-import { addTo, bucket, commonest, memoize } from '../counting';
-import { type Profile, type ProfiledRow, standsAlone } from './profile';
+import { memoize } from '../counting';
+import type { Paragraph } from './paragraphs';
+import { isBareLabel, isLabelled, type ProfiledRow } from './profile';
 import { carriesOn } from './shape';
-import { isLabelled } from './surroundings';
-import type { Word } from './words';
 
 /** How far a row is believed to be each of these; what is left of 1 is unknown, or outside the play. */
 export interface Belief {
@@ -12,127 +11,101 @@ export interface Belief {
   heading: number;
 }
 
+/** The unlabelled rows of one script that look alike: what they say, and what they are believed to be. */
 export interface Habit extends Belief {
   count: number;
+  words: number;
+  names: number;
+  prior: number;
+  exclaimed: number;
 }
 
-/** What rows of each look have turned out to be in this script. */
-export interface Habits {
-  byFormat(row: ProfiledRow): Habit;
-  byFormatAndJoin(row: ProfiledRow): Habit;
-  byFirstWord(row: ProfiledRow): Habit;
-  byLastWord(row: ProfiledRow): Habit;
-  byText(row: ProfiledRow): Habit;
-  /** How much likelier the row's words are in this script's directions than in its speeches, as log odds. */
-  wordOdds(row: ProfiledRow, own: Belief): number;
-  speechIndent: number;
-  /** Paragraphs of each look, for each label. */
-  bracketedRate: number;
-  italicRate: number;
-  aloneRate: number;
-  gapRate: number;
+export interface RowHabits {
+  format: Habit;
+  /** The same format, after the same sort of row and with the same space between. */
+  context: Habit;
+  firstWord: Habit;
+  lastWord: Habit;
+  text: Habit;
 }
 
 const MAX_TITLE_CHARS = 45;
-const NO_HABIT: Habit = { count: 0, speech: 0, direction: 0, heading: 0 };
+
+const newHabit = (): Habit => ({
+  speech: 0,
+  direction: 0,
+  heading: 0,
+  count: 0,
+  words: 0,
+  names: 0,
+  prior: 0,
+  exclaimed: 0,
+});
 
 /** What is plain without a model: labelled rows and their wrapped ends, brackets, and numbered headings. */
 export const firstBeliefs = (rows: ProfiledRow[]): Belief[] => {
   const beliefs: Belief[] = [];
   rows.forEach((row, index) => {
-    const above = rows[index - 1];
-    const followsName = above?.label !== undefined && isLabelled(above) && standsAlone(above.label, above);
-    const isDirection = row.bracketed === 'whole' || (row.italic === 'whole' && !isLabelled(row));
-    const isSpeech =
-      isLabelled(row) ||
-      (!isDirection &&
-        (followsName || ((carriesOn(row.join) || row.join === 'soft') && beliefs[index - 1]?.speech > 0)));
+    const { bracketed, italic, join } = row.shape;
+    const isSetOff = bracketed === 'whole' || italic === 'whole';
+    const followsSpeech =
+      isBareLabel(rows[index - 1]) || ((carriesOn(join) || join === 'soft') && beliefs[index - 1]?.speech > 0);
+    const isSpeech = isLabelled(row) || (!isSetOff && followsSpeech);
     const isHeading = !isSpeech && row.keyword === 'numberedHeading';
     beliefs.push({
       speech: Number(isSpeech),
-      direction: Number(!isSpeech && !isHeading && isDirection),
+      direction: Number(isSetOff && !isSpeech && !isHeading),
       heading: Number(isHeading),
     });
   });
   return beliefs;
 };
 
-/** The share of the habit's other rows that are of one sort; 0 when it has no others. */
-export const shareOfOthers = (habit: Habit, own: Belief, sort: keyof Belief): number =>
-  habit.count < 2 ? 0 : 1 + bucket((habit[sort] - own[sort]) / (habit.count - 1), [0.02, 0.15, 0.4, 0.7, 0.92]);
-
-const habitsBy = (idOf: (row: ProfiledRow) => string | undefined): ((row: ProfiledRow) => Habit) => {
-  const habitOf = memoize((_id: string): Habit => ({ ...NO_HABIT }));
-  return (row) => {
-    const id = isLabelled(row) ? undefined : idOf(row);
-    return id === undefined ? { ...NO_HABIT } : habitOf(id);
-  };
-};
-
-const titleWord = (row: ProfiledRow, place: number): string | undefined =>
-  row.text.length > MAX_TITLE_CHARS || carriesOn(row.join)
-    ? undefined
-    : `${row.format} ${(row.words.open.at(place) ?? { key: row.text.at(place) }).key}`;
-
-export const learnHabits = async ({ rows, vocabulary }: Profile, beliefs: Belief[], walk: Walk): Promise<Habits> => {
-  const lookups = {
-    byFormat: habitsBy((row) => row.format),
-    byFormatAndJoin: habitsBy((row) => `${row.format} ${row.join}`),
-    byFirstWord: habitsBy((row) => titleWord(row, 0)),
-    byLastWord: habitsBy((row) => titleWord(row, -1)),
-    byText: habitsBy((row) => (row.text.length > MAX_TITLE_CHARS ? undefined : row.text)),
-  };
-  const indents = new Map<number, number>();
-  const counts = { labels: 0.01, bracketed: 0, italic: 0, alone: 0, gaps: 0, directionWords: 20, speechWords: 200 };
-  vocabulary.words.forEach((word) => (word.inDirections = word.inSpeeches = 0));
-
-  const countWords = (words: Word[], direction: number, speech: number): void => {
-    for (const word of words) {
-      word.inDirections += direction;
-      word.inSpeeches += speech;
-    }
-    counts.directionWords += words.length * direction;
-    counts.speechWords += words.length * speech;
-  };
-  const allLookups = Object.values(lookups);
+/** Sorts the rows into habits. A labelled row has none. */
+export const findHabits = async (
+  rows: ProfiledRow[],
+  paragraphs: Paragraph[],
+  walk: Walk,
+): Promise<(RowHabits | undefined)[]> => {
+  const habitsOf = memoize((_format: string) => ({
+    own: newHabit(),
+    byContext: memoize<string, Habit>(newHabit),
+    byFirstWord: memoize<unknown, Habit>(newHabit),
+    byLastWord: memoize<unknown, Habit>(newHabit),
+  }));
+  const byText = memoize<string, Habit>(newHabit);
+  const found: (RowHabits | undefined)[] = [];
+  let lastStart: ProfiledRow | undefined;
   await walk(rows, (row, index) => {
-    const { speech, direction, heading } = beliefs[index];
-    countWords(row.words.bracketed, 1, 0);
-    if (row.label && isLabelled(row)) {
-      countWords(row.words.open.slice(row.label.name.split(' ').length), 0, speech);
-      counts.labels++;
-      counts.alone += standsAlone(row.label, row) ? 1 : 0;
-      counts.gaps += row.gap >= 0.3 ? 1 : 0;
+    const { text, shape, words } = row;
+    const context = isBareLabel(rows[index - 1]) ? 'name' : shape.join + (isLabelled(lastStart) ? ' speech' : '');
+    lastStart = paragraphs[index] === paragraphs[index - 1] ? lastStart : row;
+    if (isLabelled(row)) {
+      found.push(undefined);
       return;
     }
-    countWords(row.words.open, direction, speech);
-    addTo(indents, Math.round(row.indent), speech);
-    counts.bracketed += row.bracketed === 'whole' && !carriesOn(row.join) ? 1 : 0;
-    counts.italic += row.italic === 'whole' && !carriesOn(row.join) ? 1 : 0;
-    for (const lookup of allLookups) {
-      const habit = lookup(row);
+    const { own, byContext, byFirstWord, byLastWord } = habitsOf(shape.format);
+    const isShort = text.length <= MAX_TITLE_CHARS && !carriesOn(shape.join);
+    const habits = {
+      format: own,
+      context: byContext(context),
+      firstWord: isShort ? byFirstWord(words.open[0] ?? text[0]) : newHabit(),
+      lastWord: isShort ? byLastWord(words.open.at(-1) ?? text.at(-1)) : newHabit(),
+      text: isShort ? byText(text) : newHabit(),
+    };
+    for (const habit of Object.values(habits)) {
       habit.count++;
-      habit.speech += speech;
-      habit.direction += direction;
-      habit.heading += heading;
     }
+    for (const habit of [own, habits.context]) {
+      const paragraph = paragraphs[index];
+      // A long paragraph counts for no more than a short one.
+      const weight = 1 / Math.max(1, paragraph.words / 8);
+      habit.words += paragraph.words * weight;
+      habit.names += paragraph.names * weight;
+      habit.prior += paragraph.prior * weight;
+      habit.exclaimed += Number(paragraph.isExclaimed);
+    }
+    found.push(habits);
   });
-
-  const expected = counts.directionWords / (counts.directionWords + counts.speechWords);
-  const wordOdds = (row: ProfiledRow, own: Belief): number =>
-    row.words.open.reduce((odds, word) => {
-      const inDirections = Math.max(0, word.inDirections - own.direction) + expected;
-      const inSpeeches = Math.max(0, word.inSpeeches - own.speech) + 1 - expected;
-      return odds + Math.log((inDirections / inSpeeches) * ((1 - expected) / expected));
-    }, 0);
-
-  return {
-    ...lookups,
-    wordOdds,
-    speechIndent: commonest(indents) ?? 0,
-    bracketedRate: counts.bracketed / counts.labels,
-    italicRate: counts.italic / counts.labels,
-    aloneRate: counts.alone / counts.labels,
-    gapRate: counts.gaps / counts.labels,
-  };
+  return found;
 };

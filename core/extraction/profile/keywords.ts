@@ -32,9 +32,13 @@ const CAST_HEADINGS = wordSet(`
 `);
 
 const ENDINGS = wordSet(`
-  end finis curtain blackout fin rideau ende vorhang telón fine sipario fim pano einde doek gordijn slut ridå tæppe teppe
-  loppu esirippu väliverho lõpp eesriie vége függöny koniec kurtyna zasłona konec opona kraj zavjesa sfârșit cortina son
-  конец занавес кінець завіса край τέλος αυλαία ფარდა ستار النهاية סוף מסך समाप्त 幕 終 完 剧终 幕落 끝
+  end finis fin ende fine fim einde slut loppu lõpp vége koniec konec kraj sfârșit son конец кінець край τέλος النهاية
+  סוף समाप्त 終 完 剧终 끝
+`);
+
+const CURTAINS = wordSet(`
+  curtain blackout drop interval intermission rideau vorhang telón sipario pano doek gordijn ridå tæppe teppe esirippu
+  väliverho eesriie függöny kurtyna zasłona opona zavjesa cortina занавес завіса αυλαία ფარდა ستار מסך 幕 幕落
 `);
 
 const TECHNICAL_CUES = wordSet(`
@@ -68,11 +72,12 @@ export const KEYWORDS = [
   'cast',
   'ending',
   'technicalCue',
+  'curtain',
 ] as const;
 
 export type Keyword = (typeof KEYWORDS)[number];
 
-const isOrdinal = (word: string | undefined): boolean =>
+export const isOrdinal = (word: string | undefined): boolean =>
   word !== undefined && (NUMERAL.test(word) || ORDINAL_STEMS.test(nameKey(word)));
 
 /** What the first few words of a row say that it might be. */
@@ -84,11 +89,15 @@ export const keywordOf = (text: string, keyOf: (word: string) => string = nameKe
   if (SLUG_LINE.test(lead) || WIDE_HEADING.test(lead.replace(/^[【〔［○●■◆#\s]+/, ''))) {
     return 'numberedHeading';
   }
-  if (isShort && keys.slice(0, 2).some((key) => ENDINGS.has(key))) {
-    return 'ending';
-  }
   const place = keys.findIndex((key) => DIVISIONS.has(key));
-  if (place >= 0) {
+  if (
+    isShort &&
+    keys.slice(0, 2).some((key) => ENDINGS.has(key) || CURTAINS.has(key)) &&
+    !(place === 0 && isOrdinal(words[1]))
+  ) {
+    return place < 0 && keys.some((key) => ENDINGS.has(key)) ? 'ending' : 'curtain';
+  }
+  if (place >= 0 && (place === 0 || keys[place].length > 3 || isOrdinal(words[place - 1]))) {
     const isNumbered = (place === 0 && isOrdinal(words[1])) || (place < 3 && isOrdinal(words[place - 1]));
     return isNumbered ? 'numberedHeading' : place === 0 || words.length <= 2 ? 'heading' : 'lateHeading';
   }
@@ -111,4 +120,18 @@ export const keywordOf = (text: string, keyOf: (word: string) => string = nameKe
 };
 
 /** `(MORE)`, `(CONT'D)` and their like. */
-export const isContinuationNote = (text: string): boolean => CONTINUATIONS.has(nameKey(text));
+export const isContinuationNote = (text: string): boolean => text !== '' && CONTINUATIONS.has(nameKey(text));
+
+/** The smallest division that a heading names (`scene` in `Act I, Scene 2`), or else its shape without the numbers. */
+export const divisionOf = (heading: string): string => {
+  const lead = heading.slice(0, MAX_HEADING_LEAD_CHARS);
+  const division = (lead.match(WORD) ?? [])
+    .slice(0, 4)
+    .map(nameKey)
+    .findLast((key) => DIVISIONS.has(key));
+  return (
+    division ??
+    /[幕場场景折막장]/.exec(lead)?.[0] ??
+    lead.replace(/[\p{Nd}一二三四五六七八九十]+/gu, '1').replace(/\b[IVX]+\b/g, 'I')
+  );
+};

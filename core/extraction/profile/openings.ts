@@ -39,9 +39,9 @@ const MAX_NAME_WORDS = 7;
 const MAX_CUE_CHARS = 160;
 
 const LEAD = /^(?:([-–—]{1,2})|([[(<【〔［（])|[•●○◯■◆▶*@>])\s*/;
-const BOUNDARY = /[:：([（〔【［{「『\t\u3000)\]】〕］）>?!？！]|[.;,，“"«„–—―=/]|--| - |- | -(?=\S)| {2,}|$/g;
+const BOUNDARY = /[:：([（〔【［{「『\t\u3000)\]】〕］）>?!？！.;,，。“"«„–—―=/]|--| -|- | {2,}|$/g;
 const LAST_BOUNDARY = /[:：([（〔【［{「『\t)\]】〕］）>?!？！]/;
-const SEPARATOR = /^[\s)\]】〕］）>]*(?:[:：]|(?:\.(?!\.)|[;,=/])?\s*(?:[:：]|[-–—―]{1,2})?)\s*/;
+const SEPARATOR = /^[\s)\]】〕］）>]*(?:[:：]|(?:\.(?!\.)|[;,=/。])?\s*(?:[:：]|[-–—―]{1,2})?)\s*/;
 const CUE_END = /[:：\t]|\.(?!\.)(?<!\b(?:M|Mr|Mrs|Mme|Dr|St|D)\.)| [-–—]|$/;
 
 const separatorOf = (signs: string, next: string): Opening['separator'] => {
@@ -51,8 +51,8 @@ const separatorOf = (signs: string, next: string): Opening['separator'] => {
   if (/[-–—―]/.test(signs)) {
     return signs.includes('.') ? 'stopDash' : 'dash';
   }
-  if (/[.;,=/>)]/.test(signs)) {
-    return signs.includes('.') ? 'stop' : 'other';
+  if (/[.;,=/>)。]/.test(signs)) {
+    return /[.。]/.test(signs) ? 'stop' : 'other';
   }
   if (next && /[\t\u3000]| {2}/.test(signs)) {
     return 'gap';
@@ -109,15 +109,18 @@ const spaceEnds = (row: Row, start: number, head: string): number[] => {
   const { marks } = row;
   const emphasis = marks[start] & BOLD || marks[start] & ITALIC;
   const ends = emphasis ? [markEnd(row, emphasis, start) - start] : [];
+  const endsInColon = row.text[start + head.length] === ':';
   let isCapitalRun = true;
   let count = 0;
   for (let end = head.indexOf(' '), from = 0; end > 0; from = end + 1, end = head.indexOf(' ', from)) {
     const word = head.slice(from, end);
     isCapitalRun &&= word === word.toUpperCase();
     const precedesItalic = !(marks[start] & ITALIC) && (marks[start + end + 1] & ITALIC) > 0;
-    if (precedesItalic || (!startsLower(word) && (count < 2 || (isCapitalRun && isCapitals(head.slice(0, end)))))) {
+    const isCapitalName = isCapitalRun && isCapitals(head.slice(0, end));
+    const mayBeName = count < 2 && !startsLower(word) && (!startsLower(head.charAt(end + 1)) || endsInColon);
+    if (precedesItalic || isCapitalName || mayBeName) {
       ends.push(end);
-    } else if (count >= MAX_NAME_WORDS || (!marks[start + head.length - 1] && !marks[start + end + 12])) {
+    } else if (count >= MAX_NAME_WORDS || (count > 0 && !(marks[start + end + 12] & ITALIC))) {
       break;
     }
     count++;
@@ -129,12 +132,14 @@ const nameEnds = (row: Row, start: number): number[] => {
   const head = row.text.slice(start, start + MAX_NAME_CHARS);
   const ends: number[] = [];
   let limit = head.length;
-  for (const { 0: sign, index } of head.matchAll(BOUNDARY)) {
+  BOUNDARY.lastIndex = 0;
+  for (let match = BOUNDARY.exec(head); match; match = BOUNDARY.exec(head)) {
+    const { 0: sign, index } = match;
     const isLast = LAST_BOUNDARY.test(sign);
     if (index < MAX_NAME_CHARS && !/[?!？！]/.test(sign)) {
-      ends.push(head.slice(0, index).replace(/[\s.]+$/, '').length);
+      ends.push(head.slice(0, index).replace(/[\s.–—-]+$/, '').length);
     }
-    if (isLast || ends.length >= 4) {
+    if (isLast || sign === '' || ends.length >= 4) {
       limit = index;
       break;
     }
@@ -147,6 +152,9 @@ const nameEnds = (row: Row, start: number): number[] => {
 const isPlausible = (name: string, letterCase: LetterCase, tail: Tail, isEmphasised: boolean): boolean => {
   const words = name.split(' ').length;
   if (words > MAX_NAME_WORDS || (hasWideLetter(name) && name.length > 16)) {
+    return false;
+  }
+  if (tail.separator === 'other' && tail.cue === 'none' && letterCase === 'sentence') {
     return false;
   }
   const isWeak = letterCase === 'lower' || letterCase === 'sentence';
@@ -173,14 +181,20 @@ export const openingsOf = (row: Row): Opening[] => {
     const unmarked = hasComma || isBare ? unmarkedTail(row, nameEnd, hasComma ? 'comma' : 'bare') : undefined;
     for (const tail of [unmarked, hasComma && unmarked ? undefined : marked]) {
       if (tail && isPlausible(name, letterCase, tail, (row.marks[nameStart] & (BOLD | ITALIC)) > 0)) {
+        const { separator, cue, cueText, textStart, wordsStart } = tail;
+        const signs = text.slice(nameEnd, marked.textStart);
         openings.push({
           name,
           letterCase,
           lead,
-          signs: text.slice(nameEnd, marked.textStart),
+          separator,
+          signs,
+          cue,
+          cueText,
           nameStart,
           nameEnd,
-          ...tail,
+          textStart,
+          wordsStart,
         });
       }
     }

@@ -1,8 +1,8 @@
 import type { Walk } from '../chunks';
-import { memoize } from '../counting';
+import { LETTER_CASES, startsLower } from '../letters';
 import { BOLD, ITALIC, type Row } from '../rows/row';
 import { type Keyword, keywordOf } from './keywords';
-import { type Opening, openingsOf } from './openings';
+import { LEADS, type Opening, openingsOf, SEPARATORS } from './openings';
 import { carriesOn, type Shape, shapeOf } from './shape';
 import { createVocabulary, type Lexicon, type RowWords, type Vocabulary } from './words';
 
@@ -16,28 +16,40 @@ export interface Group {
   /** Recurring members whose name differs from the member's before: speakers take turns. */
   turns: number;
   lastKey: string;
+  /** Members that are only the start of a longer recurring name, as `MR.` is. */
+  extended: number;
+  subgroups?: Map<string | number, Group>;
 }
 
-export interface Candidate extends Opening {
+export interface Candidate {
+  opening: Opening;
   key: string;
-  /** Which of BOLD and ITALIC set the name off from the words after it; 4 when both are emphasised alike. */
+  /** Which of BOLD and ITALIC set the name off from the words after it; SHARED_EMPHASIS when neither does. */
   emphasis: number;
+  /** No spoken word follows on the row. */
+  isAlone: boolean;
   sameName: Group;
+  sameSeparator: Group;
   /** The same punctuation, case and type. */
   sameForm: Group;
   sameNameAndForm: Group;
-  /** The same form at the same indent, with the same space above. */
+  /** The same indent, with the same space above. */
   samePlace: Group;
+  sameFormAndPlace: Group;
   /** How likely this is the row's label. */
   belief: number;
 }
 
-export interface ProfiledRow extends Row, Shape {
+export interface ProfiledRow {
+  row: Row;
+  text: string;
+  gap: number;
+  shape: Shape;
   words: RowWords;
   keyword: Keyword;
   candidates: Candidate[];
   /** The likeliest candidate. */
-  label?: Candidate;
+  label: Candidate | undefined;
 }
 
 /** What one pass over the whole script learns of its conventions. */
@@ -47,60 +59,117 @@ export interface Profile {
   groups: Group[];
 }
 
-export const standsAlone = (opening: Opening, row: Row): boolean => opening.wordsStart >= row.text.length;
+const SHARED_EMPHASIS = 4;
+const MAX_WRAPPED_HEADING_CHARS = 40;
+
+export const isLabelled = (row: ProfiledRow | undefined): boolean => (row?.label?.belief ?? 0) > 0.5;
+
+export const isBareLabel = (row: ProfiledRow | undefined): boolean => isLabelled(row) && row?.label?.isAlone === true;
+
+/** Whether anything but a space shows where the name ends. */
+export const isMarked = ({ opening, emphasis, isAlone }: Candidate): boolean =>
+  opening.separator !== 'none' ||
+  opening.cue === 'brackets' ||
+  opening.letterCase === 'capitals' ||
+  emphasis > 0 ||
+  isAlone;
 
 const emphasisOf = (opening: Opening, { marks, text }: Row): number => {
   const own = marks[opening.nameStart] & marks[opening.nameEnd - 1] & (BOLD | ITALIC);
-  return own && opening.wordsStart < text.length && (marks[opening.wordsStart] & own) === own ? 4 : own;
+  return own && opening.wordsStart < text.length && (marks[opening.wordsStart] & own) === own ? SHARED_EMPHASIS : own;
 };
 
-const countTurns = (row: ProfiledRow): void => {
-  for (const { key, sameNameAndForm, sameForm, samePlace } of row.candidates) {
-    for (const group of sameNameAndForm.count > 1 ? [sameForm, samePlace] : []) {
-      group.recurring++;
-      group.turns += group.lastKey === key ? 0 : 1;
-      group.lastKey = key;
+const formOf = ({ letterCase, lead, cue }: Opening, emphasis: number): number => {
+  const caseIndex = LETTER_CASES.indexOf(letterCase === 'sentence' ? 'title' : letterCase);
+  return ((caseIndex * 8 + LEADS.indexOf(lead)) * 8 + emphasis) * 2 + (cue === 'comma' || cue === 'bare' ? 1 : 0);
+};
+
+const placeOf = ({ align, indent, gap, style }: Row, { join }: Shape): string =>
+  `${align ?? Math.min(8, Math.round(indent / 1.5))} ${gap >= 0.3} ${carriesOn(join)} ${style}`;
+
+const newGroup = (): Group => ({
+  count: 0,
+  belief: 0,
+  recurring: 0,
+  turns: 0,
+  lastKey: '',
+  extended: 0,
+  subgroups: undefined,
+});
+
+/** Counts one more member of a subgroup. */
+const enrol = (parent: Group, id: string | number, groups: Group[]): Group => {
+  parent.subgroups ??= new Map();
+  let group = parent.subgroups.get(id);
+  if (!group) {
+    group = newGroup();
+    parent.subgroups.set(id, group);
+    groups.push(group);
+  }
+  group.count++;
+  return group;
+};
+
+const takeTurn = (group: Group, key: string): void => {
+  group.recurring++;
+  group.turns += group.lastKey === key ? 0 : 1;
+  group.lastKey = key;
+};
+
+const countRecurrences = ({ candidates }: ProfiledRow): void => {
+  for (const { opening, key, sameName, sameNameAndForm, sameForm, sameFormAndPlace } of candidates) {
+    if (sameNameAndForm.count > 1) {
+      takeTurn(sameForm, key);
+      takeTurn(sameFormAndPlace, key);
     }
+    const isExtended = candidates.some(
+      (long) =>
+        long.opening.nameEnd > opening.nameEnd &&
+        (long.sameName.count > 1 || (long.opening.letterCase === 'capitals' && opening.separator === 'none')) &&
+        long.opening.letterCase !== 'sentence' &&
+        isMarked(long),
+    );
+    sameName.extended += isExtended ? 1 : 0;
   }
 };
 
 export const profileScript = async (body: Row[], lexicon: Lexicon, walk: Walk): Promise<Profile> => {
   const vocabulary = createVocabulary(lexicon);
   const groups: Group[] = [];
-  const groupOf = memoize((_id: string): Group => {
-    const group = { count: 0, belief: 0, recurring: 0, turns: 0, lastKey: '' };
-    groups.push(group);
-    return group;
-  });
-  const join = (id: string): Group => {
-    const group = groupOf(id);
-    group.count++;
-    return group;
+  const [names, separators, places] = [newGroup(), newGroup(), newGroup()];
+
+  const toCandidate = (opening: Opening, row: Row, place: string): Candidate => {
+    const key = vocabulary.keyOf(opening.name);
+    const emphasis = emphasisOf(opening, row);
+    const isAlone = opening.wordsStart >= row.text.length;
+    const sameSeparator = enrol(separators, SEPARATORS.indexOf(opening.separator) * 2 + Number(isAlone), groups);
+    const sameForm = enrol(sameSeparator, formOf(opening, emphasis), groups);
+    return {
+      opening,
+      key,
+      emphasis,
+      isAlone,
+      sameName: enrol(names, key, groups),
+      sameSeparator,
+      sameForm,
+      sameNameAndForm: enrol(sameForm, key, groups),
+      samePlace: enrol(places, place, groups),
+      sameFormAndPlace: enrol(sameForm, place, groups),
+      belief: 0,
+    };
   };
 
   const rows: ProfiledRow[] = [];
   await walk(body, (row, index) => {
-    const shape = shapeOf(row, body[index - 1], rows[index - 1]);
-    const place = `${row.align ?? Math.min(8, Math.round(row.indent / 1.5))} ${row.gap >= 0.3} ${carriesOn(shape.join)} ${row.style}`;
-    const candidates = openingsOf(row).map((opening): Candidate => {
-      const key = vocabulary.keyOf(opening.name);
-      const emphasis = emphasisOf(opening, row);
-      const letterCase = opening.letterCase === 'sentence' ? 'title' : opening.letterCase;
-      const cue = opening.cue === 'comma' || opening.cue === 'bare' ? opening.cue : '';
-      const form = `${opening.separator} ${opening.lead} ${letterCase} ${emphasis} ${standsAlone(opening, row)} ${cue}`;
-      return Object.assign(opening, {
-        key,
-        emphasis,
-        sameName: join(`=${key}`),
-        sameForm: join(form),
-        sameNameAndForm: join(`${form}=${key}`),
-        samePlace: join(`${form}@${place}`),
-        belief: 0,
-      });
-    });
-    const keyword = carriesOn(shape.join) && row.text.length > 40 ? 'none' : keywordOf(row.text, vocabulary.keyOf);
-    rows.push(Object.assign(row, shape, { words: vocabulary.read(row), keyword, candidates, label: undefined }));
+    const { text, gap } = row;
+    const shape = shapeOf(row, body[index - 1], rows[index - 1]?.shape);
+    const goesOn = carriesOn(shape.join);
+    const openings = goesOn && startsLower(text) && !/^[^:\t]{1,24}[:\t]/.test(text) ? [] : openingsOf(row);
+    const place = openings.length > 0 ? placeOf(row, shape) : '';
+    const candidates = openings.map((opening) => toCandidate(opening, row, place));
+    const keyword = goesOn && text.length > MAX_WRAPPED_HEADING_CHARS ? 'none' : keywordOf(text, vocabulary.keyOf);
+    rows.push({ row, text, gap, shape, words: vocabulary.read(row), keyword, candidates, label: undefined });
   });
-  await walk(rows, countTurns);
+  await walk(rows, countRecurrences);
   return { rows, vocabulary, groups };
 };

@@ -13,6 +13,9 @@ export type Lexicon = Map<string, number>;
 export interface Word {
   key: string;
   prior: number;
+  /** The lexicon has the word itself, not only its ending. */
+  isKnown: boolean;
+  isName: boolean;
   count: number;
   lowerCount: number;
   /** Capitalised uses that don't open a row: a sign of a name. */
@@ -30,10 +33,15 @@ export interface RowWords {
 export interface Vocabulary {
   words: Word[];
   /** `nameKey`, remembered. */
-  keyOf(text: string): string;
-  wordOf(text: string): Word;
+  keyOf: (text: string) => string;
+  wordOf: (text: string) => Word;
   read(row: Row): RowWords;
 }
+
+/** Where the lexicon lacks a word, its ending may still show a verb in the third person, or in the first. */
+export const suffixOf = (key: string): string => (key.length > 4 ? `-${key.slice(-3)}` : '');
+
+const SUFFIX_WEIGHT = 0.6;
 
 export const wordsIn = (text: string): string[] => text.match(WORD) ?? [];
 
@@ -43,7 +51,9 @@ export const createVocabulary = (lexicon: Lexicon): Vocabulary => {
   const byKey = memoize((key: string): Word => {
     const word = {
       key,
-      prior: lexicon.get(key) ?? 0,
+      prior: lexicon.get(key) ?? (lexicon.get(suffixOf(key)) ?? 0) * SUFFIX_WEIGHT,
+      isKnown: lexicon.has(key),
+      isName: false,
       count: 0,
       lowerCount: 0,
       mentionCount: 0,
@@ -61,12 +71,15 @@ export const createVocabulary = (lexicon: Lexicon): Vocabulary => {
 
   const read = ({ text, marks }: Row): RowWords => {
     const found: RowWords = { open: [], bracketed: [] };
-    for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
-      const { word, isLower, isUpper } = spellingOf(match[0]);
+    let at = 0;
+    for (const printed of wordsIn(text)) {
+      const { word, isLower, isUpper } = spellingOf(printed);
+      at = text.indexOf(printed, at);
       word.count++;
       word.lowerCount += isLower ? 1 : 0;
-      word.mentionCount += isUpper && match.index > 2 && text[match.index - 2] !== '.' ? 1 : 0;
-      (marks[match.index] & BRACKETED ? found.bracketed : found.open).push(word);
+      word.mentionCount += isUpper && at > 2 && text[at - 2] !== '.' ? 1 : 0;
+      (marks[at] & BRACKETED ? found.bracketed : found.open).push(word);
+      at += printed.length;
     }
     return found;
   };

@@ -4,7 +4,7 @@ const ORNAMENT = /^(?:[-=_*~#+•·⁂─━═—–]\s*){3,}$/;
 
 /** The rows with which e-text libraries fence a work off from their own notices. */
 const WORK_START = /^\*{3} ?START OF |^\*END\*.*SMALL PRINT/i;
-const WORK_END = /^\*{3} ?END OF TH|^End of (?:the |this )?Project Gutenberg|^底本[：:]/i;
+const WORK_END = /^\*{3} ?END OF TH|^(?:End|Fin).{0,24}Proje[ck]t Gutenberg|^底本[：:]/i;
 
 /** Sets aside a library's notices before and after the work, and rules drawn across the page. */
 export const setBoilerplateAside = (rows: Row[]): void => {

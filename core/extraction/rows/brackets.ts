@@ -5,6 +5,7 @@ export const OPENING_BRACKETS = '([（【〔［{';
 export const CLOSING_BRACKETS = ')]）】〕］}';
 
 const BRACKET = /[([（【〔［{)\]）】〕］}]/g;
+const SLASHED = /(?<!\S)\/[^\s/][^/]{1,300}\/(?![\p{L}\p{N}])|^\/ [^/]+ \/$|[<＜][^<>＜＞]{2,300}[>＞]/gu;
 const MAX_OPEN_ROWS = 60;
 const MAX_OPEN_PARAGRAPHS = 3;
 const MAX_DEPTH = 3;
@@ -15,6 +16,21 @@ interface OpenBracket {
   paragraph: number;
   sign: string;
 }
+
+/** Typewriters without brackets made do with slashes, and some typists use angle signs. */
+const markSlashed = async (rows: Row[], walk: Walk): Promise<void> => {
+  const found: [Row, RegExpExecArray][] = [];
+  let bracketed = 0;
+  await walk(rows, (row) => {
+    bracketed += row.text.includes('(') ? 1 : 0;
+    for (const match of /[/<＜]/.test(row.text) ? row.text.matchAll(SLASHED) : []) {
+      found.push([row, match]);
+    }
+  });
+  if (found.length > Math.max(1, bracketed)) {
+    found.forEach(([row, match]) => addMark(row, BRACKETED, match.index, match.index + match[0].length));
+  }
+};
 
 /** Marks all that stands in brackets, across rows. One that is never closed (`[Exit.`) ends with its paragraph. */
 export const markBrackets = async (rows: Row[], walk: Walk): Promise<void> => {
@@ -58,4 +74,5 @@ export const markBrackets = async (rows: Row[], walk: Walk): Promise<void> => {
     }
   });
   open.forEach(abandon);
+  await markSlashed(rows, walk);
 };

@@ -27,18 +27,20 @@ const EMPHASES: [RegExp, string][] = [
 
 /** Japanese e-texts carry typesetting notes and reading aids inside the text. */
 const TYPESETTING_NOTE = /［＃[^］\n]{0,200}］|《[\u3040-\u30ff／″＼]{1,30}》|｜(?=[^《｜\n]{1,20}《)/g;
-const INDENT_NOTE = /^［＃(?:ここから|ここで)?(?:([０-９\d]+)字下げ)?[^］]*］/;
+const INDENT_NOTES = { block: /^［＃ここ(?:から|で)(?:([０-９\d]+)字下げ)?/, row: /^［＃([０-９\d]+)字下げ/ };
 
 export const markEmphasis = (text: string): string =>
   EMPHASES.reduce((marked, [pair, sign]) => marked.replace(pair, `${sign}$1${sign}`), text);
 
 export const withoutNotes = (text: string): string => text.replace(TYPESETTING_NOTE, '');
 
-/** The indent, in ems, that a typesetting note on a row of its own gives the rows below. */
-export const notedIndent = (text: string): number | undefined => {
-  const note = text.startsWith('［＃ここ') ? INDENT_NOTE.exec(text) : null;
+/** The indent, in ems, that a typesetting note gives its own row or the block of rows below. */
+export const notedIndent = (text: string, scope: keyof typeof INDENT_NOTES): number | undefined => {
+  const note = text[0] === '［' ? INDENT_NOTES[scope].exec(text) : null;
   return note ? Number((note[1] ?? '0').normalize('NFKC')) : undefined;
 };
+
+export const isNotedHeading = (text: string): boolean => text.includes('見出し］');
 
 /** Turns the switches that `markEmphasis` left into marks, row after row. */
 export const createEmphasisReader = (): ((marked: string) => { text: string; marks: Uint8Array }) => {
@@ -54,6 +56,6 @@ export const createEmphasisReader = (): ((marked: string) => { text: string; mar
         text += piece;
       }
     }
-    return { text, marks };
+    return { text, marks: marks.subarray(0, text.length) };
   };
 };

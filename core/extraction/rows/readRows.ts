@@ -1,10 +1,10 @@
 import { Problem } from '../../contract/problems';
 import { MAX_LINES } from '../../plans/limits';
 import type { Walk } from '../chunks';
-import { hasWideLetter, WIDE_LETTERS } from '../letters';
+import { widthOf } from '../letters';
 import type { RowLayout, Source } from '../source';
-import { createEmphasisReader, markEmphasis, notedIndent, withoutNotes } from './markup';
-import { addMark, BOLD, ITALIC, LETTER_EMS, type Row, sliceRow } from './row';
+import { createEmphasisReader, isNotedHeading, markEmphasis, notedIndent, withoutNotes } from './markup';
+import { addMark, BOLD, ITALIC, type Row, sliceRow } from './row';
 
 /** More rows than this fit the character limit only when they are a few letters each, and so far too many lines. */
 export const MAX_ROWS = 4 * MAX_LINES;
@@ -12,12 +12,9 @@ export const MAX_ROWS = 4 * MAX_LINES;
 const LINE_ENDING = /\r\n?|[\u0085\u2028\u2029]/g;
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\ufdd0\ufdd1]/g;
 const FIXED_SPACE = /[\u00a0\u2000-\u200a\u202f]/g;
-const NARROW_LETTERS = new RegExp(`[^${WIDE_LETTERS}]`, 'g');
+
 const MARKDOWN_HEADING = /^#{1,6} +/;
 const TAB_EMS = 4;
-
-export const widthOf = (text: string): number =>
-  (text.length + (hasWideLetter(text) ? text.replace(NARROW_LETTERS, '').length : 0)) * LETTER_EMS;
 
 const typedIndent = (text: string): number => {
   const spaces = text.slice(0, text.length - text.trimStart().length);
@@ -30,7 +27,7 @@ const toRow = (sourceIndex: number, text: string, marks: Uint8Array, layout: Row
     text,
     marks,
     indent: (layout.indent ?? 0) + typedIndent(text),
-    edge: layout.slack === undefined ? undefined : -layout.slack,
+    edge: layout.slack === undefined && layout.page === undefined ? undefined : -(layout.slack ?? 0),
     align: layout.align,
     gap: layout.gap ?? 0,
     size: layout.size ?? 1,
@@ -42,7 +39,7 @@ const toRow = (sourceIndex: number, text: string, marks: Uint8Array, layout: Row
   };
   layout.italic?.forEach(([start, end]) => addMark(row, ITALIC, start, end));
   layout.bold?.forEach(([start, end]) => addMark(row, BOLD, start, end));
-  return sliceRow(row, 0);
+  return text.trim() === text ? row : sliceRow(row, 0);
 };
 
 type RowReader = (text: string, index: number) => Row;
@@ -54,13 +51,14 @@ const createPlainReader = (isPaged: boolean): RowReader => {
   let indent = 0;
   return (marked, index) => {
     page += marked.includes('\f') ? 1 : 0;
-    indent = notedIndent(marked) ?? indent;
+    indent = notedIndent(marked, 'block') ?? indent;
     const bare = withoutNotes(marked);
     if (bare !== marked && !bare.trim()) {
       return { ...toRow(index, marked, new Uint8Array(marked.length), { page }), setAside: 'other' };
     }
     const { text, marks } = readEmphasis(bare.replace(MARKDOWN_HEADING, ''));
-    const row = toRow(index, text, marks, { page, indent, style: MARKDOWN_HEADING.test(bare) ? 'Heading' : '' });
+    const style = MARKDOWN_HEADING.test(bare) || isNotedHeading(marked) ? 'Heading' : '';
+    const row = toRow(index, text, marks, { page, indent: notedIndent(marked, 'row') ?? indent, style });
     row.edge = row.indent + widthOf(row.text);
     return row;
   };

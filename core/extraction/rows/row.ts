@@ -4,9 +4,6 @@ export const ITALIC = 1;
 export const BOLD = 2;
 export const BRACKETED = 4;
 
-/** The width of an average letter, which puts plain text and printed pages on one scale. */
-export const LETTER_EMS = 0.5;
-
 export type SetAsideReason = ExtractionResult['setAside'][number]['reason'];
 
 /** One printed row that has text, in the same terms whatever file it came from. */

@@ -1,7 +1,7 @@
 import type { Walk } from '../chunks';
 import { percentile, pushTo, shareOf } from '../counting';
-import { endsSentence, hasWideLetter, startsLower, startsUpper } from '../letters';
-import { LETTER_EMS, type Row } from './row';
+import { endsSentence, hasWideLetter, LETTER_EMS, startsLower, startsUpper } from '../letters';
+import type { Row } from './row';
 
 /** Letters differ in width, so a full row can look this much short. */
 const TOLERANCE_EMS = 2.5;

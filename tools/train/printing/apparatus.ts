@@ -67,12 +67,13 @@ export class Apparatus {
   back(): Paragraph[] {
     const { random } = this;
     const ending = random.chance(0.4) ? [this.title('back', random.pick(ENDINGS))] : [];
-    const extras = random.chance(0.3)
+    const extras = random.chance(0.35)
       ? random.times(1, 3, () =>
           random
             .pick([
               this.preface,
               this.fields,
+              this.catalogue,
               this.catalogue,
               this.footnotes,
               this.footnotes,
@@ -86,6 +87,20 @@ export class Apparatus {
       : [];
     const [first, ...rest] = [...ending, ...extras.flat()];
     return first ? [{ ...first, gap: Math.max(first.gap, random.between(1, 3)) }, ...rest] : [];
+  }
+
+  /** A story or an essay, in which nobody has a label. */
+  prose(): Paragraph[] {
+    const { random } = this;
+    const [open, close] = random.pick([
+      ['"', '" said '],
+      ['— ', ' — '],
+      ['«', '», '],
+    ]);
+    const dialogue = (): Paragraph =>
+      this.row('front', [plain(`${open}${this.sentence()}${close}${random.pick(this.cast)}.`)]);
+    const chapters = random.times(1, 5, () => [...this.preface('front'), ...random.times(0, 6, dialogue)]);
+    return [...this.titlePage(), ...chapters.flat()];
   }
 
   private sentence(): string {
@@ -166,8 +181,9 @@ export class Apparatus {
   private catalogue(part: Part): Paragraph[] {
     const { random } = this;
     const [isCapitals, isPriced] = [random.chance(0.5), random.chance(0.6)];
+    const series = random.pick(['', '', 'No.', 'Vol.', 'A. B.', 'Page']);
     const entries = random.times(3, 20, () => {
-      const name = this.phrase(random.between(1, 4));
+      const name = series ? `${series} ${random.between(1, 90)}` : this.phrase(random.between(1, 4));
       const about = isPriced
         ? `${random.between(2, 9)} male, ${random.between(1, 6)} female.      ${random.pick([15, 25])}`
         : this.sentence();
@@ -210,18 +226,27 @@ export class Apparatus {
     const { random, play, conventions } = this;
     const look = random.weighted({
       printed: play.castList.length > 0 ? 6 : 0,
-      likeDialogue: 2.5,
+      likeDialogue: 3,
       names: 1,
-      leaders: 1,
+      leaders: 2.5,
     });
     const [gap, words, leader] = [
-      random.pick([0, 0, this.body.gap]),
-      random.pick([2, 4, 14]),
-      random.pick(['\t', ' ....... ', ' - ', ', ', ': ']),
+      random.pick([0, this.body.gap]),
+      random.pick([2, 6, 14]),
+      random.pick(['\t', '\t', '.\t', ' ....... ', ' - ', ', ', ': ']),
     ];
     const setting = {
       ...(look === 'likeDialogue' ? conventions.labelSetting : { indent: random.pick([0, 0, 2, 5]) }),
       gap,
+    };
+    const [isCapitals, isLower, stop] = [
+      conventions.label.letterCase === 'upper' && random.chance(0.8),
+      random.chance(0.5),
+      random.pick(['', '.']),
+    ];
+    const about = (): string => {
+      const text = words > 2 ? firstWords(this.sentence(), random.between(2, words)) : this.phrase(2);
+      return (words > 2 && isLower ? text.toLowerCase() : text) + stop;
     };
     const entry = (name: string): Run[] =>
       look === 'likeDialogue'
@@ -233,9 +258,12 @@ export class Apparatus {
               '',
               plain,
             ).runs,
-            plain(words > 2 ? firstWords(this.sentence().replace(/[?!]/g, ''), words).toLowerCase() : this.phrase(2)),
+            plain(about()),
           ]
-        : [plain(look === 'leaders' ? name + leader + this.phrase(2) : name)];
+        : [
+            { text: isCapitals ? name.toUpperCase() : name, emphasis: conventions.label.emphasis },
+            plain(look === 'leaders' ? leader + about() : ''),
+          ];
     const entries = (look === 'printed' ? play.castList : random.shuffled(this.cast))
       .slice(0, 30)
       .map((name) => this.row(part, entry(name), setting));

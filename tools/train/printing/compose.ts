@@ -1,9 +1,10 @@
 import { ITALIC } from '../../../core/extraction/rows/row';
-import { type Block, type Heading, type Passage, type Speech, speechesOf, spokenIn } from '../play';
+import { type Block, type Direction, type Heading, type Passage, type Speech, speechesOf, spokenIn } from '../play';
 import type { Random } from '../random';
 import { type Conventions, type DirectionStyle, type LabelStyle, type Setting } from './conventions';
-import { createNamer, printLabel, withSlip } from './labels';
-import { firstWords, type Paragraph, plain, roman, type Run, titleCase } from './paragraph';
+import { createHeadingPrinter, type HeadingPrinter } from './headings';
+import { createNamer, type Namer, printLabel, withSlip } from './labels';
+import { firstWords, type Paragraph, plain, type Run } from './paragraph';
 
 const TECHNICAL_CUES = ['SFX: ', 'SOUND: ', 'LIGHTS: ', 'MUSIC: ', 'LX 12: ', 'SONG: ', 'Song: ', 'FX: ', 'Setting: '];
 const ACT_ENDINGS = [
@@ -17,16 +18,16 @@ const ACT_ENDINGS = [
   'INTERVAL',
   'Fin du premier acte.',
 ];
-const NUMBER_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine', 'Ten'];
 
 /** Sets a play's blocks as paragraphs, in one set of conventions. */
 export class Compositor {
   private readonly paragraphs: Paragraph[] = [];
-  private readonly nameOf: (name: string) => string;
+  readonly namer: Namer;
+  private readonly printHeading: HeadingPrinter;
   private readonly mentions: RegExp;
   private readonly numberStyle: number;
   private speechCount = 0;
-  private sceneCount = 0;
+
   private lastSpeaker = '';
 
   /** `laterLabel` takes over halfway, as when a second typist goes on. */
@@ -37,7 +38,8 @@ export class Compositor {
     private readonly random: Random,
   ) {
     const cast = [...new Set(speechesOf(blocks).flatMap((speech) => speech.speakers))];
-    this.nameOf = createNamer(cast, conventions, random);
+    this.namer = createNamer(cast, conventions, random);
+    this.printHeading = createHeadingPrinter(blocks, conventions.heading, random);
     this.mentions = new RegExp(
       `(?<!\\p{L})(${cast.map((name) => name.replace(/[^\p{L}\p{M}\p{N} ]/gu, '.')).join('|')})(?!\\p{L})`,
       'giu',
@@ -52,67 +54,65 @@ export class Compositor {
       if (block.type === 'heading') {
         index += this.addHeading(block, blocks[index + 1]);
       } else if (block.type === 'direction') {
-        const opensScene = blocks[index - 1]?.type !== 'speech' && blocks[index - 2]?.type !== 'speech';
-        const isSetting = opensScene || blocks[index - 1].type === 'heading' || this.random.chance(0.08);
-        this.addDirection(block.text, isSetting ? this.conventions.setting : this.conventions.direction);
+        this.addBlockDirection(block, index);
       } else {
         this.addSpeech(block, index);
       }
     }
-    return this.paragraphs;
-  }
-
-  private headingText(heading: Heading): string {
-    const { random, numberStyle } = this;
-    const count = ++this.sceneCount;
-    const numeral = [String(count), roman(count), NUMBER_WORDS[(count - 1) % 10]][numberStyle];
-    const title =
-      titleCase(
-        firstWords(
-          spokenIn(random.pick(speechesOf(this.blocks)).passages[0]).replace(/[.,!?:;]/g, ''),
-          random.between(1, 4),
-        ),
-      ) || numeral;
-    return {
-      printed: heading.text,
-      none: heading.text,
-      english: `${heading.isAct ? 'Act' : 'Scene'} ${numeral}`,
-      numeral: numberStyle === 2 ? `${count}. ${title}` : numeral + (this.blocks.length % 2 ? '.' : ''),
-      title,
-      slug: `${random.pick(['INT.', 'EXT.'])} ${title} - ${random.pick(['DAY', 'NIGHT'])}`.toUpperCase(),
-    }[this.conventions.heading.wording];
+    const { unevenness } = this.conventions;
+    return this.paragraphs.map((paragraph) =>
+      this.random.chance(unevenness)
+        ? { ...paragraph, indent: paragraph.indent + this.random.pick([1, 3, 3, 4]) }
+        : paragraph,
+    );
   }
 
   /** Returns 1 when the next block went into the heading's row. */
   private addHeading(heading: Heading, next: Block | undefined): number {
-    const style = this.conventions.heading;
-    if (this.speechCount > 0 && this.random.chance(heading.isAct ? 0.4 : 0.03)) {
-      this.addDirection(this.random.pick(ACT_ENDINGS), {
-        ...this.conventions.setting,
-        brackets: ['', ''],
-        align: style.align,
-      });
+    const { conventions, random } = this;
+    if (this.speechCount > 0 && random.chance(heading.isAct ? 0.4 : 0.03)) {
+      this.addTitle(random.pick(ACT_ENDINGS));
     }
-    const own = this.headingText(heading);
-    const joinsScene = style.joinsAct && heading.isAct && next?.type === 'heading';
-    const joinsPlace =
-      style.tail !== undefined &&
-      next?.type === 'direction' &&
-      next.text.length < 110 &&
-      ['printed', 'english'].includes(style.wording);
-    const tail = joinsScene
-      ? this.random.pick([', ', '. ', '--']) + this.headingText(next)
-      : joinsPlace
-        ? style.tail + next.text
-        : '';
-    const text =
-      style.frame[0] +
-      (style.isCapitals ? own.toUpperCase() : own).replace(tail ? /\.$/ : /$^/, '') +
-      tail +
-      style.frame[1];
-    this.paragraphs.push({ ...style, part: 'heading', runs: [{ text, emphasis: style.emphasis }] });
+    const { paragraph, takesNext } = this.printHeading(heading, next);
+    this.paragraphs.push({ ...paragraph, gap: Math.max(paragraph.gap, random.chance(conventions.unevenness) ? 2 : 0) });
     this.lastSpeaker = '';
-    return tail ? 1 : 0;
+    return Number(takesNext);
+  }
+
+  /** A song's title or a curtain, which can look just like a heading. */
+  private addTitle(text: string): void {
+    const { heading, setting } = this.conventions;
+    const mayMimic = this.numberStyle > 0 && ['printed', 'english'].includes(heading.wording);
+    const style = mayMimic ? { ...heading, style: undefined } : { ...setting, align: heading.align };
+    this.paragraphs.push({
+      ...style,
+      part: 'direction',
+      runs: [{ text: style.isCapitals ? text.toUpperCase() : text, emphasis: style.emphasis }],
+    });
+  }
+
+  private addBlockDirection({ text, look }: Direction, index: number): void {
+    const { blocks, conventions } = this;
+    const opensScene =
+      blocks[index - 1]?.type === 'heading' ||
+      (blocks[index - 1]?.type !== 'speech' && blocks[index - 2]?.type !== 'speech');
+    if (look === 'title') {
+      this.addTitle(text);
+    } else if (look === 'footnote') {
+      this.paragraphs.push({ indent: 0, hang: 0, gap: 1, size: 0.85, part: 'direction', runs: [plain(text)] });
+    } else if (look === 'castRow' && this.numberStyle > 0) {
+      const setting =
+        this.numberStyle > 1
+          ? conventions.labelSetting
+          : { ...conventions.heading, gap: conventions.labelSetting.gap, size: undefined, style: undefined };
+      this.paragraphs.push({
+        ...setting,
+        part: 'direction',
+        runs: [plain(conventions.hasShoutedNames ? text.toUpperCase() : text)],
+      });
+    } else {
+      this.addDirection(text, opensScene || this.random.chance(0.08) ? conventions.setting : conventions.direction);
+    }
   }
 
   private addDirection(printed: string, style: DirectionStyle): void {
@@ -219,7 +219,7 @@ export class Compositor {
         ? random.pick([' (O.S.)', ' (V.O.)', ' (off)'])
         : '';
     const { runs, label } = printLabel(
-      speech.speakers.map(this.nameOf),
+      speech.speakers.map(this.namer.print),
       speech.cue,
       style,
       conventions.conjunction,
@@ -254,19 +254,23 @@ export class Compositor {
       this.addLabel(speech, style);
     }
     const passages = this.passagesOf(speech);
-    const isSong = conventions.hasItalicSongs && passages.length > 2 && random.chance(0.2);
+    const isSong = conventions.hasItalicSongs && random.chance(passages.length > 2 ? 0.2 : 0.03);
+    const isBroken =
+      (conventions.breaksAfterCue && speech.cue !== '') || (isSong && passages.length > 2 && this.numberStyle > 0);
     passages.forEach((passage, place) => {
       const above = this.paragraphs[this.paragraphs.length - 1];
       if (!spokenIn(passage)) {
         this.addDirection(passage.phrases.map(({ text }) => text).join(' '), conventions.direction);
         return;
       }
+      const stanza = passage.startsStanza && place > 0 && random.chance(0.05) ? `${random.between(2, 4)}. ` : '';
       const runs = [
         plain(style.quotes[1] || place === 0 ? style.quotes[0] : ''),
-        ...this.runsOf(passage, isSong && passage.isVerse),
+        plain(this.conventions.numbering === 'none' && conventions.hasItalicSongs ? stanza : ''),
+        ...this.runsOf(passage, isSong),
         plain(style.quotes[1]),
       ];
-      if (place === 0 && above.label && !style.isOwnRow && !isMonologue && !(passage.isVerse && isSong)) {
+      if (place === 0 && above.label && !style.isOwnRow && !isMonologue && !isBroken) {
         above.runs.push(...runs);
       } else {
         this.paragraphs.push({ ...this.settingOf(passage, passages[place - 1]), part: 'speech', runs });

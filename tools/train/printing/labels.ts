@@ -1,4 +1,5 @@
 import { memoize } from '../../../core/extraction/counting';
+import { hasWideLetter } from '../../../core/extraction/letters';
 import { ITALIC } from '../../../core/extraction/rows/row';
 import type { Random } from '../random';
 import type { Conventions, LabelStyle } from './conventions';
@@ -15,14 +16,17 @@ const misprint = (name: string, random: Random): string => {
     : name.slice(0, at) + random.pick(slips) + name.slice(at + 2);
 };
 
-/** Gives the label under which a character is printed this time. */
-export const createNamer = (
-  cast: string[],
-  { naming, slips }: Conventions,
-  random: Random,
-): ((name: string) => string) => {
+export interface Namer {
+  /** The name that a user would type. */
+  fullName: (name: string) => string;
+  /** The label under which the character is printed this time. */
+  print: (name: string) => string;
+}
+
+export const createNamer = (cast: string[], { naming, slips }: Conventions, random: Random): Namer => {
   const stem = random.pick(['Narrator ', 'N', '', 'Voice ', 'Actor #', 'Child ']);
   const hasHonorifics = random.chance(0.12);
+  const isPadded = random.chance(0.15);
   const isUneven = random.chance(0.3);
   const fullName = memoize((name: string) => {
     const place = cast.indexOf(name);
@@ -31,6 +35,9 @@ export const createNamer = (
     }
     if (naming === 'initials' && place < 26) {
       return String.fromCharCode(65 + place);
+    }
+    if (isPadded && name.length === 2 && hasWideLetter(name)) {
+      return `${name[0]}\u3000${name[1]}`;
     }
     return hasHonorifics && !name.includes(' ') && random.chance(0.4) ? random.pick(HONORIFICS) + name : name;
   });
@@ -47,13 +54,14 @@ export const createNamer = (
   };
   const usualLetters = random.between(3, 5);
   const seen = new Set<string>();
-  return (name) => {
+  const print = (name: string): string => {
     const isShort = naming === 'abbreviated' || (naming === 'fullFirst' && seen.has(name));
     const printed = isShort ? shortName(name, usualLetters + (isUneven && random.chance(0.2) ? 1 : 0)) : fullName(name);
     const mayStray = seen.has(name);
     seen.add(name);
     return mayStray && random.chance(slips / 3) ? misprint(printed, random) : printed;
   };
+  return { fullName, print };
 };
 
 const inCase = (name: string, letterCase: LabelStyle['letterCase']): string =>

@@ -1,18 +1,21 @@
-import { type Block, type Play, type Speech, speechesOf, spokenIn } from '../play';
+import type { Block, Play } from '../play';
 import type { Random } from '../random';
 import { Apparatus } from './apparatus';
 import { Compositor } from './compose';
-import { type Conventions, pickConventions, pickLabel } from './conventions';
+import type { Conventions } from './conventions';
 import { disguised } from './disguise';
+import { edited } from './edition';
+import { pickConventions, pickLabel } from './pickConventions';
 import { type PrintedSource, toSource } from './toSource';
 import { numberLines, paginate, typeset } from './typeset';
 
-const MAX_SPEECH_PASSAGES = 24;
+const PROSE_SPEECHES = 40;
 
 export interface PrintedScript extends PrintedSource {
   conventions: Conventions;
   /** What was printed: the right answer. */
   blocks: Block[];
+  fullName: (name: string) => string;
 }
 
 /** A stretch of the play, from its start or from a heading. */
@@ -37,24 +40,7 @@ const excerpt = (play: Play, speechCount: number, random: Random): Block[] => {
     : blocks;
 };
 
-/** Real scripts have more joint speeches and one-line parts than old plays do. */
-const withVariety = (blocks: Block[], random: Random): Block[] => {
-  const speeches = speechesOf(blocks);
-  const jointShare = random.pick([0, 0, 0.01, 0.04]);
-  const vary = (speech: Speech): Speech => {
-    const other = random.pick(speeches).speakers[0];
-    const isJoint = random.chance(jointShare) && !speech.speakers.includes(other);
-    const passages = speech.passages.slice(0, MAX_SPEECH_PASSAGES);
-    return {
-      ...speech,
-      speakers: isJoint ? [...speech.speakers, other] : speech.speakers,
-      passages: passages.some(spokenIn) ? passages : speech.passages,
-    };
-  };
-  return blocks.map((block) => (block.type === 'speech' ? vary(block) : block));
-};
-
-/** Prints an excerpt in conventions drawn at random, among those that `accepts` lets through. */
+/** Prints an excerpt in conventions drawn at random, among those that `accepts` lets through. With no speeches it is prose. */
 export const printScript = (
   whole: Play,
   speechCount: number,
@@ -67,7 +53,7 @@ export const printScript = (
   while (!accepts(conventions)) {
     conventions = pickConventions(random, isWide, isCaseless);
   }
-  const chosen = withVariety(excerpt(whole, speechCount, random), random).filter(
+  const chosen = edited(excerpt(whole, speechCount || PROSE_SPEECHES, random), random).filter(
     (block) => block.type !== 'heading' || conventions.heading.wording !== 'none',
   );
   const play = disguised({ ...whole, prose: whole.prose.slice(0, 6), blocks: chosen }, disguise, random);
@@ -75,16 +61,19 @@ export const printScript = (
     ? pickLabel(random, conventions.medium, isWide, isCaseless)
     : conventions.label;
   const apparatus = new Apparatus(play, conventions, random);
-  const paragraphs = [
-    ...apparatus.front(),
-    ...new Compositor(play.blocks, conventions, laterLabel, random).compose(),
-    ...apparatus.back(),
-  ];
+  const compositor = new Compositor(play.blocks, conventions, laterLabel, random);
+  const paragraphs =
+    speechCount > 0 ? [...apparatus.front(), ...compositor.compose(), ...apparatus.back()] : apparatus.prose();
   const rows = paginate(
     numberLines(typeset(paragraphs, conventions, random), conventions),
     (play.titlePage[0] ?? 'Rehearsal copy').slice(0, 30),
     conventions,
     random,
   );
-  return { ...toSource(rows, conventions, random), conventions, blocks: play.blocks };
+  return {
+    ...toSource(rows, conventions, random),
+    conventions,
+    blocks: play.blocks,
+    fullName: compositor.namer.fullName,
+  };
 };

@@ -1,4 +1,5 @@
-import { BOLD, ITALIC, LETTER_EMS } from '../../../core/extraction/rows/row';
+import { LETTER_EMS } from '../../../core/extraction/letters';
+import { BOLD, ITALIC } from '../../../core/extraction/rows/row';
 import type { RowLayout, Source } from '../../../core/extraction/source';
 import type { Random } from '../random';
 import type { Conventions } from './conventions';

@@ -1,7 +1,5 @@
-import { hasLetter, hasWideLetter } from '../../../core/extraction/letters';
+import { hasLetter, hasWideLetter, LETTER_EMS, widthOf } from '../../../core/extraction/letters';
 import type { Kind } from '../../../core/extraction/model/chain';
-import { widthOf } from '../../../core/extraction/rows/readRows';
-import { LETTER_EMS } from '../../../core/extraction/rows/row';
 import type { Random } from '../random';
 import type { Conventions, Setting } from './conventions';
 import type { Paragraph, PrintedLabel } from './paragraph';

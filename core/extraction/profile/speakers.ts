@@ -1,0 +1,74 @@
+import type { Walk } from '../chunks';
+import { addTo } from '../counting';
+import { isMarked, type Profile, type ProfiledRow } from './profile';
+import { wordsIn } from './words';
+
+/** Below this a candidate is not looked at again. */
+const HOPELESS = 0.002;
+
+/** A word this likely to be a direction's is a name only when it is often one. */
+const STAGE_ODDS = 3;
+
+/** The names believed so far. */
+export interface Speakers {
+  beliefs: Map<string, number>;
+  total: number;
+}
+
+/** Before any model has spoken, an opening is believed as far as its name recurs in a form where names take turns. */
+export const seedBeliefs = ({ candidates }: ProfiledRow): void => {
+  for (const candidate of candidates) {
+    const { sameName, sameNameAndForm, sameFormAndPlace } = candidate;
+    const turnTaking = sameFormAndPlace.turns / (sameFormAndPlace.count + 1);
+    const wholeness = 1 - (0.9 * sameName.extended) / sameName.count;
+    candidate.belief = turnTaking * wholeness * (sameNameAndForm.count > 1 ? 1 : 0.3) * (isMarked(candidate) ? 1 : 0.3);
+  }
+};
+
+/** A name before a colon stays, in case the user types it. */
+export const dropHopeless = (row: ProfiledRow): void => {
+  if (row.candidates.some(({ belief }) => belief < HOPELESS)) {
+    row.candidates = row.candidates.filter(
+      ({ belief, opening }) => belief >= HOPELESS || opening.separator === 'colon',
+    );
+  }
+};
+
+/** Sums the candidates' beliefs into their groups, picks each row's label, and marks the words that names are made of. */
+export const tallyBeliefs = async ({ rows, groups, vocabulary }: Profile, walk: Walk): Promise<Speakers> => {
+  const speakers: Speakers = { beliefs: new Map(), total: 0 };
+  const names = new Set<string>();
+  groups.forEach((group) => (group.belief = 0));
+  await walk(rows, (row) => {
+    let best = HOPELESS;
+    row.label = undefined;
+    for (const candidate of row.candidates) {
+      const { belief } = candidate;
+      candidate.sameName.belief += belief;
+      candidate.sameSeparator.belief += belief;
+      candidate.sameForm.belief += belief;
+      candidate.sameNameAndForm.belief += belief;
+      candidate.samePlace.belief += belief;
+      candidate.sameFormAndPlace.belief += belief;
+      speakers.total += belief;
+      if (belief > best) {
+        row.label = candidate;
+        best = belief;
+      }
+      if (belief > 0.5) {
+        addTo(speakers.beliefs, candidate.key, belief);
+        names.add(candidate.opening.name);
+      }
+    }
+  });
+  vocabulary.words.forEach((word) => (word.isName = false));
+  for (const name of names) {
+    const words = wordsIn(name).map(vocabulary.wordOf);
+    const isEstablished = words.length === 1 && (speakers.beliefs.get(vocabulary.keyOf(name)) ?? 0) > 2;
+    words.forEach(
+      (word) =>
+        (word.isName ||= isEstablished || (word.lowerCount <= word.mentionCount + 2 && word.prior < STAGE_ODDS)),
+    );
+  }
+  return speakers;
+};
