@@ -83,13 +83,13 @@ export const TAKE = '<take>';
 export const watchTakes = (page: Page): Promise<void> =>
   page.evaluate((text) => {
     const { spoken } = window as unknown as { spoken: { text: string }[] };
-    const { start, stop } = AudioBufferSourceNode.prototype;
-    AudioBufferSourceNode.prototype.start = function () {
-      // Converting a new take runs through a context that is never heard.
-      if (this.context instanceof AudioContext) {
-        this.addEventListener('ended', () => this.buffer && spoken.push({ text }), { capture: true });
-      }
-      start.call(this);
+    const { stop } = AudioBufferSourceNode.prototype;
+    const { createBufferSource } = BaseAudioContext.prototype;
+    // Listening from the start, ahead of the app, which stops a source as soon as it has ended.
+    AudioContext.prototype.createBufferSource = function () {
+      const source = createBufferSource.call(this);
+      source.addEventListener('ended', () => source.buffer && spoken.push({ text }));
+      return source;
     };
     AudioBufferSourceNode.prototype.stop = function () {
       this.buffer = null;

@@ -82,12 +82,7 @@ export const useLiveTurn = ({ script, line, live, present, player, hasSound, cue
     // A device that becomes the host after it has played the line must still move the scene on.
   }, [standsIn, isHost, line, perform]);
 
-  // Not at once, or the next line's take would displace this line's before it has started.
-  useEffect(() => {
-    if (!isSettling && (isHost || hasSound)) {
-      preload(after);
-    }
-  }, [preload, isSettling, isHost, hasSound, after]);
+  useEffect(() => preload(isHost || hasSound ? after : undefined), [preload, isHost, hasSound, after]);
 
   useEffect(() => {
     const timer = setTimeout(() => setIsSettling(false), SETTLE_MS);
