@@ -45,7 +45,7 @@ export const COMMANDS = {
     await runTool('@playwright/test', ['test', ...args], {}, 'playwright');
   },
   bench: async (args) => {
-    await ensurePackages();
+    await ensureApp();
     await runTypeScript('tools/bench/main.ts', args);
   },
   train: async (args) => {

@@ -28,6 +28,7 @@ export const ensurePackages = async () => {
     // Standard output is kept for the command's own result.
     stdio: ['ignore', process.stderr, process.stderr],
     shell: process.platform === 'win32',
-    env: { npm_package_resolved: undefined },
+    // This install packs nothing, and the scripts that it may run are those in package.json's `allowScripts`.
+    env: { npm_package_resolved: undefined, npm_config_allow_scripts: undefined },
   });
 };
