@@ -17,7 +17,7 @@ const LOADERS: Record<Exclude<UiLanguage, 'en'>, () => Promise<object>> = {
   es: async () => ({}),
   it: async () => ({}),
   tr: async () => ({}),
-  ar: async () => ({}),
+  ar: async () => (await import('./ar')).ar,
 };
 
 void i18next.use(initReactI18next).init({
