@@ -7,6 +7,14 @@ export const describeError = (error: unknown): { type: string; message: string; 
   if (!(error instanceof Error)) {
     return { type: typeof error, message: '', stack: '' };
   }
-  const [, frames = ''] = (error.stack ?? '').split(error.message ? `${error.message}\n` : /(?<=^.*)\n/, 2);
-  return { type: error.name, message: errorCode(error), stack: frames };
+  const { name, message, stack = '' } = error;
+  const messageAt = stack.indexOf(message);
+  const frames =
+    messageAt < 0
+      ? []
+      : stack
+          .slice(messageAt + message.length)
+          .split('\n')
+          .slice(1);
+  return { type: name, message: errorCode(error), stack: frames.join('\n') };
 };

@@ -5,7 +5,7 @@ import { idSchema, scriptPatchSchema } from '../script/script';
 import { recordingSchema } from './recordings';
 import { byId, counter, dateTime, nothing } from './shared';
 
-export const titleSchema = z.string().trim().min(1).max(MAX_TITLE_CHARS);
+const titleSchema = z.string().trim().min(1).max(MAX_TITLE_CHARS);
 
 const projectFields = z.object({
   title: titleSchema,

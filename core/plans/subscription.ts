@@ -19,7 +19,7 @@ export interface Usage {
   periodCharsUsed: number;
 }
 
-export interface Allowance {
+interface Allowance {
   used: number;
   limit: number;
   /** Null for the free allowance, which is given once. */

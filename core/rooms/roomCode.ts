@@ -3,7 +3,7 @@ export const ROOM_CODE_LENGTH = 6;
 /** Without 0, O, 1 and I, which are read for each other. */
 export const ROOM_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
-export type RoomCodeReading = { code: string } | { problem: 'ambiguous' | 'malformed' };
+type RoomCodeReading = { code: string } | { problem: 'ambiguous' | 'malformed' };
 
 const LINK_CODE = /\/join\/([a-z\d-]+)/i;
 /** Spaces, dashes and the invisible marks that come along with text pasted from a chat. */

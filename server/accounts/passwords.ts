@@ -1,5 +1,5 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
-import { createGate } from '../gate';
+import { createGate } from './gate';
 
 export interface PasswordCost {
   N: number;

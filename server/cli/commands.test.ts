@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { CLOSE_UNAUTHORIZED } from '../../core/contract/live';
@@ -36,6 +36,15 @@ describe('serve', () => {
     const phone = await connect(await signUp(server));
     expect(await server.stop()).toBe(0);
     expect(await phone.closed).toBe(1012);
+  });
+
+  it('keeps its data from the other users of the machine', async () => {
+    const server = await serverForTest({ storage: await emptyStorage({ isLocal: true }) });
+    const { dataDir } = server.storage;
+    await furnishRoom(server);
+    const names = await readdir(dataDir, { recursive: true });
+    const modes = await Promise.all(names.map(async (name) => (await stat(join(dataDir, name))).mode & 0o077));
+    expect(modes).toEqual([0, 0, 0, 0, 0]);
   });
 
   it('says in a sentence that its port is taken, or its database out of reach', async () => {

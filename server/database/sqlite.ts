@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {
@@ -12,6 +13,7 @@ import {
   SqliteQueryCompiler,
   type TransactionSettings,
 } from 'kysely';
+import { errorCode } from '../errors';
 import { makePrivateFolder } from '../files';
 import type { Engine } from './engine';
 
@@ -57,7 +59,12 @@ const withKeptStatements = (database: Sqlite.Database): SqliteDatabase => {
 
 export const openSqlite = async (dataDir: string): Promise<Engine> => {
   await makePrivateFolder(dataDir);
-  const database = new Sqlite(join(dataDir, DATABASE_FILE));
+  const path = join(dataDir, DATABASE_FILE);
+  // SQLite would make the file readable by all, and gives its log the same rights.
+  await writeFile(path, '', { flag: 'wx', mode: 0o600 }).catch((error: unknown) =>
+    errorCode(error) === 'EEXIST' ? undefined : Promise.reject(error),
+  );
+  const database = new Sqlite(path);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');

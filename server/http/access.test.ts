@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { CLOSE_UNAUTHORIZED, type ClientMessage, clientMessageSchema } from '../../core/contract/live';
+import { CLOSE_UNAUTHORIZED, type ClientMessage, clientMessageSchema, type LiveScene } from '../../core/contract/live';
 import { type RouteName, ROUTES } from '../../core/contract/routes';
 import { type Client, createClient, signUp } from '../testing/client';
 import { eventually } from '../testing/eventually';
@@ -135,13 +135,13 @@ describe('the socket', () => {
     const { watcher, scene, callers, messages } = await watchScene();
     const phone = await connect(callers[caller]);
     expect(await phone.scene()).toEqual(scene);
-    const seen = [];
+    const summary = ({ present, lineId }: LiveScene) => `${present.length} at ${lineId}`;
+    const seen = [summary(scene)];
     for (const message of messages) {
       phone.send(message);
-      const { present, lineId } = await watcher.scene();
-      seen.push(`${present.length} at ${lineId}`);
+      seen.push(summary(await watcher.scene((next) => summary(next) !== seen.at(-1))));
     }
-    expect(seen).toEqual(['2 at line-0', '2 at line-1', '2 at line-3', '1 at line-3']);
+    expect(seen).toEqual(['1 at line-0', '2 at line-0', '2 at line-1', '2 at line-3', '1 at line-3']);
   });
 
   it.each(['removed', 'outsider'] as const)(

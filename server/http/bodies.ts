@@ -11,7 +11,7 @@ const MB = 1024 * KB;
 const FORM_BYTES = 64 * KB;
 const MAX_BYTES_UNDER_WAY_PER_USER = 100 * MB;
 
-export interface BodyLimit {
+interface BodyLimit {
   bytes: number;
   tooLarge: ProblemCode;
 }

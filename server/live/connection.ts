@@ -1,34 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { WebSocket } from 'ws';
 import { CLOSE_UNAUTHORIZED, type ClientMessage, clientMessageSchema } from '../../core/contract/live';
 import { Problem } from '../../core/contract/problems';
 import { findSession } from '../accounts/sessions';
-import { createGate } from '../gate';
 import { parseJsonBody } from '../http/jsonBody';
 import type { Services } from '../services';
 import { CLOSE_POLICY, CLOSE_RESTART, type Hub, type Listener } from './hub';
+import { watchPulse } from './pulse';
 import { dropSeats } from './scenes';
 import { applySceneMessage, type SceneMessage } from './together';
 
-const MAX_WAITING_MESSAGES = 100;
 const MAX_UNSENT_BYTES = 1024 * 1024;
-
-/** A phone that loses its signal sends no goodbye. Each socket has its own timer, so that the pings are spread out. */
-const watchPulse = (socket: WebSocket, pingMs: number, isGreeted: () => boolean): void => {
-  let hasAnswered = true;
-  const timer = setInterval(() => {
-    if (hasAnswered && isGreeted()) {
-      hasAnswered = false;
-      socket.ping();
-    } else {
-      socket.terminate();
-    }
-  }, pingMs);
-  socket.on('pong', () => {
-    hasAnswered = true;
-  });
-  socket.once('close', () => clearInterval(timer));
-};
 
 /** Resolves once the socket has closed and its seats are free. */
 export const serveConnection = async (
@@ -38,11 +21,10 @@ export const serveConnection = async (
   pingMs: number,
 ): Promise<void> => {
   const { database, instanceId, log } = services;
-  const inOrder = createGate(1, MAX_WAITING_MESSAGES);
   const seatedIn = new Set<string>();
   let listener: Listener | undefined;
   let isRefused = false;
-  let handled: Promise<unknown> = Promise.resolve();
+  let handled = Promise.resolve();
 
   const close = (code: number): void => {
     isRefused = true;
@@ -94,9 +76,13 @@ export const serveConnection = async (
     close(err instanceof Problem ? CLOSE_POLICY : CLOSE_RESTART);
   };
 
-  watchPulse(socket, pingMs, () => listener !== undefined);
+  watchPulse(socket, pingMs, { isGreeted: () => listener !== undefined, onFlood: () => close(CLOSE_POLICY) });
   socket.on('message', (data: Buffer) => {
-    handled = Promise.all([handled, inOrder(() => receive(data)).catch(fail)]).then(() => {});
+    // In order, and with a turn for everyone else between two.
+    handled = handled
+      .then(() => setImmediate(data))
+      .then(receive)
+      .catch(fail);
   });
   await new Promise((resolve) => socket.once('close', resolve));
   await handled;

@@ -47,8 +47,10 @@ export const createHub = ({ database: { db }, instanceId, log }: Services): Hub 
   };
 
   const sendScene = async (projectId: string, only?: Listener): Promise<void> => {
+    // In this order, nobody is shown a state from after their removal.
+    const stored = await loadScene(db, projectId);
     const members = await memberIds(db, projectId);
-    const state = only && !members.includes(only.seat.userId) ? null : await loadScene(db, projectId);
+    const state = only && !members.includes(only.seat.userId) ? null : stored;
     const json = encode({ type: 'scene', projectId, scene: state && describeLiveScene(state) });
     for (const { scenesShown, send } of only ? [only] : members.flatMap(listenersOf)) {
       scenesShown[state ? 'add' : 'delete'](projectId);
@@ -87,6 +89,19 @@ export const createHub = ({ database: { db }, instanceId, log }: Services): Hub 
     listenersOf(userId).forEach(({ send }) => send(encode({ type: 'accountChanged' })));
   };
 
+  const hear: Hub['hear'] = (notice) => {
+    if (notice.type === 'gap') {
+      // A device that connects again pulls everything that it may have missed.
+      [...byUser.values()].flat().forEach(({ close }) => close(CLOSE_RESTART));
+    } else if (notice.type === 'account' && byUser.has(notice.userId)) {
+      turns.take(`user ${notice.userId}`, 'announce', () => announceAccount(notice.userId));
+    } else if (notice.type === 'scene' && byUser.size > 0) {
+      turns.take(`project ${notice.projectId}`, 'scene', () => sendScene(notice.projectId));
+    } else if (notice.type === 'project' && byUser.size > 0) {
+      turns.take(`project ${notice.projectId}`, `nudge ${notice.userId}`, () => nudge(notice.projectId, notice.userId));
+    }
+  };
+
   return {
     add: (listener) => {
       const { userId } = listener.seat;
@@ -105,22 +120,7 @@ export const createHub = ({ database: { db }, instanceId, log }: Services): Hub 
         byUser.delete(userId);
       }
     },
-    hear: (notice) => {
-      if (notice.type === 'gap') {
-        // A device that connects again pulls everything that it may have missed.
-        [...byUser.values()].flat().forEach(({ close }) => close(CLOSE_RESTART));
-      } else if (notice.type === 'account') {
-        if (byUser.has(notice.userId)) {
-          turns.take(`user ${notice.userId}`, 'announce', () => announceAccount(notice.userId));
-        }
-      } else if (byUser.size > 0) {
-        const [name, work] =
-          notice.type === 'scene'
-            ? ['scene', () => sendScene(notice.projectId)]
-            : [`changed ${notice.userId}`, () => nudge(notice.projectId, notice.userId)];
-        turns.take(`project ${notice.projectId}`, name, work);
-      }
-    },
+    hear,
     showScene,
     isDisconnected: (seat) =>
       seat.instanceId === instanceId &&

@@ -4,7 +4,7 @@ import type { Extractor } from '../extraction/extractor';
 
 export const RESULT: ExtractionResult = { language: 'en', characters: [], scenes: [], setAside: [] };
 
-export interface HeldRun {
+interface HeldRun {
   text: string;
   signal: AbortSignal;
   report: (progress: number) => void;

@@ -5,7 +5,7 @@ import { createTestStorage, type TestStorage } from './storage';
 const CHEAP_PASSWORDS = { N: 16, r: 1, p: 1 };
 
 /** Runs on from wherever it is put. */
-export interface TestClock {
+interface TestClock {
   now: () => number;
   set: (time: number | string) => void;
   advance: (ms: number) => void;

@@ -19,19 +19,22 @@ export const enrol = async (instance: Instance): Promise<void> => {
 /** Also strikes off those that have been silent. Resolves with false when this instance had been struck off itself. */
 export const showAlive = async (instance: Instance, timeoutMs: number): Promise<boolean> => {
   const { database, instanceId } = instance;
-  const { numUpdatedRows } = await database.db
-    .updateTable('instances')
-    .set({ seenAt: Date.now() })
-    .where('id', '=', instanceId)
-    .executeTakeFirst();
-  if (!numUpdatedRows) {
+  // An instance on its own only looks, which lets an idle machine's disk rest.
+  const row = await (
+    database.isShared
+      ? database.db.updateTable('instances').set({ seenAt: Date.now() }).where('id', '=', instanceId).returning('id')
+      : database.db.selectFrom('instances').where('id', '=', instanceId).select('id')
+  ).executeTakeFirst();
+  if (!row) {
     await addRow(instance);
   }
-  await database.db
-    .deleteFrom('instances')
-    .where('seenAt', '<', Date.now() - timeoutMs)
-    .execute();
-  return numUpdatedRows > 0;
+  if (database.isShared) {
+    await database.db
+      .deleteFrom('instances')
+      .where('seenAt', '<', Date.now() - timeoutMs)
+      .execute();
+  }
+  return row !== undefined;
 };
 
 export const retire = async ({ database, instanceId }: Instance): Promise<void> => {

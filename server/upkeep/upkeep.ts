@@ -10,7 +10,7 @@ import { enrol, retire, showAlive } from './instances';
 /** An instance is dead when it has missed this many rounds. */
 const MISSED_ROUNDS = 4;
 
-export interface Upkeep {
+interface Upkeep {
   /** A whole round now, after any that is under way. */
   run: () => Promise<void>;
   stop: () => Promise<void>;

@@ -1,6 +1,6 @@
-import { Problem } from '../core/contract/problems';
+import { Problem } from '../../core/contract/problems';
 
-export type Gate = <Result>(work: () => Promise<Result>) => Promise<Result>;
+type Gate = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 /** Lets `width` tasks run at once, in order of arrival. One that finds the queue full is refused as `busy`. */
 export const createGate = (width: number, maxWaiting: number): Gate => {
