@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { DETAILS, makeScript, openRoom, pullScript, take, type Room } from '../server/testing/rooms';
 import { signIn } from './pages/account';
 import {
@@ -93,6 +93,31 @@ test('lines are put in order by buttons and by dragging', async ({ page }) => {
     'PIP: We have three, and one is shaped like a duck.',
     'MARA: Bring me every candle in the house.',
   );
+});
+
+test('a finger drags a line by its handle, and scrolls the list anywhere else', async ({ page, backend }) => {
+  await enter(page, (await openRoom(backend, 0, makeScript(30, 30))).owner);
+  await button(page, 'Edit').click();
+  await onLine(page, 'out 0 times', 'Reorder');
+  const screen = await page.context().newCDPSession(page);
+  const swipeUp = async (from: Locator, distance: number): Promise<void> => {
+    const { x, y } = (await from.boundingBox())!;
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 20, y: y + 20 }] });
+    await page.waitForTimeout(300);
+    for (let moved = 5; moved <= distance; moved += 5) {
+      await screen.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: [{ x: x + 20, y: y + 20 - moved }],
+      });
+    }
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  };
+  const rows = sheet(page).getByRole('radio');
+
+  await swipeUp(sheet(page).getByTestId('handle').nth(3), 120);
+  await expect(rows.nth(1)).toContainText('out 3 times');
+  await swipeUp(rows.nth(5), 200);
+  await expect(rows.filter({ hasText: 'out 0 times' })).not.toBeInViewport();
 });
 
 test('a passage that was cut in one revision is restored in the next, with its ids', async ({ page, backend }) => {

@@ -30,7 +30,7 @@ export interface CastChange {
 export const CHANGE_KINDS = ['added', 'removed', 'edited', 'moved'] as const;
 
 export type ChangeKind = (typeof CHANGE_KINDS)[number];
-export type ChangeCounts = Record<ChangeKind, number>;
+type ChangeCounts = Record<ChangeKind, number>;
 
 export interface ChangeSummary extends ChangeCounts {
   /** Only those with something to tell, in playing order; removed scenes come last. */

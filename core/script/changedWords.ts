@@ -1,6 +1,6 @@
 import { alignRuns } from './draft/alignRuns';
 
-export interface WordRun {
+interface WordRun {
   text: string;
   isChanged: boolean;
 }

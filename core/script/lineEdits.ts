@@ -44,7 +44,7 @@ export const withSpeaker = (script: Script, line: Line, speaker: Speaker): Line 
   return { ...next, printedSpeakers: isAsPrinted ? undefined : printed, doubt: undefined };
 };
 
-export const withWording = (script: Script, line: Line, wording: Wording): Line =>
+const withWording = (script: Script, line: Line, wording: Wording): Line =>
   withText(withSpeaker(script, line, wording), wording.text);
 
 /** Whoever has looked at a line has settled the doubt about it, even without a change. */

@@ -10,7 +10,7 @@ const order = z.number().int();
 
 const name = z.string().min(1).max(MAX_NAME_CHARS);
 
-export const characterSchema = z.object({
+const characterSchema = z.object({
   id: idSchema,
   name,
   aliases: z.array(name),
@@ -26,7 +26,7 @@ export const characterSchema = z.object({
 const title = z.string().max(MAX_TITLE_CHARS);
 
 /** The optional fields of a scene and of a line trace edits made in the app, so that a new draft can honour them. */
-export const sceneSchema = z.object({
+const sceneSchema = z.object({
   id: idSchema,
   title,
   order,
@@ -37,7 +37,7 @@ export const sceneSchema = z.object({
   joinedTitles: z.array(title).optional(),
 });
 
-export const lineSchema = z.object({
+const lineSchema = z.object({
   id: idSchema,
   sceneId: idSchema,
   /** Empty for a direction and for an unassigned line. */
@@ -60,7 +60,7 @@ export const lineSchema = z.object({
 });
 
 /** Text outside the play: a cut, what extraction set aside, or a line that was merged into its neighbour. */
-export const passageSchema = z.object({
+const passageSchema = z.object({
   id: idSchema,
   reason: z.enum(['cut', 'merged', ...setAsideReasonSchema.options]),
   order,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export interface ScriptFocus {
+interface ScriptFocus {
   /** The scene or line that was last jumped to. */
   id?: string;
   /** Changes with every jump. A list keyed by it opens afresh at `id`, which is exact where scrolling there is not. */

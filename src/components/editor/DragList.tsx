@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useEffectEvent, useOptimistic, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type FlatList, type ViewStyle } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureHandlerRootView, type PanGesture } from 'react-native-gesture-handler';
 import ReorderableList, {
   reorderItems,
   useReorderableDrag,
@@ -36,6 +36,13 @@ const EARLIER_LINES = 8;
 /** Keeps a browser from scrolling under a finger that drags. Phones ignore it. */
 const NO_BROWSER_PAN = { touchAction: 'none' } as ViewStyle;
 
+/** The library's own gesture would keep a browser from scrolling the list by touch at all. */
+const scrollFriendlyPan = (): PanGesture => {
+  const pan = Gesture.Pan();
+  pan.config.touchAction = 'pan-y';
+  return pan;
+};
+
 const DragRow = ({ script, line, isPicked, onPick }: RowProps) => {
   const drag = useReorderableDrag();
   return (
@@ -53,6 +60,7 @@ const DragRow = ({ script, line, isPicked, onPick }: RowProps) => {
 export const DragList = ({ script, picked, onPick, onMove }: Props) => {
   const { t } = useTranslation();
   const list = useRef<FlatList<Line>>(null);
+  const [pan] = useState(scrollFriendlyPan);
   // A dropped line stays where it was dropped while the move is being stored.
   const [lines, showLines] = useOptimistic(linesOfScene(script, picked.sceneId));
   const position = positionOf(lines, picked.id);
@@ -90,6 +98,7 @@ export const DragList = ({ script, picked, onPick, onMove }: Props) => {
         renderItem={({ item }) => (
           <DragRow script={script} line={item} isPicked={item.id === picked.id} onPick={onPick} />
         )}
+        panGesture={pan}
         onReorder={handleReorder}
         onScrollToIndexFailed={() => {}}
         windowSize={5}

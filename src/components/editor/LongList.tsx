@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
 
-export interface ListedRow {
+interface ListedRow {
   key: string;
   /** Views are reused among rows of one kind. */
   kind: string;
