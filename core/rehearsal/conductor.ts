@@ -4,7 +4,7 @@ import type { Playback, PlaybackEvent, Task, TaskOutcome } from './playbackState
 /** Carries out one task, and stops at once when the signal is aborted. */
 export type Performer = (task: Task, signal: AbortSignal) => Promise<TaskOutcome>;
 
-export interface Conductor {
+interface Conductor {
   send: (event: PlaybackEvent) => void;
   /** Starts performing; the function that it returns stops again. */
   start: (performer: Performer) => () => void;

@@ -24,7 +24,7 @@ export const meterFill = (levelDb: number): number => Math.min(1, Math.max(0, 1 
 export const isEmptyTake = (take: { durationMs: number; peakDb: number }): boolean =>
   take.durationMs < SHORTEST_TAKE_MS || take.peakDb < DEAD_MICROPHONE_DB;
 
-export interface Hearing {
+interface Hearing {
   /** The quietest level so far, taken for the noise of the room. */
   roomDb: number;
   spokenMs: number;

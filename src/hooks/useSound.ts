@@ -4,7 +4,7 @@ import type { SoundOutcome } from '../device/sound/attempt';
 
 type Play = (signal: AbortSignal) => Promise<SoundOutcome>;
 
-export interface Sound {
+interface Sound {
   playingId: string | null;
   play: (id: string, play: Play) => Promise<SoundOutcome>;
   stop: () => void;

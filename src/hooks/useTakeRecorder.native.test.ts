@@ -63,6 +63,15 @@ it('stops by itself at a minute', async () => {
   await pass(2_000);
   expect(result.current.stage).toBe('review');
   expect(result.current.draft?.durationMs).toBeLessThanOrEqual(60_000);
+  expect(result.current.draft?.isCutOff).toBe(true);
+});
+
+it('gives up on a recorder that will not stop', async () => {
+  const { result, record } = open();
+  jest.spyOn(recorder, 'stop').mockReturnValueOnce(new Promise(() => {}));
+  await record(1_000);
+  await pass(10_000);
+  expect(result.current).toMatchObject({ stage: 'idle', problem: 'failed' });
 });
 
 it.each([

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { MAX_TAKE_MS } from '../../../core/plans/limits';
+
 import type { Line } from '../../../core/script/script';
 import { takeStatus } from '../../../core/script/takeStatus';
 import { useStayAwake } from '../../device/presence';
@@ -30,8 +30,6 @@ interface Props extends OpenProject {
   position: { number: number; total: number };
   onDone: () => void;
 }
-
-const CUT_OFF_MS = MAX_TAKE_MS - 500;
 
 export const LineRecorder = ({ project, content, line, position, onDone }: Props) => {
   const { t } = useTranslation();
@@ -74,7 +72,7 @@ export const LineRecorder = ({ project, content, line, position, onDone }: Props
       ) : (
         problem && <Notice kind="error" message={t(`record.${problem}`)} />
       )}
-      {review && review.durationMs >= CUT_OFF_MS && <Notice kind="warning" message={t('record.timeUp')} />}
+      {review && review.isCutOff && <Notice kind="warning" message={t('record.timeUp')} />}
       {stage === 'recording' && <RecordMeter {...recorder.progress} />}
       {review && (
         <ButtonRow>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Note } from '../../../core/contract/projects';
@@ -17,8 +18,10 @@ interface Props {
   onClose: () => void;
 }
 
-export const NoteSheet = ({ projectId, line, note, onClose }: Props) => {
+export const NoteSheet = ({ projectId, onClose, ...opened }: Props) => {
   const { t } = useTranslation();
+  // If the line is cut meanwhile, the note must not land on the one that takes its place.
+  const [{ line, note }] = useState(opened);
   const savedText = note?.text ?? '';
   const { control, getValues } = useForm({ defaultValues: { text: savedText } });
 

@@ -4,6 +4,8 @@ import type { Recording } from '../../../core/contract/recordings';
 export interface Measured {
   durationMs: number;
   peakDb: number;
+  /** It ran into the time limit. */
+  isCutOff: boolean;
 }
 
 /** A take that has been recorded but not yet saved. */

@@ -1,10 +1,10 @@
 import { MAX_TAKE_MS } from '../../../core/plans/limits';
 import { levelOf } from '../../../core/rehearsal/silence';
 import { encodeWav, WAV_SAMPLE_RATE } from '../../../core/rehearsal/wav';
-import type { DraftTake } from './draftTake';
+import type { DraftTake, Measured } from './draftTake';
 
 /** Browsers record Opus, which iPhones cannot play, so the take is rewritten as WAV. */
-export const readDraftTake = async (recordedUri: string): Promise<DraftTake> => {
+export const readDraftTake = async (recordedUri: string, { isCutOff }: Measured): Promise<DraftTake> => {
   const recorded = await (await fetch(recordedUri)).arrayBuffer();
   URL.revokeObjectURL(recordedUri);
   const buffer = await new OfflineAudioContext(1, 1, WAV_SAMPLE_RATE).decodeAudioData(recorded);
@@ -22,6 +22,7 @@ export const readDraftTake = async (recordedUri: string): Promise<DraftTake> => 
   return {
     uri,
     format: 'wav',
+    isCutOff,
     bytes,
     durationMs: Math.round((1000 * length) / WAV_SAMPLE_RATE),
     peakDb: levelOf(Float32Array.of(peak)),

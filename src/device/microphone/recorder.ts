@@ -12,7 +12,7 @@ export interface RecordingProgress {
 }
 
 /** Records until the signal is aborted, the time is up or the system takes the microphone. */
-export type RecordTake = (onProgress: (progress: RecordingProgress) => void, signal: AbortSignal) => Promise<DraftTake>;
+type RecordTake = (onProgress: (progress: RecordingProgress) => void, signal: AbortSignal) => Promise<DraftTake>;
 
 /** Mono AAC in an .m4a file. The low-quality preset is AMR on Android, which browsers cannot play. */
 const OPTIONS: RecordingOptions = {
@@ -23,6 +23,8 @@ const OPTIONS: RecordingOptions = {
 };
 
 const READ_EVERY_MS = 80;
+const LAST_READING_MS = MAX_TAKE_MS - READ_EVERY_MS;
+const STOP_TIMEOUT_MS = 10_000;
 /** People let go of the button on their last syllable. */
 const RUN_OUT_MS = 200;
 
@@ -34,7 +36,7 @@ const measure = async (
   signal: AbortSignal,
 ): Promise<Measured> => {
   const measured = { durationMs: 0, peakDb: SILENT_DB };
-  let endMs = MAX_TAKE_MS - READ_EVERY_MS;
+  let endMs = LAST_READING_MS;
   let isRecording = true;
   while (isRecording && measured.durationMs < endMs) {
     await sleep(READ_EVERY_MS);
@@ -47,8 +49,18 @@ const measure = async (
     endMs = signal.aborted ? Math.min(endMs, measured.durationMs + RUN_OUT_MS) : endMs;
     onProgress({ elapsedMs: measured.durationMs, levelDb });
   }
-  return measured;
+  return { ...measured, isCutOff: measured.durationMs >= LAST_READING_MS };
 };
+
+/** A browser's recorder that has lost its microphone never answers. */
+const stop = (recorder: AudioRecorder): Promise<void> =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The recorder did not stop.')), STOP_TIMEOUT_MS);
+    recorder
+      .stop()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 
 export const useRecorder = (): RecordTake => {
   const recorder = useAudioRecorder(OPTIONS);
@@ -65,7 +77,7 @@ export const useRecorder = (): RecordTake => {
           recorder.record();
           measured = await measure(recorder, onProgress, signal);
         } finally {
-          await recorder.stop();
+          await stop(recorder);
         }
         return await readDraftTake(recorder.uri ?? '', measured);
       } finally {

@@ -1,7 +1,7 @@
 /** `interrupted` covers both a stop that was asked for and one forced from outside. */
 export type SoundOutcome = 'done' | 'failed' | 'interrupted';
 
-export interface Attempt {
+interface Attempt {
   settle: (outcome: SoundOutcome) => void;
   /** Settles so unless something else does first. Replaces the earlier deadline. */
   deadline: (ms: number, outcome: SoundOutcome) => void;

@@ -5,7 +5,6 @@ export const rehearsal = {
   emptyMemberHint: 'The lines appear here as soon as the script has some.',
   edit: 'Edit the script',
   progress: 'Line {{number, number}} of {{total, number}}',
-  sceneOf: 'Scene {{number, number}} of {{total, number}}',
   sceneButton: 'Scene: {{title}}',
   roleButton: 'Role: {{roles}}',
   modeButton: 'Mode: {{mode}}',
