@@ -1,7 +1,7 @@
 import { withAliases } from './characterEdits';
 import type { Conflict } from './conflicts';
 import { changed, distinct } from './lists';
-import { isClash, isRemoved, mergeFields, versionsOf, type Sides } from './mergeItems';
+import { isClash, isRemoved, mergeFields, mergeMembers, versionsOf, type Sides } from './mergeItems';
 import { byOrder, withOrders } from './order';
 import type { Character } from './script';
 
@@ -17,8 +17,7 @@ export const mergeCast = (
 
   // One side may have merged A into B while the other merged B into C, or even into A.
   const absorb = (id: string): string[] => {
-    const { mine, theirs } = versionsOf(lists, id);
-    return [...(theirs?.formerIds ?? []), ...(mine?.formerIds ?? [])].flatMap((formerId) => {
+    return mergeMembers(versionsOf(lists, id), (character) => character.formerIds).flatMap((formerId) => {
       if (kept.has(formerId) || absorbed.has(formerId)) {
         return [];
       }
@@ -39,12 +38,12 @@ export const mergeCast = (
     .filter((id) => kept.has(id))
     .map((id) => {
       const versions = versionsOf(lists, id);
-      const { base, mine, theirs } = versions;
+      const { mine, theirs } = versions;
       if (mine && theirs && isClash(versions, (one, other) => one.name === other.name)) {
         conflicts.push({ kind: 'character', id, mine: mine.name, theirs: theirs.name });
       }
-      const myAliases = (mine?.aliases ?? []).filter((alias) => !base?.aliases.includes(alias));
-      const character = withAliases(mergeFields(versions), myAliases);
+      const aliases = mergeMembers(versions, (character) => character.aliases);
+      const character = withAliases(changed(mergeFields(versions), { aliases }), []);
       return changed(character, { formerIds: formerIds.get(id) });
     });
   return { characters: withOrders(characters.sort(byOrder)), conflicts };

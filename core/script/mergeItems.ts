@@ -29,6 +29,16 @@ export const mergeFields = <Item extends object>({ base, mine, theirs }: Version
   return changed(theirs, Object.fromEntries(mineToSet.map((key) => [key, mine[key]])) as Partial<Item>);
 };
 
+/** A list inside an item: what either side added, less what either took out. */
+export const mergeMembers = <Item>(
+  { base, mine, theirs }: Versions<Item>,
+  membersOf: (item: Item) => string[],
+): string[] => {
+  const sides = [theirs, mine].flatMap((item) => (item ? [membersOf(item)] : []));
+  const isOld = (member: string): boolean => base !== undefined && membersOf(base).includes(member);
+  return distinct(sides.flat()).filter((member) => !isOld(member) || sides.every((side) => side.includes(member)));
+};
+
 /** Both sides changed the same thing, each in its own way. */
 export const isClash = <Item>(
   { base, mine, theirs }: Versions<Item>,
