@@ -4,6 +4,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { UI_LANGUAGES, type UiLanguage } from '../../core/plans/languages';
 import { en } from './en';
+import type { Translation } from './translation';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,12 +12,12 @@ declare module 'i18next' {
   }
 }
 
-const LOADERS: Record<Exclude<UiLanguage, 'en'>, () => Promise<object>> = {
-  de: async () => ({}),
-  fr: async () => ({}),
-  es: async () => ({}),
-  it: async () => ({}),
-  tr: async () => ({}),
+const LOADERS: Record<Exclude<UiLanguage, 'en'>, () => Promise<Translation>> = {
+  de: async () => (await import('./de')).de,
+  fr: async () => (await import('./fr')).fr,
+  es: async () => (await import('./es')).es,
+  it: async () => (await import('./it')).it,
+  tr: async () => (await import('./tr')).tr,
   ar: async () => (await import('./ar')).ar,
 };
 
