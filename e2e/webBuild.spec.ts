@@ -1,15 +1,6 @@
-import {
-  appendFileSync,
-  cpSync,
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { readSettings } from '../server/settings';
 import { writeServiceWorker } from '../tools/build/serviceWorker';
@@ -21,6 +12,9 @@ import { firstVisit, totalBytes } from './support/firstVisit';
 import { waitForOfflineCopy } from './support/offline';
 import { LIGHTHOUSE } from './support/plays';
 import { expect, test } from './support/test';
+
+const clearHttpCache = async (page: Page) =>
+  (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
 
 test('a first visit fetches under 1 MB, and none of the heavy parts', async ({ browser, backend }) => {
   const context = await browser.newContext({ serviceWorkers: 'block', locale: 'en-US' });
@@ -37,7 +31,7 @@ test('after one visit the app opens, imports, rehearses and exports with the ser
   const backend = await startBackend();
   const page = await openDevice(browser, backend.url);
   await waitForOfflineCopy(page).finally(backend.stop);
-  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await clearHttpCache(page);
 
   await page.reload();
   await importPlay(page, LIGHTHOUSE, 'The Lighthouse.txt');
@@ -69,47 +63,50 @@ test('the offline copy never answers for the backend', async ({ page }) => {
   await expect(page.goto('/openapi.json')).rejects.toThrow();
 });
 
-/** As after an upgrade: the page differs, and the files of the release before are gone. */
+/** As after an upgrade: every script has a new name, and those of the release before are gone from the server. */
 const releaseAgain = async (webDir: string) => {
+  const renamed = (text: string) => text.replace(/-(\w{32})\.js/g, '-$1-second.js');
   const paths = readdirSync(webDir, { recursive: true, encoding: 'utf8' }).map((path) => join(webDir, path));
-  paths.filter((path) => /(\.br|sw\.js)$/.test(path)).forEach((path) => rmSync(path));
-  const chunk = paths.find((path) => /wordDocument-\w+\.js$/.test(path))!;
-  const renamed = chunk.replace('wordDocument-', 'wordDocument2-');
-  renameSync(chunk, renamed);
-  for (const path of paths.filter((each) => /-\w{32}\.js$/.test(each) && each !== chunk)) {
-    writeFileSync(path, readFileSync(path, 'utf8').replaceAll(basename(chunk), basename(renamed)));
+  paths.filter((path) => path.endsWith('.br')).forEach((path) => rmSync(path));
+  for (const path of paths.filter((each) => /\.(js|html)$/.test(each))) {
+    const content = readFileSync(path, 'utf8');
+    rmSync(path);
+    writeFileSync(renamed(path), renamed(content));
   }
-  appendFileSync(join(webDir, 'index.html'), '<meta name="second-release">');
+  rmSync(join(webDir, 'sw.js'));
   await writeServiceWorker(webDir);
 };
 
-const fetchNewRelease = async (page: Page) => {
-  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-  await expect
-    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-    .toBe('installed');
-};
+/** Resolves once the new release's worker answers for the page. */
+const fetchNewRelease = (page: Page) =>
+  page.evaluate(async () => {
+    const changed = new Promise((resolve) => navigator.serviceWorker.addEventListener('controllerchange', resolve));
+    await (await navigator.serviceWorker.ready).update();
+    await changed;
+  });
 
 test('a new release leaves the open app working, and takes over at the next launch', async ({ browser }) => {
   const webDir = mkdtempSync(join(tmpdir(), 'rehearsal-web-'));
   cpSync(readSettings(process.env).webDir, webDir, { recursive: true });
   const backend = await startBackend({ WEB_DIR: webDir });
   const page = await openDevice(browser, backend.url);
-  const newRelease = page.locator('meta[name=second-release]');
+  const newRelease = page.locator('script[src$="-second.js"]').first();
   try {
     await importPlay(page, LIGHTHOUSE, 'The Lighthouse.txt');
     await waitForOfflineCopy(page);
     await releaseAgain(webDir);
     await fetchNewRelease(page);
+    await clearHttpCache(page);
 
     await button(page, 'Export').click();
     expect((await exportAs(page, 'Word (.docx)')).name).toBe('The Lighthouse.docx');
     await expect(newRelease).not.toBeAttached();
 
-    await page.reload({ waitUntil: 'commit' });
+    await page.reload();
     await expect(newRelease).toBeAttached();
     await openProject(page, 'The Lighthouse');
     await expect(button(page, 'Rehearse')).toBeVisible();
+    await expect.poll(() => page.evaluate(() => caches.keys())).toHaveLength(1);
   } finally {
     await page.context().close();
     await backend.stop();

@@ -1,5 +1,2 @@
-// A phone holds the whole app from the moment that it is installed.
-
+/** A phone holds the whole app from the moment that it is installed. */
 export const keepOfflineCopy = async (): Promise<void> => {};
-
-export const switchToWaitingRelease = async (): Promise<void> => {};

@@ -1,22 +1,28 @@
-/** Missing on plain http and in some private windows; the dev server has no worker to offer. */
-const workers = __DEV__ ? undefined : (navigator.serviceWorker as ServiceWorkerContainer | undefined);
-
-// Where the browser refuses a worker, the app still works while online.
-const ignoreRefusal = (): undefined => undefined;
-
-/** Fetches the rest of the app, or a newer release of it, in the background. */
-export const keepOfflineCopy = async (): Promise<void> => {
-  await workers?.register('/sw.js').catch(ignoreRefusal);
+const holdsThisPage = async (cacheName: string): Promise<boolean> => {
+  const scripts = [...document.scripts].map(({ src }) => caches.match(src, { cacheName }));
+  return (await Promise.all(scripts)).every(Boolean);
 };
 
-/**
- * A newer release waits, since the open app may yet load parts of its own. Launch is the safe moment to switch:
- * this tab has shown nothing, and any other is about to lose the database to it.
- */
-export const switchToWaitingRelease = async (): Promise<void> => {
-  const registration = await workers?.getRegistration().catch(ignoreRefusal);
-  if (registration?.waiting) {
-    workers?.addEventListener('controllerchange', () => location.reload());
-    registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+/** No tab needs them any more: one that is still open has lost the database to this one, and can only reload. */
+const dropEarlierReleases = async (): Promise<void> => {
+  const oldestFirst = await caches.keys();
+  const own = (await Promise.all(oldestFirst.map(holdsThisPage))).indexOf(true);
+  await Promise.all(oldestFirst.filter((_, index) => index < own).map((name) => caches.delete(name)));
+};
+
+/** Fetches the rest of the app in the background, or a newer release of it for the next launch. */
+export const keepOfflineCopy = async (): Promise<void> => {
+  // The dev server has no worker to offer.
+  if (__DEV__) {
+    return;
+  }
+  try {
+    // A forced reload goes round the worker, whose release may then be an earlier one.
+    if (navigator.serviceWorker.controller) {
+      await dropEarlierReleases();
+    }
+    await navigator.serviceWorker.register('/sw.js');
+  } catch {
+    // Some private windows allow no worker, and the app still works there while online.
   }
 };

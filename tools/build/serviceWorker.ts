@@ -1,9 +1,13 @@
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
+import { fingerprint } from '../launch/webBuild.js';
 
 const MAX_FILE_BYTES = 20_000_000;
 
-/** Keeps every file of the build and nothing else, so no reply of the backend is ever served from a cache. */
+/**
+ * The worker keeps every file of the build and nothing else, so no reply of the backend ever comes from a cache.
+ * Each release has a cache of its own, which outlives it until the app drops it: see src/device/offlineCopy.web.ts.
+ */
 export const writeServiceWorker = async (folder: string): Promise<void> => {
   const { warnings } = await generateSW({
     swDest: join(folder, 'sw.js'),
@@ -13,11 +17,18 @@ export const writeServiceWorker = async (folder: string): Promise<void> => {
     globIgnores: [],
     maximumFileSizeToCacheInBytes: MAX_FILE_BYTES,
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    cacheId: fingerprint(folder, ['index.html']),
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [/^\/(join\/[^/]*)?(\?|$)/],
-    // The first visit is served from the copy as soon as it is whole. A later release waits: see offlineCopy.web.ts.
+    // A tab that was opened before an upgrade goes on loading the files of its own release.
+    runtimeCaching: [
+      {
+        urlPattern: ({ url, sameOrigin }) => sameOrigin && /^\/(_expo|assets)\//.test(url.pathname),
+        handler: async ({ request }) => (await caches.match(request.url)) ?? fetch(request),
+      },
+    ],
+    skipWaiting: true,
     clientsClaim: true,
-    skipWaiting: false,
     inlineWorkboxRuntime: true,
     sourcemap: false,
     mode: 'production',
