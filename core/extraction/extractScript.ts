@@ -9,8 +9,8 @@ import type { CastMember, ExtractionResult } from './result';
 import type { Source } from './source';
 
 /** The keys of the members to whom no label has gone. */
-const silentKeys = ({ characters, parts }: Reading, cast: CastMember[]): Set<string> => {
-  const speakerOf = matchCast(characters, cast);
+const silentKeys = ({ characters, parts, profile }: Reading, cast: CastMember[]): Set<string> => {
+  const speakerOf = matchCast(characters, profile.vocabulary, cast);
   const speaking = new Set([...parts.byKey.keys()].map((key) => speakerOf.get(key)));
   return new Set(namesByKey(cast.filter(({ name }) => !speaking.has(name))).keys());
 };
@@ -31,7 +31,7 @@ export const extractScript = async (
     throw new Problem('no_speakers');
   }
   const characters = (cast ?? reading.characters).map(({ name, aliases }) => ({ name, aliases }));
-  const script = await assemble(reading, matchCast(reading.characters, characters), walk);
+  const script = await assemble(reading, matchCast(reading.characters, reading.profile.vocabulary, characters), walk);
   options.onProgress?.(1);
   return { language: languageOf(reading.segments), characters, ...script };
 };

@@ -3,8 +3,10 @@ import { MAX_CAST, MAX_LINES, MAX_SOURCE_CHARS } from '../plans/limits';
 import { gatherSegments, hasWords, type Segment, toPiece } from './assembly/segments';
 import { type Character, findCharacters } from './cast/characters';
 import { gatherParts, type Parts } from './cast/parts';
+import { trimCues } from './cast/trimCues';
 import type { Walk } from './chunks';
 import { findLabels, labelRows, unpackLexicon, type Weights } from './model/labelRows';
+import { settleKinds } from './model/settleKinds';
 import weightsFile from './model/weights.json';
 import { type Profile, profileScript } from './profile/profile';
 import { createRowDescriber } from './profile/rowTraits';
@@ -55,6 +57,8 @@ const withoutSilentLabels = (segments: Segment[]): Segment[] => {
 
 const readProfile = async (rows: Row[], profile: Profile, walk: Walk): Promise<Reading> => {
   const labels = await labelRows(profile, await createRowDescriber(profile, walk), weights.rows, walk);
+  settleKinds(profile.rows, labels.kinds);
+  trimCues(profile);
   const segments = withoutSilentLabels(await gatherSegments(profile.rows, labels, walk));
   if (segments.filter(({ type }) => type === 'speech' || type === 'direction').length > MAX_LINES) {
     throw new Problem('too_many_lines');
@@ -92,6 +96,9 @@ export const readScript = async (source: Source, walk: Walk): Promise<Reading> =
   const { all, body } = await prepareRows(source, walk);
   const profile = await profileScript(body, lexicon, walk);
   await findLabels(profile, weights.openings, walk);
+  if (profile.rows.filter(({ label }) => (label?.belief ?? 0) > 0.9).length > MAX_LINES * 1.1) {
+    throw new Problem('too_many_lines');
+  }
   return readProfile(all, profile, walk);
 };
 
@@ -100,7 +107,7 @@ export const readWithNames = async (reading: Reading, keys: Set<string>, walk: W
   let isChanged = false;
   await walk(keys.size > 0 ? reading.profile.rows : [], (row) => {
     const named = row.candidates.find(
-      ({ key, opening, belief }) => keys.has(key) && (opening.separator === 'colon' || belief > 0.03),
+      ({ key, opening, belief }) => keys.has(key) && (opening.separator === 'colon' || belief > 0.01),
     );
     if (named && (row.label?.belief ?? 0) < (named === row.label ? 0.99 : 0.5)) {
       row.candidates.forEach((candidate) => (candidate.belief = candidate === named ? 0.99 : 0));

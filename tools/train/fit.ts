@@ -1,4 +1,4 @@
-import { Chain, KIND_COUNT, STEP_SCALE, stepOdds } from '../../core/extraction/model/chain';
+import { Chain, KIND_COUNT, KINDS, STEP_SCALE, stepOdds } from '../../core/extraction/model/chain';
 import { type PackedModel, packWeights, sumWeights, type TraitSheet } from '../../core/extraction/model/features';
 import { DIRECTION_KINDS, LABEL_KINDS, type RowModel } from '../../core/extraction/model/labelRows';
 import { JOINS } from '../../core/extraction/profile/shape';
@@ -18,6 +18,10 @@ const STRETCHES_PER_SAMPLE = 200;
 
 /** A row that the rules of the chain keep from its kind teaches nothing. */
 const IMPOSSIBLE = 1e-60;
+
+/** Headings are few, and each one that is missed costs a scene. */
+const HEADING_WEIGHT = 2;
+const HEADING = KINDS.indexOf('heading');
 
 /** Kinds that look alike learn from each other's examples. */
 const KIN = [DIRECTION_KINDS, LABEL_KINDS];
@@ -161,7 +165,13 @@ export const fitRows = (examples: RowExample[], random: Random): RowModel => {
     rightness.forEach((chance, row) => {
       const kind = kinds[start + row];
       if (chance > IMPOSSIBLE && Math.min(chance, rightness[row - 1] ?? 1) < 0.998) {
-        learnKind(learner, cells[row], kind, chances.subarray(row * KIND_COUNT, (row + 1) * KIND_COUNT), weight);
+        learnKind(
+          learner,
+          cells[row],
+          kind,
+          chances.subarray(row * KIND_COUNT, (row + 1) * KIND_COUNT),
+          weight * (kind === HEADING ? HEADING_WEIGHT : 1),
+        );
         learnStep(steps, chain, row, (kinds[start + row - 1] ?? 0) * KIND_COUNT + kind);
       }
     });

@@ -7,7 +7,7 @@ const crossed = (firsts: string, seconds: string): string[] =>
 export const OPENING_TABLES = [
   ...crossed(
     'separator',
-    'cue letterCase emphasis next nameBelief nameCount formAccepted formShare join wordCount lead commonWord',
+    'cue letterCase emphasis next nameBelief nameCount formAccepted formShare join wordCount lead commonWord length spokenWord',
   ),
   ...crossed(
     'nameBelief',
@@ -18,6 +18,8 @@ export const OPENING_TABLES = [
     'next',
     'labelAbove labelBelow nextJoin onlyNames isUnderHeading cue letterCase isCentred stageWord extended separatorShare',
   ),
+  ...crossed('sequelShare', 'separatorShare nameBelief sequelAccepted'),
+  'onlyNames isUnderHeading',
   ...crossed('formTurns', 'formRecurs nameCount'),
   ...crossed('formShare', 'cue joint scriptSize stageWord nameAccepted'),
   ...crossed('separatorShare', 'cue placeShare'),
@@ -48,6 +50,9 @@ export const ROW_TABLES = [
   'progress landmarkBefore',
   'highestPrior lowestPrior',
   'knownShare prior',
+  ...crossed('paragraphEnding', 'opening@1 ending@-1 highestPrior'),
+  'firstWord ending@-1',
+  'onlyNames sinceHeading',
   'gapRate join',
   'aloneRate opening@1',
   'familySize familyHeading',

@@ -22,7 +22,7 @@ import type { Play } from './play';
 import { type PrintedScript, printScript } from './printing/printScript';
 import { Random } from './random';
 
-const SPEECH_COUNTS = [4, 8, 14, 22, 30, 40, 60, 90, 150, 240];
+const SPEECH_COUNTS = [2, 4, 8, 14, 22, 30, 40, 60, 90, 150, 240];
 const PROSE_SHARE = 0.03;
 const READINGS = 2;
 const MIN_LABEL_ODDS = -9;

@@ -28,6 +28,16 @@ const keepsBreak = (pieces: Piece[], index: number): boolean => {
   if (piece.join === 'inBrackets' || (piece.isDirection && above.isDirection && carriesOn(piece.join))) {
     return false;
   }
+  const isCutByPage =
+    piece.from.row.page !== above.from.row.page && !endsSentence(above.text) && startsLower(piece.text);
+  const followsCue =
+    index === 1 &&
+    above.from.label?.isAlone === true &&
+    above.from.label.opening.separator !== 'colon' &&
+    above.text !== above.from.text;
+  if (isCutByPage || followsCue) {
+    return false;
+  }
   if (piece.isDirection !== above.isDirection) {
     return !(above.isDirection && pieces.slice(0, Math.min(index, 8)).every(({ isDirection }) => isDirection));
   }
@@ -35,10 +45,7 @@ const keepsBreak = (pieces: Piece[], index: number): boolean => {
     row !== undefined && !row.from.row.isWrapped && row.from.gap < 0.3 && !row.isDirection;
   const isLongVerse =
     startsUpper(piece.text) && isVerse(below) && !endsSentence(piece.text) && (index < 2 || isVerse(above));
-  return (
-    isLongVerse ||
-    !(piece.from.row.isWrapped || piece.join === 'wrapped' || (piece.join === 'overPage' && startsLower(piece.text)))
-  );
+  return isLongVerse || !(piece.from.row.isWrapped || piece.join === 'wrapped');
 };
 
 export const joinRows = (pieces: Piece[], vocabulary: Vocabulary): MarkedText => {

@@ -1,5 +1,5 @@
 import type { Walk } from '../chunks';
-import { endsSentence, hasLetter } from '../letters';
+import { endsSentence, hasLetter, startsLower } from '../letters';
 import type { Profile } from '../profile/profile';
 import { wordsIn } from '../profile/words';
 import { CLOSING_BRACKETS, OPENING_BRACKETS } from '../rows/brackets';
@@ -132,11 +132,7 @@ export const speechText = (
     const words = text.slice(span.start, span.end);
     const isApart = standsApart(text, span);
     const odds = stageOdds(words, profile);
-    const isCue =
-      span.start === 0 &&
-      label?.opening.cue === 'italic' &&
-      /^\s*[.:](?!\.)/.test(text.slice(span.end, span.end + 3)) &&
-      /^\p{Ll}/u.test(words);
+    const isCue = span.start === 0 && label?.opening.cue === 'italic' && startsLower(words) && !/[?!]/.test(words);
     const isTrailing = /\t| {3}/.test(text.slice(Math.max(0, span.start - 3), span.start));
     const isWhole = span.start === 0 && span.end === text.length;
     const verdict = habits.hasItalicDirections

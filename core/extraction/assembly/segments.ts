@@ -1,9 +1,10 @@
 import type { Walk } from '../chunks';
+import { shareOf } from '../counting';
 import { hasLetter } from '../letters';
 import type { Kind } from '../model/chain';
 import { chanceOf, kindSet, LABEL_KINDS, type RowLabels, SPEECH_KINDS } from '../model/labelRows';
 import { isContinuationNote } from '../profile/keywords';
-import type { Candidate, ProfiledRow } from '../profile/profile';
+import { type Candidate, isLabelled, type ProfiledRow } from '../profile/profile';
 import { carriesOn, type Join } from '../profile/shape';
 import { BRACKETED, ITALIC, markEnd } from '../rows/row';
 
@@ -97,6 +98,12 @@ const doubtOf = (row: ProfiledRow, index: number, labels: RowLabels): number => 
 export const gatherSegments = async (rows: ProfiledRow[], labels: RowLabels, walk: Walk): Promise<Segment[]> => {
   const segments: Segment[] = [];
   let speechAt = -1;
+  // Where space parts directions from speeches, one that follows without any is still inside the speech.
+  const directions = rows.filter(({ shape }, index) => labels.kinds[index] === 'direction' && !carriesOn(shape.join));
+  const isSpaced =
+    shareOf(directions, ({ gap }) => gap >= 0.3) > 0.5 ||
+    (directions.length < 3 && shareOf(rows.filter(isLabelled), ({ gap }) => gap >= 0.3) > 0.7);
+  const isTight = ({ gap, shape }: ProfiledRow): boolean => isSpaced && gap < 0.3 && shape.join !== 'newPage';
 
   const resumeSpeech = (): Segment => {
     const speech = segments[speechAt];
@@ -124,7 +131,10 @@ export const gatherSegments = async (rows: ProfiledRow[], labels: RowLabels, wal
     const type =
       kind === 'heading' && (row.keyword === 'curtain' || row.keyword === 'ending') ? 'direction' : TYPES[kind];
     const isInSpeech =
-      type === 'speech' || kind === 'cue' || (type === 'direction' && last?.type === 'speech' && join === 'inBrackets');
+      type === 'speech' ||
+      (type === 'direction' &&
+        last?.type === 'speech' &&
+        (join === 'inBrackets' || join === 'soft' || isTight(row) || last.pieces.length === 0));
     const goesOn = last?.type === type && (carriesOn(join) || join === 'full' || join === 'soft');
     const segment = isInSpeech && speechAt >= 0 ? resumeSpeech() : goesOn ? last : undefined;
     if (!segment) {

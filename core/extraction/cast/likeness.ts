@@ -1,5 +1,5 @@
 import { nameKey } from '../names';
-import { CONJUNCTIONS, wordSet } from '../profile/keywords';
+import { isConjunction, wordSet } from '../profile/keywords';
 
 const ARTICLES = wordSet('the le la l les der die das el los las il lo de het');
 const JOINING_SIGN = /\s*[&+/,、，・،]\s*|\s+-\s+/;
@@ -15,7 +15,7 @@ export const nameWords = (name: string): string[] =>
 export const jointParts = (label: string): string[] => {
   const parts = label.split(JOINING_SIGN).flatMap((piece) => {
     const words = piece.split(' ');
-    const place = words.findIndex((word, index) => index > 0 && CONJUNCTIONS.has(nameKey(word)) && !word.endsWith('.'));
+    const place = words.findIndex((word, index) => index > 0 && isConjunction(word));
     return place > 0 && (place < words.length - 1 || piece !== label)
       ? [words.slice(0, place).join(' '), words.slice(place + 1).join(' ')]
       : piece.replace(/^(?:and|und|et) /i, '').split(UNSPACED_CONJUNCTION);

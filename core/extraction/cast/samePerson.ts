@@ -16,11 +16,19 @@ const NUMBERED = /\d|^[ivx]+$/;
 const MIN_MISPRINT_LETTERS = 4;
 
 export const isAbbreviation = (short: Part, long: Part, vocabulary: Vocabulary): boolean => {
-  if ((short.stops === 0 && !short.name.includes('.')) || !abbreviates(short.words, long.words)) {
+  if (!abbreviates(short.words, long.words)) {
     return false;
   }
   const place = short.words.findIndex((word, index) => word !== long.words[index]);
   const [cut, full] = [short.words[place], long.words[place]].map(vocabulary.wordOf);
+  if (short.stops === 0 && !short.name.includes('.')) {
+    return (
+      cut.key.length > 2 &&
+      !/^e?s$/.test(full.key.slice(cut.key.length)) &&
+      cut.count - cut.lowerCount <= short.count + 1 &&
+      (full.key.length > cut.key.length + 1 || full.mentionCount === 0)
+    );
+  }
   // `Lord` and `Lords`, `Paul` and `Paula`: a word in its own right is no abbreviation.
   if (full.key.length - cut.key.length === 1) {
     return (

@@ -1,4 +1,5 @@
 import { nameKey } from '../names';
+import type { Vocabulary } from '../profile/words';
 import type { CastMember } from '../result';
 import type { Character } from './characters';
 import { abbreviates, isAmong, isOneSlipApart, nameWords, withoutArticle } from './likeness';
@@ -14,7 +15,7 @@ export const namesByKey = (cast: CastMember[]): Map<string, string> =>
 /** From 3, a likeness that can hardly be chance, down to 0. */
 const likeness = (typed: string[], printed: string[], isStopped: boolean): number => {
   const [typedKey, printedKey] = [withoutArticle(typed).join(''), withoutArticle(printed).join('')];
-  if (typedKey === printedKey || (isStopped && abbreviates(printed, typed))) {
+  if (typedKey === printedKey || abbreviates(printed, typed)) {
     return 3;
   }
   if (typedKey.length > 4 && !/\d/.test(typedKey + printedKey) && isOneSlipApart(typedKey, printedKey)) {
@@ -24,6 +25,14 @@ const likeness = (typed: string[], printed: string[], isStopped: boolean): numbe
     isStopped && printed.length === 1 && printedKey.length > 2 && typed.some((word) => word.startsWith(printedKey));
   return isAmong(printed, typed) || isAmong(typed, printed) || isShortened ? 1 : 0;
 };
+
+/** Cut short to something that is no name of its own. */
+const isClipped = (printed: string[], typed: string[], { wordOf }: Vocabulary): boolean =>
+  abbreviates(printed, typed) &&
+  printed.every(
+    (word, index) =>
+      word === typed[index] || (wordOf(word).mentionCount === 0 && typed[index].length > word.length + 1),
+  );
 
 const onlyBest = <T>(items: T[], score: (item: T) => number): T | undefined => {
   const scores = items.map(score);
@@ -35,7 +44,7 @@ const onlyBest = <T>(items: T[], score: (item: T) => number): T | undefined => {
  * The typed name for each printed key. A member takes the labels that it names, then their abbreviations and misprints.
  * One that names no label takes the character most like it: `Hamlet` takes `Ham.`, but `Macbeth` never `Lady Macbeth`.
  */
-export const matchCast = (characters: Character[], cast: CastMember[]): Map<string, string> => {
+export const matchCast = (characters: Character[], vocabulary: Vocabulary, cast: CastMember[]): Map<string, string> => {
   const typed = namesByKey(cast);
   const matched = new Map(typed);
   const charactersOf = new Map<string, Character[]>(cast.map(({ name }) => [name, []]));
@@ -64,11 +73,13 @@ export const matchCast = (characters: Character[], cast: CastMember[]): Map<stri
     isStopped: character.parts.some(({ stops }) => stops > 0),
   }));
   const scoreOf = (member: (typeof members)[number], own: (typeof printed)[number]): number =>
-    member.isFree
-      ? Math.max(
-          ...member.spellings.flatMap((words) => own.spellings.map((other) => likeness(words, other, own.isStopped))),
-        )
-      : 0;
+    Math.max(
+      ...member.spellings.flatMap((words) =>
+        own.spellings.map((other) =>
+          member.isFree ? likeness(words, other, own.isStopped) : 3 * Number(isClipped(other, words, vocabulary)),
+        ),
+      ),
+    );
 
   for (const own of printed) {
     const member = onlyBest(members, (other) => scoreOf(other, own));

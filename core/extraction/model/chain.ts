@@ -22,14 +22,16 @@ const FOLLOWERS: Record<Kind, Kind[]> = {
   back: ['back'],
 };
 
-/** A sentence that runs on into the next row starts no heading there, and no speech without a label. */
+/** A sentence that runs on into the next row starts no heading or back matter there, and no speech without a label. */
 const canFollow = (from: Kind, to: Kind, join: Join): boolean => {
-  const isNewPassage =
-    to === 'heading' ? from !== to : to === 'more' && ['heading', 'setting', 'direction'].includes(from);
-  const isMidSentence = join === 'wrapped' || join === 'inBrackets' || (join === 'runsOn' && to === 'heading');
+  const startsPart = from !== to && (to === 'heading' || to === 'back');
+  const startsSpeech =
+    to === 'more' && (from === 'heading' || from === 'setting' || (from === 'direction' && join === 'wrapped'));
+  const isMidSentence = join === 'wrapped' || join === 'inBrackets';
   return (
     FOLLOWERS[from].includes(to) &&
-    !(isMidSentence && isNewPassage && !(join === 'inBrackets' && from === 'direction' && to === 'more'))
+    !(isMidSentence && (startsPart || startsSpeech)) &&
+    !(join === 'runsOn' && startsPart)
   );
 };
 
@@ -49,7 +51,7 @@ const normalise = (values: Float64Array, at: number): void => {
   }
   for (let kind = 0; kind < KIND_COUNT; kind++) {
     // The floor keeps a path alive through hundreds of pages that speak against it.
-    values[at + kind] = Math.max(values[at + kind] / sum, 1e-140);
+    values[at + kind] = values[at + kind] > 0 ? Math.max(values[at + kind] / sum, 1e-100) : 0;
   }
 };
 

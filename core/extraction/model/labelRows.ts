@@ -9,6 +9,8 @@ import type { Lexicon } from '../profile/words';
 import { Chain, type Kind, KIND_COUNT, KINDS, stepOdds } from './chain';
 import { createScorer, type PackedModel, type TraitSheet, unpackWeights } from './features';
 
+import { playBounds } from './playBounds';
+
 export interface RowModel extends PackedModel {
   /** The weights of each kind after each other, for every join. */
   steps: string;
@@ -38,6 +40,7 @@ export const LABEL_KINDS = kindSet('label', 'speech');
 export const SPEECH_KINDS = kindSet('label', 'speech', 'more');
 export const DIRECTION_KINDS = kindSet('setting', 'cue', 'direction');
 const HEADING_KINDS = kindSet('heading');
+const [FRONT, BACK] = kindSet('front', 'back');
 
 export const chanceOf = ({ chances }: RowLabels, row: number, kinds: number[]): number => {
   let sum = 0;
@@ -85,6 +88,7 @@ export const labelOdds = ({ label }: ProfiledRow): number =>
 
 const weighRows = async (profile: Profile, sheets: TraitSheet[], model: RowModel, walk: Walk): Promise<RowLabels> => {
   const { rows } = profile;
+  const { start, end } = playBounds(rows);
   const { scores, score } = createScorer(model, sheets, SOFTENING);
   const chain = new Chain(scores, stepOdds(unpackWeights(model.steps, SOFTENING)), joinsOf(profile));
   await walk(rows, (row, index) => {
@@ -92,6 +96,8 @@ const weighRows = async (profile: Profile, sheets: TraitSheet[], model: RowModel
     for (const kind of LABEL_KINDS) {
       scores[index * KIND_COUNT + kind] += labelOdds(row) * SOFTENING;
     }
+    scores[index * KIND_COUNT + FRONT] -= index >= start ? Infinity : 0;
+    scores[index * KIND_COUNT + BACK] -= index <= end ? Infinity : 0;
     chain.forward(index);
   });
   const chances = new Float64Array(scores.length);

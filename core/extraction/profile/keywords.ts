@@ -51,7 +51,10 @@ const CONTINUATIONS = wordSet(`
   продолжение
 `);
 
-export const CONJUNCTIONS = wordSet('and et und y e i en och og ja és a și si ve ir un dan и і й та και და و און और');
+const CONJUNCTIONS = wordSet('and et und y e i en och og ja és a și si ve ir un dan и і й та και და و און और');
+
+export const isConjunction = (word: string): boolean =>
+  word.length <= 3 && !word.endsWith('.') && CONJUNCTIONS.has(nameKey(word));
 
 const WIDE_HEADING =
   /^[第제]\s*[\d０-９一二三四五六七八九十百〇]+\s*[幕場场景折出齣章部막장]|^(?:シーン|場面|场景|場景|その)\s*[\d０-９一二三四五六七八九十]|^[\d０-９一二三四五六七八九十]+\s*[幕場场景막장](?:\s|$)/;

@@ -4,9 +4,9 @@ import { endingOf, LETTER_CASES, letterCaseOf, widthOf } from '../letters';
 import { TraitSheet, type Traits } from '../model/features';
 import { KEYWORDS } from './keywords';
 import { CUES, SEPARATORS } from './openings';
-import { shareOfLabels } from './openingTraits';
+import { isOnlyNames, shareOfLabels } from './openingTraits';
 import type { ProfiledRow } from './profile';
-import { carriesOn, COVERAGES, JOINS } from './shape';
+import { carriesOn, COVERAGES, isHeadingStyle, JOINS } from './shape';
 import type { Speakers } from './speakers';
 
 const LABEL_BELIEFS = [0.02, 0.15, 0.5, 0.85, 0.98];
@@ -16,7 +16,6 @@ const INDENT_STEPS_EMS = [-3, -0.4, 0.4, 3];
 const WIDTHS_EMS = [3, 7, 13, 22, 45, 120];
 const WORD_ODDS = [-1.5, -0.3, 0.3, 1.5, 2.5, 3.5];
 const ALIGNS = [undefined, 'center', 'end'];
-const HEADING_STYLE = /head|titl|titre|berschrift|t[ií]tulo|scene|^act/i;
 
 /** A letter, a footnote's number, a bracket, a dash or a quotation mark; anything else is 0. */
 const STARTS = [/^[\p{L}\p{N}]/u, /^[[(][\d*]+[\])]|^\*/, /^[([（【〔［{]/, /^[-–—]/, /^["“«„「『'‘¿¡….]/];
@@ -44,7 +43,7 @@ const describe = (own: ProfiledRow, above: ProfiledRow | undefined, speakers: Sp
     bold: COVERAGES.indexOf(shape.bold),
     align: ALIGNS.indexOf(row.align),
     size: bucket(row.size, SIZES),
-    isHeadingStyle: row.style !== '' && HEADING_STYLE.test(row.style),
+    isHeadingStyle: isHeadingStyle(row.style),
     indentStep: bucket(row.indent - (above?.row.indent ?? 0), INDENT_STEPS_EMS),
     letterCase: LETTER_CASES.indexOf(letterCase),
     width: bucket(widthOf(text.slice(0, 400)), WIDTHS_EMS),
@@ -55,6 +54,7 @@ const describe = (own: ProfiledRow, above: ProfiledRow | undefined, speakers: Sp
     firstWord: first?.isName ? 0 : 1 + bucket(first?.prior ?? 0, WORD_ODDS),
     hasShoutedName:
       !label && letterCase !== 'capitals' && words.open.some((word) => word.isName) && /\p{Lu}{3}/u.test(text),
+    onlyNames: !label?.isAlone && isOnlyNames(own),
     endsInNumber: /[.\s]\d+$/.test(text.slice(-6)),
   };
 };

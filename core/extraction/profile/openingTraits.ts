@@ -3,7 +3,7 @@ import type { Walk } from '../chunks';
 import { bucket, memoize } from '../counting';
 import { endingOf, isCapitals, LETTER_CASES, startsLower, startsUpper } from '../letters';
 import { TraitSheet, type Traits } from '../model/features';
-import { KEYWORDS } from './keywords';
+import { isConjunction, KEYWORDS } from './keywords';
 import { CUES, LEADS, SEPARATORS } from './openings';
 import type { Candidate, Group, Profile, ProfiledRow } from './profile';
 import { JOINS } from './shape';
@@ -66,6 +66,9 @@ const describeName = (name: string, known: string[], speakers: Speakers, vocabul
   };
 };
 
+export const isOnlyNames = ({ words }: ProfiledRow): boolean =>
+  words.open.length > 0 && words.open.every((word) => word.isInName || isConjunction(word.key));
+
 const labelOf = (row: ProfiledRow | undefined): number =>
   !row?.label || row.label.belief < 0.3 ? 0 : (row.label.isAlone ? 3 : 1) + (row.label.belief > 0.7 ? 1 : 0);
 
@@ -110,7 +113,11 @@ const describeCandidate = (
     nameBelief: bucket(sameName.belief - belief, BELIEFS),
     nameAccepted: othersAccepted(sameName, belief),
     nameKeepsForm: bucket(sameNameAndForm.count / sameName.count, SHARES),
-    extended: sameName.count < 2 ? sameName.extended : 2 + bucket(sameName.extended / sameName.count, SHARES),
+    nameAndFormAccepted: othersAccepted(sameNameAndForm, belief),
+    extended:
+      sameNameAndForm.count < 2
+        ? sameNameAndForm.extended
+        : 2 + bucket(sameNameAndForm.extended / sameNameAndForm.count, SHARES),
     formRecurs: bucket(sameForm.recurring / (sameForm.count + 1), SHARES),
     formTurns: bucket(sameForm.turns / mostTurns, RARE_SHARES),
     formAccepted: othersAccepted(sameForm, belief),
@@ -119,9 +126,11 @@ const describeCandidate = (
     placeShare: shareOfLabels(candidate.samePlace, belief, speakers),
     formAndPlaceAccepted: othersAccepted(sameFormAndPlace, belief),
     formAndPlaceShare: shareOfLabels(sameFormAndPlace, belief, speakers),
+    sequelShare: candidate.isAlone ? 1 + shareOfLabels(candidate.sameSequel, belief, speakers) : 0,
+    sequelAccepted: candidate.isAlone ? othersAccepted(candidate.sameSequel, belief) : 0,
     shorterRival: rivalOf(candidate, row, -1),
     longerRival: rivalOf(candidate, row, 1),
-    onlyNames: !candidate.isAlone && row.words.open.every((word) => word.isName),
+    onlyNames: !candidate.isAlone && isOnlyNames(row),
     join: JOINS.indexOf(row.shape.join),
     nextJoin: JOINS.indexOf(rows[index + 1]?.shape.join ?? 'newPage'),
     endingAbove: endingOf(rows[index - 1]?.text ?? '.'),

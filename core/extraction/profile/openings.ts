@@ -2,7 +2,6 @@ import {
   closeUp,
   hasLetter,
   hasWideLetter,
-  isCapitals,
   type LetterCase,
   letterCaseOf,
   squeeze,
@@ -11,6 +10,7 @@ import {
 } from '../letters';
 import { CLOSING_BRACKETS, OPENING_BRACKETS } from '../rows/brackets';
 import { BOLD, BRACKETED, ITALIC, markEnd, type Row } from '../rows/row';
+import { isConjunction } from './keywords';
 
 export const SEPARATORS = ['none', 'colon', 'stop', 'stopDash', 'dash', 'gap', 'quote', 'other', 'unseen'] as const;
 export const CUES = ['none', 'brackets', 'italic', 'comma', 'bare'] as const;
@@ -38,10 +38,11 @@ const MAX_NAME_CHARS = 60;
 const MAX_NAME_WORDS = 7;
 const MAX_CUE_CHARS = 160;
 
+const QUOTES = '「『“"«„';
 const LEAD = /^(?:([-–—]{1,2})|([[(<【〔［（])|[•●○◯■◆▶*@>])\s*/;
-const BOUNDARY = /[:：([（〔【［{「『\t\u3000)\]】〕］）>?!？！.;,，。“"«„–—―=/]|--| -|- | {2,}|$/g;
+const BOUNDARY = /[:：([（〔【［{「『\t\u3000)\]】〕］）>?!？！;,，。“"«„–—―/<＜]|\.(?![ºª])|--| -|- | {2,}|$/g;
 const LAST_BOUNDARY = /[:：([（〔【［{「『\t)\]】〕］）>?!？！]/;
-const SEPARATOR = /^[\s)\]】〕］）>]*(?:[:：]|(?:\.(?!\.)|[;,=/。])?\s*(?:[:：]|[-–—―]{1,2})?)\s*/;
+const SEPARATOR = /^[\s)\]】〕］）>]*(?:[:：]|(?:\.(?!\.)|[;,。])?\s*(?:[:：]|[-–—―]{1,2})?)\s*/;
 const CUE_END = /[:：\t]|\.(?!\.)(?<!\b(?:M|Mr|Mrs|Mme|Dr|St|D)\.)| [-–—]|$/;
 
 const separatorOf = (signs: string, next: string): Opening['separator'] => {
@@ -51,13 +52,13 @@ const separatorOf = (signs: string, next: string): Opening['separator'] => {
   if (/[-–—―]/.test(signs)) {
     return signs.includes('.') ? 'stopDash' : 'dash';
   }
-  if (/[.;,=/>)。]/.test(signs)) {
+  if (/[.;,>)。]/.test(signs)) {
     return /[.。]/.test(signs) ? 'stop' : 'other';
   }
   if (next && /[\t\u3000]| {2}/.test(signs)) {
     return 'gap';
   }
-  return next && '「『“"«„'.includes(next) ? 'quote' : 'none';
+  return next && QUOTES.includes(next) ? 'quote' : 'none';
 };
 
 const signsAt = (text: string, offset: number): string => SEPARATOR.exec(text.slice(offset, offset + 80))?.[0] ?? '';
@@ -69,7 +70,7 @@ const markedTail = (row: Row, nameEnd: number): Tail => {
   const { text, marks } = row;
   const before = signsAt(text, nameEnd);
   const textStart = nameEnd + before.length;
-  const isBracketed = textStart < text.length && OPENING_BRACKETS.includes(text[textStart]);
+  const isBracketed = (marks[textStart] & BRACKETED) > 0 && `${OPENING_BRACKETS}/<＜`.includes(text[textStart]);
   const isItalic = (marks[textStart] & ITALIC) > 0 && !(marks[nameEnd - 1] & ITALIC);
   if (!isBracketed && !isItalic) {
     return {
@@ -114,13 +115,17 @@ const spaceEnds = (row: Row, start: number, head: string): number[] => {
   let count = 0;
   for (let end = head.indexOf(' '), from = 0; end > 0; from = end + 1, end = head.indexOf(' ', from)) {
     const word = head.slice(from, end);
-    isCapitalRun &&= word === word.toUpperCase();
+    const isLink = count > 0 && isConjunction(word);
+    isCapitalRun &&= isLink || (word === word.toUpperCase() && !QUOTES.includes(word[0]));
     const precedesItalic = !(marks[start] & ITALIC) && (marks[start + end + 1] & ITALIC) > 0;
-    const isCapitalName = isCapitalRun && isCapitals(head.slice(0, end));
+    const isCapitalName = isCapitalRun && !isLink && head.slice(0, end) !== head.slice(0, end).toLowerCase();
     const mayBeName = count < 2 && !startsLower(word) && (!startsLower(head.charAt(end + 1)) || endsInColon);
     if (precedesItalic || isCapitalName || mayBeName) {
       ends.push(end);
-    } else if (count >= MAX_NAME_WORDS || (count > 0 && !(marks[start + end + 12] & ITALIC))) {
+    } else if (
+      count >= MAX_NAME_WORDS ||
+      (count > 0 && !(isLink && isCapitalRun) && !(marks[start + end + 12] & ITALIC))
+    ) {
       break;
     }
     count++;
@@ -135,7 +140,8 @@ const nameEnds = (row: Row, start: number): number[] => {
   BOUNDARY.lastIndex = 0;
   for (let match = BOUNDARY.exec(head); match; match = BOUNDARY.exec(head)) {
     const { 0: sign, index } = match;
-    const isLast = LAST_BOUNDARY.test(sign);
+    // Only spaced-out letters have a wide gap inside a name.
+    const isLast = LAST_BOUNDARY.test(sign) || (/^\s\s|\u3000/.test(sign) && /[^\s.]{2}$/.test(head.slice(0, index)));
     if (index < MAX_NAME_CHARS && !/[?!？！]/.test(sign)) {
       ends.push(head.slice(0, index).replace(/[\s.–—-]+$/, '').length);
     }
@@ -174,7 +180,7 @@ export const openingsOf = (row: Row): Opening[] => {
   for (const length of hasLetter(text.slice(nameStart, nameStart + 2)) ? nameEnds(row, nameStart) : []) {
     const nameEnd = nameStart + length;
     const name = squeeze(closeUp(text.slice(nameStart, nameEnd)));
-    const letterCase = letterCaseOf(name);
+    const letterCase = letterCaseOf(name.replace(/ \p{Ll}{1,3} (?=\p{Lu}{2})/u, ' '));
     const marked = markedTail(row, nameEnd);
     const hasComma = ',，'.includes(text[nameEnd]) && marked.cue === 'none';
     const isBare = marked.separator === 'none' && marked.cue === 'none' && startsLower(text.charAt(marked.textStart));

@@ -36,6 +36,8 @@ export interface Candidate {
   /** The same indent, with the same space above. */
   samePlace: Group;
   sameFormAndPlace: Group;
+  /** Names alone on their row, with rows below that begin alike. */
+  sameSequel: Group;
   /** How likely this is the row's label. */
   belief: number;
 }
@@ -64,6 +66,9 @@ const MAX_WRAPPED_HEADING_CHARS = 40;
 
 export const isLabelled = (row: ProfiledRow | undefined): boolean => (row?.label?.belief ?? 0) > 0.5;
 
+export const isSureLabel = ({ label }: ProfiledRow): boolean =>
+  label !== undefined && label.belief > 0.8 && label.sameName.belief > 1.5;
+
 export const isBareLabel = (row: ProfiledRow | undefined): boolean => isLabelled(row) && row?.label?.isAlone === true;
 
 /** Whether anything but a space shows where the name ends. */
@@ -86,6 +91,9 @@ const formOf = ({ letterCase, lead, cue }: Opening, emphasis: number): number =>
 
 const placeOf = ({ align, indent, gap, style }: Row, { join }: Shape): string =>
   `${align ?? Math.min(8, Math.round(indent / 1.5))} ${gap >= 0.3} ${carriesOn(join)} ${style}`;
+
+const sequelOf = ({ indent, gap, text, marks, isSoftBreak }: Row): string =>
+  `${Math.round(indent)} ${Math.round(gap)} ${marks[0]} ${isSoftBreak} ${'-–—「'.includes(text[0])}`;
 
 const newGroup = (): Group => ({
   count: 0,
@@ -117,7 +125,7 @@ const takeTurn = (group: Group, key: string): void => {
 };
 
 const countRecurrences = ({ candidates }: ProfiledRow): void => {
-  for (const { opening, key, sameName, sameNameAndForm, sameForm, sameFormAndPlace } of candidates) {
+  for (const { opening, key, sameNameAndForm, sameForm, sameFormAndPlace } of candidates) {
     if (sameNameAndForm.count > 1) {
       takeTurn(sameForm, key);
       takeTurn(sameFormAndPlace, key);
@@ -129,16 +137,16 @@ const countRecurrences = ({ candidates }: ProfiledRow): void => {
         long.opening.letterCase !== 'sentence' &&
         isMarked(long),
     );
-    sameName.extended += isExtended ? 1 : 0;
+    sameNameAndForm.extended += isExtended ? 1 : 0;
   }
 };
 
 export const profileScript = async (body: Row[], lexicon: Lexicon, walk: Walk): Promise<Profile> => {
   const vocabulary = createVocabulary(lexicon);
   const groups: Group[] = [];
-  const [names, separators, places] = [newGroup(), newGroup(), newGroup()];
+  const [names, separators, places, sequels] = [newGroup(), newGroup(), newGroup(), newGroup()];
 
-  const toCandidate = (opening: Opening, row: Row, place: string): Candidate => {
+  const toCandidate = (opening: Opening, row: Row, place: string, below: Row | undefined): Candidate => {
     const key = vocabulary.keyOf(opening.name);
     const emphasis = emphasisOf(opening, row);
     const isAlone = opening.wordsStart >= row.text.length;
@@ -155,6 +163,7 @@ export const profileScript = async (body: Row[], lexicon: Lexicon, walk: Walk): 
       sameNameAndForm: enrol(sameForm, key, groups),
       samePlace: enrol(places, place, groups),
       sameFormAndPlace: enrol(sameForm, place, groups),
+      sameSequel: enrol(sequels, isAlone && below ? sequelOf(below) : '', groups),
       belief: 0,
     };
   };
@@ -164,9 +173,12 @@ export const profileScript = async (body: Row[], lexicon: Lexicon, walk: Walk): 
     const { text, gap } = row;
     const shape = shapeOf(row, body[index - 1], rows[index - 1]?.shape);
     const goesOn = carriesOn(shape.join);
-    const openings = goesOn && startsLower(text) && !/^[^:\t]{1,24}[:\t]/.test(text) ? [] : openingsOf(row);
+    const openings =
+      goesOn && startsLower(text) && !/^[^:\t]{1,24}[:\t]/.test(text)
+        ? []
+        : openingsOf(row).filter(({ signs }) => shape.join !== 'inBrackets' || !/[)\]]/.test(signs));
     const place = openings.length > 0 ? placeOf(row, shape) : '';
-    const candidates = openings.map((opening) => toCandidate(opening, row, place));
+    const candidates = openings.map((opening) => toCandidate(opening, row, place, body[index + 1]));
     const keyword = goesOn && text.length > MAX_WRAPPED_HEADING_CHARS ? 'none' : keywordOf(text, vocabulary.keyOf);
     rows.push({ row, text, gap, shape, words: vocabulary.read(row), keyword, candidates, label: undefined });
   });

@@ -37,7 +37,12 @@ export interface Shape {
 const INDENT_STEPS_EMS = [0.7, 1.8, 2.8, 4.2, 6, 8, 11, 15];
 const PUNCTUATION = ' .,:;!?-–—。';
 
-export const carriesOn = (join: Join): boolean => JOINS.indexOf(join) <= JOINS.indexOf('overPage');
+const HEADING_STYLE = /head(?!er)|titl|titre|berschrift|t[ií]tulo|scene|^act\b/i;
+
+export const isHeadingStyle = (style: string): boolean => style !== '' && HEADING_STYLE.test(style);
+
+export const carriesOn = (join: Join): boolean =>
+  join === 'wrapped' || join === 'runsOn' || join === 'inBrackets' || join === 'overPage';
 
 const coverageOf = ({ text, marks }: Row, mark: number): Coverage => {
   let last = text.length - 1;

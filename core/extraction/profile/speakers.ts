@@ -6,6 +6,9 @@ import { wordsIn } from './words';
 /** Below this a candidate is not looked at again. */
 const HOPELESS = 0.002;
 
+/** Below this no row model may take it for a label. */
+const UNLIKELY = 0.03;
+
 /** A word this likely to be a direction's is a name only when it is often one. */
 const STAGE_ODDS = 3;
 
@@ -18,9 +21,9 @@ export interface Speakers {
 /** Before any model has spoken, an opening is believed as far as its name recurs in a form where names take turns. */
 export const seedBeliefs = ({ candidates }: ProfiledRow): void => {
   for (const candidate of candidates) {
-    const { sameName, sameNameAndForm, sameFormAndPlace } = candidate;
+    const { sameNameAndForm, sameFormAndPlace } = candidate;
     const turnTaking = sameFormAndPlace.turns / (sameFormAndPlace.count + 1);
-    const wholeness = 1 - (0.9 * sameName.extended) / sameName.count;
+    const wholeness = 1 - (0.9 * sameNameAndForm.extended) / sameNameAndForm.count;
     candidate.belief = turnTaking * wholeness * (sameNameAndForm.count > 1 ? 1 : 0.3) * (isMarked(candidate) ? 1 : 0.3);
   }
 };
@@ -40,7 +43,7 @@ export const tallyBeliefs = async ({ rows, groups, vocabulary }: Profile, walk: 
   const names = new Set<string>();
   groups.forEach((group) => (group.belief = 0));
   await walk(rows, (row) => {
-    let best = HOPELESS;
+    let best = UNLIKELY;
     row.label = undefined;
     for (const candidate of row.candidates) {
       const { belief } = candidate;
@@ -50,6 +53,7 @@ export const tallyBeliefs = async ({ rows, groups, vocabulary }: Profile, walk: 
       candidate.sameNameAndForm.belief += belief;
       candidate.samePlace.belief += belief;
       candidate.sameFormAndPlace.belief += belief;
+      candidate.sameSequel.belief += belief;
       speakers.total += belief;
       if (belief > best) {
         row.label = candidate;
@@ -61,9 +65,10 @@ export const tallyBeliefs = async ({ rows, groups, vocabulary }: Profile, walk: 
       }
     }
   });
-  vocabulary.words.forEach((word) => (word.isName = false));
+  vocabulary.words.forEach((word) => (word.isName = word.isInName = false));
   for (const name of names) {
     const words = wordsIn(name).map(vocabulary.wordOf);
+    words.forEach((word) => (word.isInName = true));
     const isEstablished = words.length === 1 && (speakers.beliefs.get(vocabulary.keyOf(name)) ?? 0) > 2;
     words.forEach(
       (word) =>

@@ -16,6 +16,8 @@ export interface Word {
   /** The lexicon has the word itself, not only its ending. */
   isKnown: boolean;
   isName: boolean;
+  /** In some name, if only as `the` is. */
+  isInName: boolean;
   count: number;
   lowerCount: number;
   /** Capitalised uses that don't open a row: a sign of a name. */
@@ -54,6 +56,7 @@ export const createVocabulary = (lexicon: Lexicon): Vocabulary => {
       prior: lexicon.get(key) ?? (lexicon.get(suffixOf(key)) ?? 0) * SUFFIX_WEIGHT,
       isKnown: lexicon.has(key),
       isName: false,
+      isInName: false,
       count: 0,
       lowerCount: 0,
       mentionCount: 0,

@@ -1,12 +1,13 @@
 import type { Row } from './row';
 
+const UNDERLINE = /^(?:=+|-+|~+)$/;
 const ORNAMENT = /^(?:[-=_*~#+•·⁂─━═—–]\s*){3,}$/;
 
 /** The rows with which e-text libraries fence a work off from their own notices. */
 const WORK_START = /^\*{3} ?START OF |^\*END\*.*SMALL PRINT/i;
 const WORK_END = /^\*{3} ?END OF TH|^(?:End|Fin).{0,24}Proje[ck]t Gutenberg|^底本[：:]/i;
 
-/** Sets aside a library's notices before and after the work, and rules drawn across the page. */
+/** Sets aside a library's notices before and after the work, and rules drawn across the page or under a heading. */
 export const setBoilerplateAside = (rows: Row[]): void => {
   const start = rows.findIndex((row) => row.text[0] === '*' && WORK_START.test(row.text));
   const end = rows.findIndex((row, index) => index > start && WORK_END.test(row.text));
@@ -17,6 +18,10 @@ export const setBoilerplateAside = (rows: Row[]): void => {
       row.setAside = 'backMatter';
     } else if (row.text.length < 200 && ORNAMENT.test(row.text)) {
       row.setAside = 'other';
+      const above = rows[index - 1];
+      if (above && row.gap === 0 && (above.gap > 0 || index === 1) && UNDERLINE.test(row.text)) {
+        above.style = `Heading ${row.text[0]}`;
+      }
     }
   });
 };

@@ -7,6 +7,8 @@ const MAX_FURNITURE_CHARS = 160;
 const EDGE_ROWS = 3;
 const NUMBER = /[0-9٠-٩۰-۹०-९０-９]+/g;
 const BARE_PAGE_NUMBER = /^[-–—[(\s]*(?:\p{Nd}{1,4}|[ivx]{1,6})[-–—\]).\s]*$/u;
+const PAGE_WORD = /^(?:page|seite|p[aá]gina|strona|strana|sayfa|sida|sivu|страница|стр|p) ?\.? ?[#\d]|#(?:of|\/)#/i;
+const MIN_PAGE_ROWS = 5;
 const DIGIT_ZEROS = [0xff10, 0x966, 0x6f0, 0x660, 0x30];
 
 const valueOf = (digits: string): number =>
@@ -26,15 +28,19 @@ const isNumberedHeading = (row: Row): boolean =>
   !/(?:\t| {3})\S*\d\S*$|^\d+(?:\t| {3})/.test(row.text);
 
 const countsPages = (rows: Row[]): boolean => {
+  // `Round 1`, `Round 2` may be headings in a language that no list knows.
+  const isWorded = /^[\p{L}\p{M}]+ \d+\.?$/u.test(rows[0].text) && !PAGE_WORD.test(rows[0].text);
+  const tolerance = rows.length < 5 ? 0.2 : 0.3;
   const distances = rows.slice(1).map((row, index) => row.sourceIndex - rows[index].sourceIndex);
   const usual = percentile(distances, 0.5);
   const numbers = rows.map(numbersIn);
   const rises = (next: number[], index: number): boolean =>
     next.some((value, place) => [1, 2].includes(value - numbers[index][place]));
   return (
+    !isWorded &&
     usual >= 15 &&
     usual <= 160 &&
-    shareOf(distances, (distance) => Math.abs(distance - usual) <= usual * 0.3) >= 0.65 &&
+    shareOf(distances, (distance) => Math.abs(distance - usual) <= usual * tolerance) >= 0.65 &&
     shareOf(numbers.slice(1), rises) >= 0.7
   );
 };
@@ -42,7 +48,7 @@ const countsPages = (rows: Row[]): boolean => {
 /** Text copied out of a PDF keeps its page numbers: rows alike but for a number that rises at even distances. */
 const findPages = (rows: Row[], numbered: Map<string, Row[]>): void => {
   for (const [pattern, group] of numbered) {
-    const least = /^(?:page|seite|p[aá]gina|p\.)#|#(?:of|\/)#/i.test(pattern) ? 2 : 3;
+    const least = PAGE_WORD.test(pattern) ? 2 : 3;
     if (group.length >= least && !isNumberedHeading(group[0]) && countsPages(group)) {
       group.forEach((row) => (row.setAside = 'pageFurniture'));
     }
@@ -128,7 +134,7 @@ export const setFurnitureAside = async (rows: Row[], walk: Walk): Promise<void> 
   const byPage = new Map<number, Row[]>();
   rows.forEach((row) => pushTo(byPage, row.page, row));
   const pages = [...byPage.values()];
-  if (pages.length > 1 || (isPaged && pages.length > 0)) {
+  if ((isPaged || pages.length > 1) && rows.length >= Math.max(1, pages.length * MIN_PAGE_ROWS)) {
     if (isPaged) {
       markPageNumbers(pages);
     }

@@ -1,67 +1,105 @@
 import type { Walk } from '../chunks';
 import { addTo, commonest, percentile } from '../counting';
+import { widthOf } from '../letters';
 import { type Row, sliceRow } from './row';
 
 const LEADING_NUMBER = /^(?:[A-Z]{3,4} )?[[(]?(\d{1,5})[.)\]:]?(?:\s+|$)/;
-const TRAILING_NUMBER = /\s[[(]?(\d{1,5})[)\]]?$/;
+const TRAILING_NUMBER = /\s+[[(]?(\d{1,5})[)\]]?$/;
+const STEPS = [1, 4, 5, 10];
 const MIN_RUN = 5;
-const MAX_ROWS_APART = 25;
+
+/** `Narrator 2` is a name, so a number at the end must stand apart or follow more text than a name has. */
+const MIN_VERSE_CHARS = 25;
 
 interface Numbered {
   index: number;
   value: number;
+  /** With the space that parts it from the text. */
   length: number;
+  standsApart: boolean;
 }
 
+const toNumbered = (match: RegExpExecArray, index: number): Numbered => ({
+  index,
+  value: Number(match[1]),
+  length: match[0].length,
+  standsApart: /\t|\s\s/.test(match[0]),
+});
+
 /** The numbers that count lines or speeches: they rise by one step, and far. Speakers called 1, 2 and 3 don't. */
-const counting = (found: Numbered[]): Numbered[] => {
+const inSequence = (found: Numbered[]): Numbered[] => {
   const steps = new Map<number, number>();
   found.slice(1).forEach(({ value }, index) => addTo(steps, value - found[index].value));
   const step = commonest(steps) ?? 0;
-  if (![1, 4, 5, 10].includes(step)) {
-    return [];
-  }
-  const isInStep = ({ value }: Numbered, index: number): boolean =>
-    [-2, -1, 1, 2].some(
-      (offset) =>
-        Math.abs((found[index + offset]?.value - value) / step - offset) <= 1 && found[index + offset].value !== value,
-    ) || value === step;
-  const run = found.filter(isInStep);
+  const isNeighbour = (value: number, other: Numbered | undefined, places: number): boolean =>
+    other !== undefined && other.value !== value && Math.abs((other.value - value) / step - places) <= 1;
+  const run = found.filter(
+    ({ value }, index) =>
+      value === step || [-2, -1, 1, 2].some((places) => isNeighbour(value, found[index + places], places)),
+  );
   const distances = run.slice(1).map(({ index }, place) => index - run[place].index);
   const isCount =
+    STEPS.includes(step) &&
     (steps.get(step) ?? 0) >= Math.max(MIN_RUN - 1, found.length * 0.6) &&
     new Set(run.map(({ value }) => value)).size >= Math.min(8, Math.max(MIN_RUN, run.length * 0.6)) &&
-    percentile(distances, 0.5) <= (step === 1 ? 8 : MAX_ROWS_APART);
+    percentile(distances, 0.5) <= (step === 1 ? 10 : 25);
   return isCount ? run : [];
 };
 
-/** Takes line and speech numbers off the rows. A row that is only such a number is set aside. */
-export const removeNumbering = async (rows: Row[], walk: Walk): Promise<void> => {
-  const leading: Numbered[] = [];
-  const trailing: Numbered[] = [];
-  await walk(rows, ({ text }, index) => {
-    const [before, after] = [LEADING_NUMBER.exec(text), TRAILING_NUMBER.exec(text.slice(-9))];
-    if (before) {
-      leading.push({ index, value: Number(before[1]), length: before[0].length });
-    }
-    if (after) {
-      trailing.push({ index, value: Number(after[1]), length: after[0].length });
-    }
+/** Line numbers in the margin go in fives, and may start again on every page. */
+const inFives = (found: Numbered[]): Numbered[] => {
+  const apart = found.filter(({ standsApart }) => standsApart);
+  const fives = apart.filter(({ value }) => value % 5 === 0);
+  return fives.length >= Math.max(2, apart.length * 0.6) ? fives : [];
+};
+
+const counters = (found: Numbered[]): Numbered[] => [...new Set([...inSequence(found), ...inFives(found)])];
+
+/** A number in the margin hides its row's indent, so the row takes that of the unnumbered rows like it. */
+const usualIndents = (rows: Row[], numbered: Set<number>): (number | undefined)[] =>
+  [false, true].map((hasTab) => {
+    const indents = new Map<number, number>();
+    rows.forEach(
+      (row, index) => !numbered.has(index) && row.text.includes('\t') === hasTab && addTo(indents, row.indent),
+    );
+    return commonest(indents);
   });
-  for (const { index, length } of counting(trailing)) {
-    // `Narrator 2` on a row of its own is a name, so a number must stand apart or follow a whole line of text.
-    if (/\s\s|\t/.test(rows[index].text.slice(-length - 1)) || rows[index].text.length > 25) {
-      Object.assign(rows[index], sliceRow(rows[index], 0, rows[index].text.length - length));
-    }
-  }
-  const counted = counting(leading);
-  const isEveryRow = counted.length > 1 && counted[1].value - counted[0].value === 1;
-  for (const { index, length } of counted) {
+
+const removeLeading = (rows: Row[], numbers: Numbered[], isPlainText: boolean): void => {
+  const isInMargin = numbers.filter(({ value }) => value % 5 === 0).length > numbers.length / 2;
+  const indents = isInMargin ? usualIndents(rows, new Set(numbers.map(({ index }) => index))) : [];
+  for (const { index, length } of numbers) {
     const row = rows[index];
     if (length >= row.text.length) {
       row.setAside = 'pageFurniture';
     } else {
-      Object.assign(row, sliceRow(row, length), isEveryRow ? {} : { indent: rows[index - 1]?.indent ?? 0 });
+      const rest = sliceRow(row, length);
+      const typedIndent = row.indent + widthOf(row.text.slice(0, length));
+      const usual = indents[Number(rest.text.includes('\t'))] ?? row.indent;
+      Object.assign(row, rest, { indent: isInMargin && isPlainText && usual > typedIndent - 2 ? typedIndent : usual });
     }
   }
+};
+
+/** Takes line and speech numbers off the rows. A row that is only such a number is set aside. */
+export const removeNumbering = async (rows: Row[], isPlainText: boolean, walk: Walk): Promise<void> => {
+  const leading: Numbered[] = [];
+  const trailing: Numbered[] = [];
+  await walk(rows, ({ text }, index) => {
+    const [before, after] = [LEADING_NUMBER.exec(text), TRAILING_NUMBER.exec(text.slice(-10))];
+    if (before) {
+      leading.push(toNumbered(before, index));
+    }
+    if (after) {
+      trailing.push(toNumbered(after, index));
+    }
+  });
+  for (const { index, length, standsApart } of counters(trailing)) {
+    const row = rows[index];
+    if (standsApart || row.text.length > MIN_VERSE_CHARS) {
+      const rest = sliceRow(row, 0, row.text.length - length);
+      Object.assign(row, rest, isPlainText && { edge: row.indent + widthOf(rest.text) });
+    }
+  }
+  removeLeading(rows, counters(leading), isPlainText);
 };

@@ -38,7 +38,7 @@ export const prepareRows = async (source: Source, walk: Walk): Promise<PreparedR
   setBoilerplateAside(printed);
   const all = await splitLongRows(printed, walk);
   await setFurnitureAside(kept(all), walk);
-  await removeNumbering(kept(all), walk);
+  await removeNumbering(kept(all), !source.layout, walk);
   const body = kept(all);
   settleGaps(all, body);
   await markWrapping(body, !source.layout, walk);

@@ -49,7 +49,10 @@ export class Apparatus {
 
   front(): Paragraph[] {
     const { random } = this;
-    const isBook = random.chance(0.3);
+    if (random.chance(0.12)) {
+      return [];
+    }
+    const isBook = random.chance(0.33);
     const extras = isBook
       ? random.times(1, 3, () =>
           random.pick([this.preface, this.fields, this.catalogue, this.contents, this.notices]).call(this, 'front'),

@@ -62,7 +62,12 @@ export class Compositor {
     const { unevenness } = this.conventions;
     return this.paragraphs.map((paragraph) =>
       this.random.chance(unevenness)
-        ? { ...paragraph, indent: paragraph.indent + this.random.pick([1, 3, 3, 4]) }
+        ? {
+            ...paragraph,
+            ...(this.random.chance(0.6)
+              ? { indent: paragraph.indent + this.random.pick([1, 3, 3, 4]) }
+              : { gap: paragraph.gap + 1 }),
+          }
         : paragraph,
     );
   }
@@ -229,7 +234,13 @@ export class Compositor {
     if (conventions.numbering === 'speeches') {
       runs.unshift(plain(`${this.speechCount + 1}${['. ', '\t', ') '][this.numberStyle]}`));
     }
-    this.paragraphs.push({ ...conventions.labelSetting, part: 'speech', runs, label });
+    const above = this.paragraphs.at(-1);
+    // The space under a direction or a heading is often that above it.
+    const gap = Math.max(
+      conventions.labelSetting.gap,
+      above && above.part !== 'speech' && this.numberStyle > 0 ? Math.min(2, above.gap) : 0,
+    );
+    this.paragraphs.push({ ...conventions.labelSetting, gap, part: 'speech', runs, label });
     if (speech.cue && style.cue === 'ownRow' && !style.before) {
       this.addDirection(speech.cue, { ...conventions.direction, gap: conventions.speech.gap });
     }
@@ -255,6 +266,8 @@ export class Compositor {
     }
     const passages = this.passagesOf(speech);
     const isSong = conventions.hasItalicSongs && random.chance(passages.length > 2 ? 0.2 : 0.03);
+    const hasStanzaNumbers =
+      conventions.hasItalicSongs && conventions.naming !== 'numbered' && passages.length > 5 && random.chance(0.3);
     const isBroken =
       (conventions.breaksAfterCue && speech.cue !== '') || (isSong && passages.length > 2 && this.numberStyle > 0);
     passages.forEach((passage, place) => {
@@ -263,17 +276,23 @@ export class Compositor {
         this.addDirection(passage.phrases.map(({ text }) => text).join(' '), conventions.direction);
         return;
       }
-      const stanza = passage.startsStanza && place > 0 && random.chance(0.05) ? `${random.between(2, 4)}. ` : '';
+      const stanza = hasStanzaNumbers && place % 4 === 1 ? `${(place + 3) / 4}. ` : '';
       const runs = [
         plain(style.quotes[1] || place === 0 ? style.quotes[0] : ''),
-        plain(this.conventions.numbering === 'none' && conventions.hasItalicSongs ? stanza : ''),
+        plain(stanza),
         ...this.runsOf(passage, isSong),
         plain(style.quotes[1]),
       ];
       if (place === 0 && above.label && !style.isOwnRow && !isMonologue && !isBroken) {
         above.runs.push(...runs);
       } else {
-        this.paragraphs.push({ ...this.settingOf(passage, passages[place - 1]), part: 'speech', runs });
+        const setting = this.settingOf(passage, passages[place - 1]);
+        this.paragraphs.push({
+          ...setting,
+          ...(stanza && { indent: 0, gap: conventions.labelSetting.gap }),
+          part: 'speech',
+          runs,
+        });
       }
     });
     this.speechCount++;

@@ -3,7 +3,7 @@ import { type Block, type Direction, type Passage, type Speech, speechesOf, spok
 import type { Random } from '../random';
 import { firstWords, roman, titleCase } from './paragraph';
 
-const MAX_SPEECH_PASSAGES = 24;
+const MAX_SPEECH_PASSAGES = 40;
 const PAUSES = [
   'Pause.',
   'Silence.',
@@ -179,6 +179,26 @@ const dropFinalStops: Edit = (blocks) => {
   })).map((block) => (block.type === 'direction' ? { ...block, text: unstopped(block.text) } : block));
 };
 
+/** As on a phone: no capitals, and no stop at the end. */
+const typeCasually: Edit = (blocks) =>
+  mapSpeeches(blocks, (speech) => ({
+    ...speech,
+    passages: speech.passages.map((passage) => ({
+      ...passage,
+      phrases: passage.phrases.map((phrase) => ({ ...phrase, text: phrase.text.toLowerCase().replace(/\.$/, '') })),
+    })),
+  }));
+
+/** Sketches and modern plays have many short scenes. */
+export const withMoreScenes = (blocks: Block[], random: Random): Block[] => {
+  const share = random.pick([0, 0.03, 0.08]);
+  return blocks.flatMap((block, index): Block[] =>
+    blocks[index - 1]?.type === 'speech' && block.type !== 'heading' && random.chance(share)
+      ? [{ type: 'heading', text: '', isAct: false }, block]
+      : [block],
+  );
+};
+
 const EDITS: [Edit, number][] = [
   [shortenSpeeches, 1],
   [mergeParagraphs, 0.6],
@@ -187,10 +207,11 @@ const EDITS: [Edit, number][] = [
   [addJointSpeeches, 0.5],
   [addPauses, 0.3],
   [addCastRows, 0.15],
-  [addSongTitles, 0.1],
+  [addSongTitles, 0.06],
   [addFootnotes, 0.05],
   [dropFinalStops, 0.2],
   [addSilentTurns, 0.15],
+  [typeCasually, 0.03],
 ];
 
 /** Gives the text some of the things that modern scripts and other editions have, and the training plays lack. */

@@ -16,6 +16,7 @@ export const createHeadingPrinter = (blocks: Block[], style: HeadingStyle, rando
   const numerals = random.pick(['arabic', 'roman', 'words']);
   const stop = random.pick(['', '.']);
   const speeches = speechesOf(blocks).filter(({ passages }) => passages.length > 0);
+  const sceneWord = random.pick(['Scene', 'Scene', 'Scene', 'Chapter', 'Sketch', 'Golygfa']);
   let count = 0;
 
   const wordingOf = (heading: Heading): string => {
@@ -25,7 +26,7 @@ export const createHeadingPrinter = (blocks: Block[], style: HeadingStyle, rando
     return {
       printed: heading.text,
       none: heading.text,
-      english: `${heading.isAct ? 'Act' : 'Scene'} ${numeral}`,
+      english: `${heading.isAct ? 'Act' : sceneWord} ${numeral}`,
       numeral: numerals === 'words' ? `${count}. ${title}` : numeral + stop,
       title,
       slug: `${random.pick(['INT.', 'EXT.'])} ${title} - ${random.pick(['DAY', 'NIGHT'])}`.toUpperCase(),

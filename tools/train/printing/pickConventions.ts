@@ -33,10 +33,9 @@ const INLINE_SEPARATORS = {
   ' ': 11,
   ') ': 0.4,
   '> ': 0.3,
-  ', ': 0.3,
+
   ':- ': 0.7,
   '; ': 0.2,
-  ' / ': 0.2,
 };
 
 export const pickLabel = (random: Random, medium: Medium, isWide: boolean, isCaseless: boolean): LabelStyle => {
@@ -74,7 +73,7 @@ export const pickLabel = (random: Random, medium: Medium, isWide: boolean, isCas
             ] as [string, string][])
           : NOTHING,
   };
-  if (random.chance(0.06)) {
+  if (random.chance(isWide ? 0.15 : 0.08)) {
     const frames = isOwnRow
       ? [
           ['- ', ' -'],
@@ -133,7 +132,7 @@ const pickDirection = (
   return {
     indent,
     hang: place === 'indented' ? indent + random.pick([0, 0, 0, 2]) : base.hang,
-    gap: random.chance(0.8) ? base.gap : random.pick([0, 1]),
+    gap: random.chance(0.75) ? base.gap : random.pick([0, 1, base.gap + 1]),
     align: place === 'centred' ? 'center' : place === 'end' ? 'end' : undefined,
     size: random.chance(0.1) ? 0.88 : undefined,
     style: random.chance(0.25) ? 'Direction' : undefined,
@@ -149,7 +148,7 @@ const pickDirection = (
 };
 
 const pickHeading = (random: Random, medium: Medium, gap: number): HeadingStyle => {
-  const wording = random.weighted({ printed: 70, english: 9, numeral: 5, title: 9, slug: 3, none: 5 });
+  const wording = random.weighted({ printed: 62, english: 11, numeral: 5, title: 11, slug: 3, none: 8 });
   const mustStandOut = wording === 'title' || wording === 'numeral';
   const isCentred = random.chance(mustStandOut ? 0.65 : 0.45);
   const isBold = medium !== 'text' && (random.chance(0.6) || (mustStandOut && !isCentred));
@@ -161,7 +160,7 @@ const pickHeading = (random: Random, medium: Medium, gap: number): HeadingStyle 
     gap: mustStandOut ? gap + random.pick([1, 2]) : random.pick([gap, gap + 1, gap + 1, 1, 2, 3]),
     align: isCentred ? 'center' : undefined,
     size: random.chance(0.45) ? random.pick([1.1, 1.2, 1.4]) : undefined,
-    style: random.chance(0.4) ? 'Heading 2' : undefined,
+    style: random.chance(medium === 'text' ? 0.1 : 0.45) ? 'Heading 2' : undefined,
     emphasis: random.chance(wording === 'title' && isFramed ? 0.4 : 0.05) ? ITALIC : isBold ? BOLD : 0,
     isCapitals: random.chance(wording === 'title' && medium === 'text' ? 0.7 : 0.35),
     frame: isFramed
@@ -207,7 +206,7 @@ const pickSettings = (
       speech: {
         indent,
         hang: indent,
-        gap: random.chance(0.35) ? gap : 0,
+        gap: random.chance(0.4) ? Math.min(1, gap) : 0,
         style,
         isSoftBreak: medium === 'word' && random.chance(0.3),
       },

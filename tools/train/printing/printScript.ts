@@ -4,7 +4,7 @@ import { Apparatus } from './apparatus';
 import { Compositor } from './compose';
 import type { Conventions } from './conventions';
 import { disguised } from './disguise';
-import { edited } from './edition';
+import { edited, withMoreScenes } from './edition';
 import { pickConventions, pickLabel } from './pickConventions';
 import { type PrintedSource, toSource } from './toSource';
 import { numberLines, paginate, typeset } from './typeset';
@@ -47,15 +47,20 @@ export const printScript = (
   accepts: (conventions: Conventions) => boolean,
   random: Random,
 ): PrintedScript => {
-  const disguise = random.weighted({ none: 62, shifted: 22, caseless: 8, wide: 8 });
+  const disguise = random.weighted({ none: 62, shifted: 20, caseless: 8, wide: 10 });
   const [isWide, isCaseless] = [disguise === 'wide', disguise === 'wide' || disguise === 'caseless'];
   let conventions = pickConventions(random, isWide, isCaseless);
   while (!accepts(conventions)) {
     conventions = pickConventions(random, isWide, isCaseless);
   }
-  const chosen = edited(excerpt(whole, speechCount || PROSE_SPEECHES, random), random).filter(
-    (block) => block.type !== 'heading' || conventions.heading.wording !== 'none',
-  );
+  const text = edited(excerpt(whole, speechCount || PROSE_SPEECHES, random), random);
+  const { wording } = conventions.heading;
+  const chosen =
+    wording === 'none'
+      ? text.filter((block) => block.type !== 'heading')
+      : wording === 'printed'
+        ? text
+        : withMoreScenes(text, random);
   const play = disguised({ ...whole, prose: whole.prose.slice(0, 6), blocks: chosen }, disguise, random);
   const laterLabel = random.chance(0.05)
     ? pickLabel(random, conventions.medium, isWide, isCaseless)

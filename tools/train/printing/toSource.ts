@@ -77,7 +77,7 @@ export const toSource = (setRows: SetRow[], conventions: Conventions, random: Ra
     const tab = width === 0 || random.chance(0.3) ? '\t' : '';
     const isPasted = random.chance(0.1);
     const typed = rows
-      .map((row) => (row ? typedRow(row, conventions, tab) : ''))
+      .map((row) => (row ? (row.style?.startsWith('Heading') ? `# ${row.text}` : typedRow(row, conventions, tab)) : ''))
       .map((text) => (isPasted ? text.trim() : text));
     return { rows, source: { text: typed.join('\n') } };
   }
