@@ -331,7 +331,6 @@ export const ar: Translation = {
     emptyMemberHint: 'تظهر الجمل هنا حالما تُضاف إلى النص.',
     edit: 'تعديل النص',
     progress: 'الجملة {{number, number}} من {{total, number}}',
-    sceneOf: 'المشهد {{number, number}} من {{total, number}}',
     sceneButton: 'المشهد: {{title}}',
     roleButton: 'الدور: {{roles}}',
     modeButton: 'الوضع: {{mode}}',

@@ -338,7 +338,6 @@ export const de: Translation = {
     emptyMemberHint: 'Die Repliken erscheinen hier, sobald das Stück welche hat.',
     edit: 'Stück bearbeiten',
     progress: 'Replik {{number, number}} von {{total, number}}',
-    sceneOf: 'Szene {{number, number}} von {{total, number}}',
     sceneButton: 'Szene: {{title}}',
     roleButton: 'Rolle: {{roles}}',
     modeButton: 'Modus: {{mode}}',

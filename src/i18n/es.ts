@@ -339,7 +339,6 @@ export const es: Translation = {
     emptyMemberHint: 'Las réplicas aparecerán aquí en cuanto el libreto tenga alguna.',
     edit: 'Editar el libreto',
     progress: 'Réplica {{number, number}} de {{total, number}}',
-    sceneOf: 'Escena {{number, number}} de {{total, number}}',
     sceneButton: 'Escena: {{title}}',
     roleButton: 'Papel: {{roles}}',
     modeButton: 'Modo: {{mode}}',

@@ -347,7 +347,6 @@ export const fr: Translation = {
     emptyMemberHint: 'Les répliques s’afficheront ici dès que le texte en aura.',
     edit: 'Modifier le texte',
     progress: 'Réplique {{number, number}} sur {{total, number}}',
-    sceneOf: 'Scène {{number, number}} sur {{total, number}}',
     sceneButton: 'Scène : {{title}}',
     roleButton: 'Rôle : {{roles}}',
     modeButton: 'Mode : {{mode}}',

@@ -345,7 +345,6 @@ export const it: Translation = {
     emptyMemberHint: 'Le battute compariranno qui appena il copione ne avrà.',
     edit: 'Modifica il copione',
     progress: 'Battuta {{number, number}} di {{total, number}}',
-    sceneOf: 'Scena {{number, number}} di {{total, number}}',
     sceneButton: 'Scena: {{title}}',
     roleButton: 'Ruolo: {{roles}}',
     modeButton: 'Modalità: {{mode}}',

@@ -328,7 +328,6 @@ export const tr: Translation = {
     emptyMemberHint: 'Replikler metne eklendikleri anda burada görünür.',
     edit: 'Metni düzenle',
     progress: 'Replik {{number, number}}/{{total, number}}',
-    sceneOf: 'Sahne {{number, number}}/{{total, number}}',
     sceneButton: 'Sahne: {{title}}',
     roleButton: 'Rol: {{roles}}',
     modeButton: 'Mod: {{mode}}',

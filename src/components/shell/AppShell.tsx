@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppliedLanguage } from '../../hooks/useLanguage';
+import { languageDirection } from '../../i18n/setup';
 import { DirectionContext } from '../../i18n/useDirection';
 import { startStore, useStoreStatus } from '../../store/start';
 import { ConfirmHost } from '../kit/confirm';
@@ -30,7 +31,7 @@ export const AppShell = ({ children }: { children: ReactNode }) => {
   };
 
   return (
-    <DirectionContext value={language === 'ar' ? 'rtl' : 'ltr'}>
+    <DirectionContext value={languageDirection(language)}>
       <DirectionView style={styles.app}>
         {renderContent()}
         <ConfirmHost />
