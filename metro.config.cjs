@@ -15,6 +15,10 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (name === 'jschardet') {
     return context.resolveRequest({ ...context, unstable_conditionNames: ['browser'] }, name, platform);
   }
+  // Its `browser` field repeats what its `exports` say, and Metro warns when it applies both.
+  if (name === '@exodus/bytes/utf16.js') {
+    return context.resolveRequest({ ...context, mainFields: ['main'] }, name, platform);
+  }
   return context.resolveRequest(context, name, platform);
 };
 
