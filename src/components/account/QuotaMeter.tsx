@@ -16,9 +16,7 @@ export const QuotaMeter = ({ quota: { used, limit, resetsAt } }: { quota: Quota 
         <AppText variant="hint" style={styles.name}>
           {t('account.quota')}
         </AppText>
-        <AppText variant="label" direction="ltr">
-          {t('account.quotaFigures', { used, limit })}
-        </AppText>
+        <AppText variant="label">{t('account.quotaFigures', { used, limit })}</AppText>
       </View>
       <ProgressBar label={t('account.quota')} share={share} hue={share < NEARLY_SPENT ? 'blue' : 'amber'} />
       <AppText variant="caption">
