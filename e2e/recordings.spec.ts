@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { signIn } from './pages/account';
 import { change, deleteLine, expectTotals, revise, rewordLine } from './pages/editor';
 import { button, openProject } from './pages/importing';
-import { currentLine, spokenTexts, TAKE, watchTakes } from './pages/rehearsal';
+import { currentLine, recordTake, spokenTexts, TAKE, watchTakes } from './pages/rehearsal';
 import { answer, goBack, joinAs, openRoom, recordMissingLine, shown, showView, TITLE } from './pages/room';
 import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/test';
@@ -180,4 +180,24 @@ test('a lapsed room says why and still downloads, and renewing sends what was wa
   await expect(shown(ben, /^Uploaded/)).toHaveCount(2);
   await expect(shown(ben, /read-only/)).toBeHidden();
   await expect(button(owner, 'Download all (1)')).toBeVisible();
+});
+
+test('a take can still be saved when the owner cuts its line in the middle of it', async ({
+  page: owner,
+  newDevice,
+}) => {
+  const { code } = await openRoom(owner);
+  const { page: ben } = await joinAs(newDevice, code, 'Ben', 'OTTO');
+  await button(ben, 'Recordings').click();
+  await button(ben, /^Record my missing lines/).click();
+  await recordTake(ben);
+
+  await revise(owner, () => deleteLine(owner, OTTOS_FIRST));
+  await expect(shown(ben, 'The line was cut')).toBeVisible();
+  await button(ben, 'Save and go on').click();
+  await answer(ben, 'Keep on this device');
+  await expect(shown(ben, 'Line 2 of 3')).toBeVisible();
+  await goBack(ben);
+  await showView(ben, 'My takes');
+  await expect(shown(ben, 'Detached takes')).toBeVisible();
 });

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Line } from '../../core/script/script';
 import { lineById } from '../../core/script/selectors';
 import { EmptyState } from '../components/kit/EmptyState';
 import { ProjectGate, type OpenProject } from '../components/kit/ProjectGate';
@@ -7,35 +9,38 @@ import { Screen } from '../components/kit/Screen';
 import { LineRecorder } from '../components/recording/LineRecorder';
 import type { ScreenProps } from '../navigation/routes';
 
-export const RecordScreen = ({ navigation, route }: ScreenProps<'Record'>) => {
+const RecordLines = ({ lineIds, ...open }: OpenProject & { lineIds: string[] }) => {
   const { t } = useTranslation();
-  const { projectId, lineIds } = route.params;
-  const [doneIds, setDoneIds] = useState<string[]>([]);
+  const navigation = useNavigation();
+  const recordable = (ids: string[]): Line[] =>
+    ids.flatMap((id) => lineById(open.content.script, id) ?? []).filter((line) => line.characterIds.length > 0);
+  const [turn, setTurn] = useState<{ line?: Line; number: number }>(() => ({
+    line: recordable(lineIds)[0],
+    number: 1,
+  }));
 
-  const renderRecorder = (open: OpenProject) => {
-    const lines = lineIds
-      .flatMap((id) => lineById(open.content.script, id) ?? [])
-      .filter((line) => line.characterIds.length > 0);
-    const index = lines.findIndex(({ id }) => !doneIds.includes(id));
-    if (index < 0) {
-      return (
-        <Screen title={t('record.title')}>
-          <EmptyState icon="microphone-off" title={t('record.gone')} message={t('record.goneHint')} />
-        </Screen>
-      );
-    }
-    const line = lines[index];
-    const handleDone = (): void => (index + 1 < lines.length ? setDoneIds([...doneIds, line.id]) : navigation.goBack());
+  if (!turn.line) {
     return (
-      <LineRecorder
-        key={line.id}
-        {...open}
-        line={line}
-        position={{ number: index + 1, total: lines.length }}
-        onDone={handleDone}
-      />
+      <Screen title={t('record.title')}>
+        <EmptyState icon="microphone-off" title={t('record.gone')} message={t('record.goneHint')} />
+      </Screen>
     );
-  };
+  }
 
-  return <ProjectGate projectId={projectId}>{renderRecorder}</ProjectGate>;
+  // A line that is cut in the middle of a take stays up, so that the take can still be saved.
+  const line = recordable([turn.line.id])[0] ?? turn.line;
+  const later = recordable(lineIds.slice(lineIds.indexOf(line.id) + 1));
+  return (
+    <LineRecorder
+      key={line.id}
+      {...open}
+      line={line}
+      position={{ number: turn.number, total: turn.number + later.length }}
+      onDone={() => (later.length > 0 ? setTurn({ line: later[0], number: turn.number + 1 }) : navigation.goBack())}
+    />
+  );
 };
+
+export const RecordScreen = ({ route: { params } }: ScreenProps<'Record'>) => (
+  <ProjectGate projectId={params.projectId}>{(open) => <RecordLines {...open} lineIds={params.lineIds} />}</ProjectGate>
+);

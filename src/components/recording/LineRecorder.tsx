@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-
 import type { Line } from '../../../core/script/script';
+import { lineById } from '../../../core/script/selectors';
 import { takeStatus } from '../../../core/script/takeStatus';
 import { useStayAwake } from '../../device/presence';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
@@ -107,6 +107,7 @@ export const LineRecorder = ({ project, content, line, position, onDone }: Props
           {t('record.position', position)}
         </AppText>
       )}
+      {!lineById(content.script, line.id) && <Notice kind="warning" message={t('record.goneHint')} />}
       <TooLongNotice project={project} line={line} />
       <CueLine script={content.script} line={line} />
       <LineCard script={content.script} line={line} isMyTurn={stage === 'recording'}>

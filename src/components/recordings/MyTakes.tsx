@@ -6,6 +6,7 @@ import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
 import { EmptyState } from '../kit/EmptyState';
 import { ShareTakesSwitch } from '../recording/ShareTakesSwitch';
+import { DetachedTakes } from './DetachedTakes';
 import { TakeList } from './TakeList';
 
 interface Props {
@@ -49,6 +50,7 @@ export const MyTakes = ({ recordings, children }: Props) => {
           {t('recordings.shareEarlier', { count: localCount })}
         </AppText>
       )}
+      {recordings.detached.some((take) => take.isMine) && <DetachedTakes recordings={recordings} />}
     </TakeList>
   );
 };
