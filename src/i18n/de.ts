@@ -217,7 +217,7 @@ export const de: Translation = {
     noneMine: 'Du hast noch keine Aufnahmen',
     noneMineHint: 'Nimm deinen Text auf, dann können die anderen mit deiner Stimme proben.',
     noRoleHint: 'Wähle eine Rolle und nimm ihre Repliken der Reihe nach auf.',
-    recordMissing: 'Fehlende Repliken aufnehmen ({{number, number}})',
+    recordMissing: 'Fehlende aufnehmen ({{number, number}})',
     shareEarlier_one: 'Beim Einschalten wird auch deine frühere Aufnahme geteilt.',
     shareEarlier_other:
       'Beim Einschalten werden auch deine {{count, number}} früheren Aufnahmen geteilt, alle auf einmal.',
@@ -256,7 +256,7 @@ export const de: Translation = {
   record: {
     title: 'Aufnehmen',
     position: 'Replik {{number, number}} von {{total, number}}',
-    start: 'Zum Aufnehmen halten oder tippen',
+    start: 'Halten oder tippen',
     stop: 'Aufnahme beenden',
     starting: 'Mikrofon wird geöffnet',
     level: 'Mikrofonpegel',
@@ -490,7 +490,7 @@ export const de: Translation = {
     scenes: 'Szenen',
     cast: 'Figuren',
     find: 'Suchen',
-    restore: 'Striche',
+    restore: 'Zurückholen',
     views: {
       changes: 'Änderungen',
       script: 'Stück',
@@ -538,7 +538,7 @@ export const de: Translation = {
     cut_one: '{{count, number}} Replik streichen',
     cut_other: '{{count, number}} Repliken streichen',
     deleteLine: 'Replik löschen',
-    removed: 'Gestrichen. Unter „Striche“ holst du es zurück.',
+    removed: 'Gestrichen. Du kannst es zurückholen.',
     editScene: 'Szene bearbeiten',
     editSceneNamed: 'Szene bearbeiten: {{title}}',
     goToScene: 'Zu einer Szene',

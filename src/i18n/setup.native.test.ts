@@ -1,6 +1,7 @@
 import i18next, { t } from 'i18next';
 import { ar } from './ar';
 import { de } from './de';
+import { listOf } from './listOf';
 
 const speak = (language: 'en' | 'de' | 'ar') => i18next.changeLanguage(language);
 
@@ -29,6 +30,7 @@ test('a name that runs against its sentence is isolated, and any other is left a
   await speak('ar');
   expect(t('together.waitingFor', { names: 'Dana B.' })).toBe('بانتظار \u2068Dana B.\u2069');
   expect(t('together.waitingFor', { names: 'ليلى' })).toBe('بانتظار ليلى');
+  expect(listOf(['Dana B.', 'ليلى'])).toBe('\u2068Dana B.\u2069، ليلى');
   await speak('en');
   expect(t('projects.castMember', { name: 'ليلى', lines: 3 })).toBe('\u2068ليلى\u2069 · 3');
   expect(t('projects.castMember', { name: 'Tom & <Jerry>', lines: 3 })).toBe('Tom & <Jerry> · 3');

@@ -3,7 +3,6 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { UI_LANGUAGES, type UiLanguage } from '../../core/plans/languages';
-import type { Direction } from '../../core/text/textDirection';
 import { en } from './en';
 import { isolate } from './isolate';
 import type { Translation } from './translation';
@@ -23,15 +22,13 @@ const LOADERS: Record<Exclude<UiLanguage, 'en'>, () => Promise<Translation>> = {
   ar: async () => (await import('./ar')).ar,
 };
 
-export const languageDirection = (language: string | null): Direction => (language === 'ar' ? 'rtl' : 'ltr');
-
 void i18next.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
   // React renders strings as text, so a value needs no escaping, only shelter from the direction of its sentence.
-  interpolation: { escape: (value) => isolate(value, languageDirection(i18next.language)) },
+  interpolation: { escape: isolate },
 });
 
 export const deviceLanguage = (): UiLanguage =>

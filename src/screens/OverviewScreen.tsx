@@ -17,6 +17,7 @@ import { CastSummary } from '../components/overview/CastSummary';
 import { OverviewNotices } from '../components/overview/OverviewNotices';
 import { ProjectActions } from '../components/overview/ProjectActions';
 import { ProjectSettingsSheet } from '../components/overview/ProjectSettingsSheet';
+import { listOf } from '../i18n/listOf';
 import type { ScreenProps } from '../navigation/routes';
 import { space } from '../theme/tokens';
 
@@ -69,7 +70,7 @@ const Overview = ({ project, content }: OpenProject) => {
       <ListRow
         icon="account-outline"
         title={t('projects.role')}
-        detail={myRoleNames.join(t('common.listSeparator')) || t('projects.chooseRole')}
+        detail={listOf(myRoleNames) || t('projects.chooseRole')}
         onPress={() => navigation.navigate('RolePicker', { projectId })}
       />
       <ProjectActions project={project} />

@@ -12,6 +12,7 @@ import { CheckRow } from '../components/kit/ToggleRow';
 import { LapseNotice } from '../components/room/LapseNotice';
 import { useMembers } from '../hooks/useMembers';
 import { useRoleChoice } from '../hooks/useRoleChoice';
+import { listOf } from '../i18n/listOf';
 import type { ScreenProps } from '../navigation/routes';
 import { space } from '../theme/tokens';
 
@@ -30,7 +31,7 @@ const RolePicker = ({ project, content }: OpenProject) => {
     const lines = t('common.lines', { count: countOf(character) });
     const claimants = others.filter((member) => member.characterIds.includes(character.id));
     if (claimants.length > 0) {
-      const names = claimants.map((member) => member.displayName).join(t('common.listSeparator'));
+      const names = listOf(claimants.map((member) => member.displayName));
       return t(isMine ? 'roles.mineWith' : 'roles.claimed', { lines, names });
     }
     return project.shared ? t(isMine ? 'roles.mine' : 'roles.free', { lines }) : lines;

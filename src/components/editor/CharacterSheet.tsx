@@ -12,6 +12,7 @@ import type { Character } from '../../../core/script/script';
 import { lineCounts } from '../../../core/script/selectors';
 import { newId } from '../../device/ids';
 import type { ScriptEdits } from '../../hooks/useScriptEdits';
+import { listOf } from '../../i18n/listOf';
 import { confirm } from '../kit/confirm';
 import { SwitchRow } from '../kit/ToggleRow';
 import { ActionGrid } from './ActionGrid';
@@ -68,7 +69,7 @@ export const CharacterSheet = ({ edits: { script, edit }, character, onClose }: 
       kind="character"
       title={name}
       name={name}
-      hint={aliases.length > 0 ? t('editor.aliases', { names: aliases.join(t('common.listSeparator')) }) : undefined}
+      hint={aliases.length > 0 ? t('editor.aliases', { names: listOf(aliases) }) : undefined}
       refuse={refuse}
       onName={(typed) => edit((present) => renameCharacter(present, id, typed))}
       onClose={onClose}

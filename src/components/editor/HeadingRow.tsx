@@ -18,7 +18,7 @@ export const HeadingRow = ({ title, detail, hue = 'violet', children }: Props) =
   <DirectionView direction={textDirection(title) ?? undefined} style={styles.spacing}>
     <View style={[styles.heading, { backgroundColor: hues[hue].soft }]}>
       <View style={styles.words}>
-        <AppText variant="section" hue={hue} isUserText style={styles.title}>
+        <AppText variant="section" hue={hue} isUserText>
           {title}
         </AppText>
         {detail ? <AppText hue={hue}>{detail}</AppText> : null}
@@ -41,5 +41,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   words: { flex: 1, alignItems: 'flex-start' },
-  title: { maxWidth: '100%' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { restorablePassages, restorePassage } from '../../../core/script/passages';
 import type { Passage } from '../../../core/script/script';
 import type { ScriptEdits } from '../../hooks/useScriptEdits';
+import { isolate } from '../../i18n/isolate';
 import { colors, space } from '../../theme/tokens';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
@@ -24,11 +25,11 @@ export const RestoreSheet = ({ edits: { script, edit }, onShow, onClose }: Props
   const { t } = useTranslation();
 
   const renderPassage = ({ item: { id, reason, scenes, lines } }: { item: Passage }): ReactElement => {
-    const whereFrom = reason === 'cut' ? [scenes[0]?.title, t('common.lines', { count: lines.length })] : [];
+    const whereFrom = reason === 'cut' ? [scenes[0]?.title ?? '', t('common.lines', { count: lines.length })] : [];
     return (
       <View style={styles.row}>
         <View style={styles.words}>
-          <AppText variant="caption">{[t(`editor.reasons.${reason}`), ...whereFrom].join(' · ')}</AppText>
+          <AppText variant="caption">{[t(`editor.reasons.${reason}`), ...whereFrom].map(isolate).join(' · ')}</AppText>
           <PrintedLine script={script} line={lines[0]} numberOfLines={PREVIEW_ROWS} />
         </View>
         <Button
@@ -38,7 +39,6 @@ export const RestoreSheet = ({ edits: { script, edit }, onShow, onClose }: Props
           label={t('editor.restore')}
           accessibilityLabel={t('editor.restoreWords', { words: openingWords(lines[0].text) })}
           onPress={() => edit((present) => restorePassage(present, id)).then(() => onShow(lines[0].id))}
-          style={styles.button}
         />
       </View>
     );
@@ -64,12 +64,12 @@ export const RestoreSheet = ({ edits: { script, edit }, onShow, onClose }: Props
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
     paddingBottom: space.sm,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
-  words: { flex: 1 },
-  button: { maxWidth: '45%' },
+  words: { flexGrow: 1, flexBasis: '55%' },
 });

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     padding: space.xs,
     borderRadius: radius.small,
   },
-  label: { maxWidth: '100%', fontWeight: '700' },
+  label: { fontWeight: '700' },
 });

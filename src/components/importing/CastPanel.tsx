@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SuggestedCastMember } from '../../../core/extraction/result';
+import { listOf } from '../../i18n/listOf';
 import { Button } from '../kit/Button';
 import { ButtonRow } from '../kit/ButtonRow';
 import { Chip, ChipRow } from '../kit/Chip';
@@ -28,9 +29,7 @@ export const CastPanel = ({ cast, typed, onType, onAdd, onChange }: Props) => {
   const describe = ({ aliases, lineCount }: SuggestedCastMember): string => {
     const lines = lineCount > 0 ? t('common.lines', { count: lineCount }) : '';
     const others =
-      aliases.length > 0
-        ? t('importing.alsoKnownAs', { aliases: aliases.slice(0, ALIASES_SHOWN).join(t('common.listSeparator')) })
-        : '';
+      aliases.length > 0 ? t('importing.alsoKnownAs', { aliases: listOf(aliases.slice(0, ALIASES_SHOWN)) }) : '';
     return [lines, others].filter(Boolean).join(' · ');
   };
 

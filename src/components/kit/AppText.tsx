@@ -27,9 +27,21 @@ export const AppText = ({ variant = 'body', hue, isCentered, isUserText, directi
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       {...props}
-      style={[props.style, styles[variant], hue && { color: hues[hue].strong }, isCentered && styles.centered, style]}
+      style={[
+        props.style,
+        styles.bounded,
+        styles[variant],
+        hue && { color: hues[hue].strong },
+        isCentered && styles.centered,
+        style,
+      ]}
     />
   );
 };
 
-const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...typography,
+  // A browser would let one long word push its neighbours off the screen.
+  bounded: { minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

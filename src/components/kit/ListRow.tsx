@@ -21,7 +21,7 @@ export const ListRow = ({ title, detail, icon, hue = 'navy', onPress, trailing, 
     <>
       {icon && <Icon name={icon} color={hues[hue].strong} />}
       <View style={styles.words}>
-        <AppText variant="button" isUserText style={styles.title}>
+        <AppText variant="button" isUserText>
           {title}
         </AppText>
         {detail ? <AppText variant="hint">{detail}</AppText> : null}
@@ -34,7 +34,7 @@ export const ListRow = ({ title, detail, icon, hue = 'navy', onPress, trailing, 
       {content}
     </Tappable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={[styles.row, styles.wrapping]}>{content}</View>
   );
 };
 
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.stage,
   },
-  words: { flex: 1, alignItems: 'flex-start' },
-  title: { maxWidth: '100%' },
+  // A wide button goes under the words instead of squeezing them.
+  wrapping: { flexWrap: 'wrap' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', alignItems: 'flex-start' },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { listOf } from '../../i18n/listOf';
 import { IMPORT_ROUTES } from '../../navigation/importRoute';
 import { loadProjectContent, updateProject } from '../../store/projects';
 import type { Project } from '../../store/types';
@@ -36,7 +37,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
         style={styles.summary}
       >
         <View style={styles.words}>
-          <AppText variant="cardTitle" isUserText style={styles.title}>
+          <AppText variant="cardTitle" isUserText>
             {project.title}
           </AppText>
           {firstImport ? (
@@ -44,9 +45,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
           ) : (
             <>
               <AppText variant="hint">
-                {myRoleNames.length > 0
-                  ? t('projects.myRole', { names: myRoleNames.join(t('common.listSeparator')) })
-                  : t('projects.noRole')}
+                {myRoleNames.length > 0 ? t('projects.myRole', { names: listOf(myRoleNames) }) : t('projects.noRole')}
               </AppText>
               <AppText variant="hint">
                 {t('projects.summary', {
@@ -93,5 +92,4 @@ const styles = StyleSheet.create({
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1, alignItems: 'flex-start', gap: space.xs },
-  title: { maxWidth: '100%' },
 });

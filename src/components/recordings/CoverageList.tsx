@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { coverageOf, type Coverage, type RoleCoverage } from '../../../core/rooms/coverage';
 import { useMembers } from '../../hooks/useMembers';
 import type { ProjectContent } from '../../store/types';
+import { listOf } from '../../i18n/listOf';
 import { characterHue, space } from '../../theme/tokens';
 import { AppText } from '../kit/AppText';
 import { Badge } from '../kit/Badge';
@@ -55,9 +56,7 @@ export const CoverageList = ({ content, children }: Props) => {
   const members = useMembers(content);
   const coverage = useMemo(() => coverageOf(script, takes), [script, takes]);
   const actorsOf = (id: string): string =>
-    members
-      .flatMap(({ characterIds, displayName }) => (characterIds.includes(id) ? displayName : []))
-      .join(t('common.listSeparator'));
+    listOf(members.flatMap(({ characterIds, displayName }) => (characterIds.includes(id) ? displayName : [])));
 
   const renderScene = ({ item: { scene, roles } }: { item: Coverage }) => (
     <Panel title={scene?.title ?? t('recordings.wholePlay')} hue="violet">

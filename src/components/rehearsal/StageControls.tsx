@@ -22,14 +22,7 @@ interface ControlProps {
 const Control = ({ icon, label, hue = 'navy', isMain, onPress }: ControlProps) => (
   <Tappable disabled={!onPress} onPress={() => onPress?.()} style={[styles.control, isMain && styles.main]}>
     <Icon name={icon} size={26} color={hues[hue].strong} />
-    <AppText
-      variant="caption"
-      hue={hue}
-      isCentered
-      numberOfLines={2}
-      maxFontSizeMultiplier={1.2}
-      style={styles.caption}
-    >
+    <AppText variant="caption" hue={hue} isCentered numberOfLines={1} maxFontSizeMultiplier={1.2}>
       {label}
     </AppText>
   </Tappable>
@@ -107,7 +100,6 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   part: { flexGrow: 1, flexShrink: 1, flexBasis: 290 },
   row: { flexDirection: 'row' },
-  caption: { maxWidth: '100%' },
   control: {
     flex: 1,
     alignItems: 'center',

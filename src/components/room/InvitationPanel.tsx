@@ -68,7 +68,7 @@ export const InvitationPanel = ({ code, link }: Invitation) => {
               backgroundColor={colors.stage}
             />
           </View>
-          <AppText selectable variant="caption" isCentered direction="ltr" style={styles.address}>
+          <AppText selectable variant="caption" isCentered direction="ltr">
             {link}
           </AppText>
         </View>
@@ -84,5 +84,4 @@ export const InvitationPanel = ({ code, link }: Invitation) => {
 const styles = StyleSheet.create({
   code: { fontWeight: '800', letterSpacing: 3, color: colors.wine },
   link: { alignItems: 'center', gap: space.sm },
-  address: { maxWidth: '100%' },
 });

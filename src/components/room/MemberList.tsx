@@ -4,6 +4,7 @@ import { MAX_ROOM_MEMBERS } from '../../../core/plans/limits';
 import { speakerNames } from '../../../core/script/selectors';
 import { useMembers } from '../../hooks/useMembers';
 import { useRoomActions } from '../../hooks/useRoomActions';
+import { listOf } from '../../i18n/listOf';
 import { Badge } from '../kit/Badge';
 import { Button } from '../kit/Button';
 import { IconButton } from '../kit/IconButton';
@@ -18,8 +19,7 @@ export const MemberList = ({ project, content }: OpenProject) => {
   const isOwner = project.role === 'owner';
 
   const rolesOf = ({ characterIds }: Member): string =>
-    speakerNames(content.script, { characterIds, isDirection: false }).join(t('common.listSeparator')) ||
-    t('room.noRole');
+    listOf(speakerNames(content.script, { characterIds, isDirection: false })) || t('room.noRole');
 
   const renderTrailing = (member: (typeof members)[number]) => {
     if (member.isMe || member.role === 'owner') {

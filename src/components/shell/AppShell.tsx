@@ -1,8 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppliedLanguage } from '../../hooks/useLanguage';
-import { languageDirection } from '../../i18n/setup';
-import { DirectionContext } from '../../i18n/useDirection';
+import { DirectionContext, languageDirection } from '../../i18n/useDirection';
 import { startStore, useStoreStatus } from '../../store/start';
 import { ConfirmHost } from '../kit/confirm';
 import { DirectionView } from '../kit/DirectionView';

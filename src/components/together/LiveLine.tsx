@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Reveal } from '../../../core/rehearsal/playbackState';
 import { useLiveTurn } from '../../hooks/useLiveTurn';
+import { listOf } from '../../i18n/listOf';
 import type { ProjectContent } from '../../store/types';
 import { space } from '../../theme/tokens';
 import { CueLine } from '../rehearsal/CueLine';
@@ -28,7 +29,7 @@ export const LiveLine = ({ content, hidesMyLines, onSound, ...setup }: Props) =>
 
   const prompt = (): string | undefined => {
     if (actors.length > 0) {
-      const names = actors.map(({ displayName }) => displayName).join(t('common.listSeparator'));
+      const names = listOf(actors.map(({ displayName }) => displayName));
       return isMine ? t('rehearsal.myTurn') : t('together.waitingFor', { names });
     }
     if (isHost) {
