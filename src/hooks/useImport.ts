@@ -1,4 +1,4 @@
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Problem } from '../../core/contract/problems';
@@ -6,7 +6,7 @@ import { blankScript } from '../../core/script/fromExtraction';
 import { OfflineError } from '../api/offlineError';
 import { newId } from '../device/ids';
 import { pickDocument, type PickedDocument } from '../device/pickDocument';
-import { useAccount, useIsExpired } from '../store/account';
+import { getAccount, getIsExpired } from '../store/account';
 import { beginImport } from '../store/importing/beginImport';
 import { needsServer, readDocument, readPasted, type ReadScript } from '../store/importing/readScript';
 import { createProject } from '../store/projects';
@@ -36,8 +36,6 @@ const isPassing = (error: unknown): boolean =>
 export const useImport = (projectId: string | undefined): Import => {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const hasAccount = useAccount() !== null;
-  const isSignedIn = !useIsExpired() && hasAccount;
   const [status, setStatus] = useState<ImportStatus>({ step: 'choosing' });
   const reading = useRef<AbortController>(null);
 
@@ -67,7 +65,7 @@ export const useImport = (projectId: string | undefined): Import => {
   };
 
   const importDocument = async (document: PickedDocument): Promise<void> => {
-    if (needsServer(document) && !isSignedIn) {
+    if (needsServer(document) && (!getAccount() || getIsExpired())) {
       setStatus({ step: 'awaitingSignIn', document });
       return;
     }
@@ -96,17 +94,12 @@ export const useImport = (projectId: string | undefined): Import => {
     navigation.dispatch(StackActions.replace('Review', { projectId: id }));
   };
 
-  const isBackSignedIn = useIsFocused() && isSignedIn;
   const importWaiting = useEffectEvent(() => {
     if (status.step === 'awaitingSignIn') {
       void importDocument(status.document);
     }
   });
-  useEffect(() => {
-    if (isBackSignedIn) {
-      importWaiting();
-    }
-  }, [isBackSignedIn]);
+  useEffect(() => navigation.addListener('focus', () => importWaiting()), [navigation]);
 
   useEffect(() => () => reading.current?.abort(), []);
 

@@ -22,9 +22,10 @@ export const AppText = ({ variant = 'body', hue, isCentered, isUserText, directi
   const ownDirection = typeof userText === 'string' ? textDirection(userText) : null;
   const props = textDirectionProps(direction ?? ownDirection ?? interfaceDirection);
   const level = HEADING_LEVELS[variant];
+  const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
     <Text
-      {...(level && { role: 'heading', 'aria-level': level })}
+      {...heading}
       {...rest}
       {...props}
       style={[
