@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -8,12 +8,14 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
+  type ModalProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, space } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { DirectionView } from './DirectionView';
 import { IconButton } from './IconButton';
+import { InnerModal } from './InnerModal';
 import { runHandler, type PressHandler } from './Tappable';
 import { ToastHost } from './ToastHost';
 import { useIsCovered } from './useIsCovered';
@@ -28,52 +30,61 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Left to itself, a sheet would turn an iPhone's screen upright. */
+const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
+
+const IsInSheet = createContext(false);
+
 /** Open for as long as it is rendered. A sheet that opens over another must be rendered inside it, for iOS. */
 export const Sheet = ({ title, onClose, footer, isScrolling = true, children }: Props) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useWindowDimensions().width > sizes.column;
   const isCovered = useIsCovered();
+  const Window = use(IsInSheet) ? InnerModal : Modal;
   const handleClose = (): void => void runHandler(onClose);
   return (
-    <Modal
+    <Window
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       aria-label={title}
       aria-hidden={isCovered}
       onRequestClose={handleClose}
     >
-      <DirectionView style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+      <DirectionView onAccessibilityEscape={handleClose} style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={handleClose} style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView behavior="padding" style={[styles.dock, isWide && styles.dockWide]}>
-          <View
-            style={[
-              styles.sheet,
-              isWide && styles.sheetWide,
-              !isScrolling && styles.tall,
-              { paddingBottom: insets.bottom },
-            ]}
-          >
-            <View style={styles.header}>
-              <AppText variant="section" isCentered isUserText style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        <IsInSheet value>
+          <KeyboardAvoidingView behavior="padding" style={[styles.dock, isWide && styles.dockWide]}>
+            <View
+              style={[
+                styles.sheet,
+                isWide && styles.sheetWide,
+                !isScrolling && styles.tall,
+                { paddingBottom: insets.bottom },
+              ]}
+            >
+              <View style={styles.header}>
+                <AppText variant="section" isCentered isUserText style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </View>
+              {isScrolling ? (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+              ) : (
+                <View style={[styles.content, styles.tall]}>{children}</View>
+              )}
+              {footer && <View style={styles.content}>{footer}</View>}
             </View>
-            {isScrolling ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.content, styles.tall]}>{children}</View>
-            )}
-            {footer && <View style={styles.content}>{footer}</View>}
-          </View>
-        </KeyboardAvoidingView>
+          </KeyboardAvoidingView>
+        </IsInSheet>
         <ToastHost />
       </DirectionView>
-    </Modal>
+    </Window>
   );
 };
 

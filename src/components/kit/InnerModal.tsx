@@ -1,0 +1,1 @@
+export { Modal as InnerModal } from 'react-native';
