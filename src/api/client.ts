@@ -56,7 +56,12 @@ const readAudio = async (response: Response): Promise<Bytes> => {
   if (!response.headers.get('content-type')?.startsWith('audio/')) {
     throw new OfflineError();
   }
-  return new Uint8Array(await response.arrayBuffer());
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  // On Android a transfer that breaks off ends without an error, in the part that had arrived.
+  if (bytes.length < Number(response.headers.get('content-length'))) {
+    throw new OfflineError();
+  }
+  return bytes;
 };
 
 /** Put together here, as React Native's FormData and Blob cannot hold bytes from memory. */

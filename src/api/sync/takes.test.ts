@@ -151,9 +151,12 @@ describe('downloads', () => {
     expect(await (await owner.start()).audioOf(id)).toEqual(['a', 'b', 'c', 'd', 'e']);
   });
 
-  it('fail on a Wi-Fi login page, store nothing of it, and can be tried again', async () => {
+  it.each([
+    ['a Wi-Fi login page', '<html>Sign in</html>', undefined],
+    ['a transfer that ends early', 'RIFF', { 'content-type': 'audio/wav', 'content-length': '900' }],
+  ])('fail on %s, store nothing of it, and can be tried again', async (_, body, headers) => {
     const { id, owner } = await sharingCompany('a');
-    owner.network.fateOf = () => new Response('<html>Sign in</html>');
+    owner.network.fateOf = () => new Response(body, { headers });
     await expect(downloadAll(owner, id)).rejects.toThrow('offline');
     expect([await takesOn(owner, id), owner.files.size]).toMatchObject([[{ downloadState: 'failed' }], 0]);
     owner.network.fateOf = () => 'deliver';
