@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Problem } from '../../core/contract/problems';
 import { MAX_FILE_BYTES } from '../../core/plans/limits';
 import { MIME_TYPES } from '../../core/reading/mimeTypes';
-import { readPickedBytes } from './pickedBytes';
+import { openPickedFile } from './pickedFile';
 
 export interface PickedDocument {
   name: string;
@@ -17,8 +17,13 @@ export const pickDocument = async (): Promise<PickedDocument | null> => {
   if (!asset) {
     return null;
   }
-  if ((asset.size ?? 0) > MAX_FILE_BYTES) {
-    throw new Problem('file_too_large');
+  const file = openPickedFile(asset);
+  try {
+    if (file.size > MAX_FILE_BYTES) {
+      throw new Problem('file_too_large');
+    }
+    return { name: asset.name, bytes: await file.read() };
+  } finally {
+    file.discard();
   }
-  return { name: asset.name, bytes: await readPickedBytes(asset) };
 };
