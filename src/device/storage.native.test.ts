@@ -74,12 +74,13 @@ it('opens a database that is on disk at each commit, and passes on why a write h
   expect(mockStatement.finalizeAsync).toHaveBeenCalled();
 });
 
-it('counts a network without internet as one, and looks again when the app comes to the front', () => {
+it('counts a network without internet as one, reports it once, and looks again when the app comes to the front', () => {
   const listener = jest.fn();
   const onAppState = jest.spyOn(AppState, 'addEventListener');
   watchNetwork(listener);
   const [onNetwork] = jest.mocked(addNetworkStateListener).mock.calls[0];
   onNetwork({ isConnected: false });
+  onNetwork({ isConnected: true, isInternetReachable: false });
   onNetwork({ isConnected: true, isInternetReachable: false });
   onAppState.mock.calls[0][1]('background');
   onAppState.mock.calls[0][1]('active');

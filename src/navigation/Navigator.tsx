@@ -35,6 +35,9 @@ const SCREEN_NAMES = [
   'Export',
 ] as const;
 
+/** From iOS 26 a swipe anywhere would go back, and so take the finger off a slider or the record button. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export const Navigator = () => {
   const { t } = useTranslation();
   const navigation = useNavigationContainerRef<StackParams>();
@@ -63,7 +66,7 @@ export const Navigator = () => {
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={handleReady}
     >
-      <Stack.Navigator screenLayout={whileLoading} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={whileLoading} screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {SCREEN_NAMES.map((name) => (
           <Stack.Screen key={name} name={name} getComponent={() => laterScreen(name)} />

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { problemMessage } from '../../i18n/problemMessage';
 
@@ -16,6 +17,8 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 const show = (toast: Toast): void => {
   clearTimeout(timer);
   useToast.setState({ toast });
+  // A phone's screen reader does not notice an alert that merely appears.
+  AccessibilityInfo.announceForAccessibility(toast.message);
   timer = setTimeout(() => useToast.setState({ toast: null }), toast.isError ? ERROR_SHOWN_MS : SHOWN_MS);
 };
 
