@@ -1,9 +1,22 @@
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const SOURCES = '\\.[jt]sx?$';
+const [transformer, babelOptions] = transform[SOURCES];
+const [untransformed, ...neverTransformed] = transformIgnorePatterns;
+/** Published only as ES modules. */
+const MODULES = '@shopify/flash-list|@exodus/bytes|jschardet|franc|trigram-utils|n-gram|collapse-white-space';
+
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.native.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  // The build that phones get, as in metro.config.cjs.
+  moduleNameMapper: { '^jschardet$': '<rootDir>/node_modules/jschardet/dist/jschardet.esm.min.js' },
+  // Metro takes care of import() in the app, but Jest cannot run it.
+  transform: { [SOURCES]: [transformer, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }] },
+  transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${MODULES}|`), ...neverTransformed],
   // A cold transform of React Native takes long on a small machine.
   testTimeout: 120_000,
 };
