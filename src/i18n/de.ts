@@ -254,7 +254,7 @@ export const de: Translation = {
     soundOff: 'Ton ausschalten',
   },
   record: {
-    title: 'Aufnehmen',
+    title: 'Aufnahme',
     position: 'Replik {{number, number}} von {{total, number}}',
     start: 'Halten oder tippen',
     stop: 'Aufnahme beenden',
@@ -345,7 +345,7 @@ export const de: Translation = {
     showCard: 'Repliken einzeln zeigen',
     play: 'Start',
     pause: 'Pause',
-    previous: 'Zurück',
+    previous: 'Vorige',
     nextCue: 'Einsatz',
     record: 'Mikro',
     recordLine: 'Diese Replik aufnehmen',
@@ -612,7 +612,7 @@ export const de: Translation = {
       'Deinen Stücken ist nichts passiert. Prüfe die Verbindung und den freien Speicher dieses Geräts und versuch es noch einmal.',
   },
   exporting: {
-    title: 'Exportieren',
+    title: 'Export',
     format: 'Format',
     docx: 'Word (.docx)',
     txt: 'Text (.txt)',

@@ -352,7 +352,7 @@ export const it: Translation = {
     showCard: 'Mostra una battuta alla volta',
     play: 'Avvia',
     pause: 'Pausa',
-    previous: 'Indietro',
+    previous: 'Prec.',
     nextCue: 'Attacco',
     record: 'Registra',
     recordLine: 'Registra questa battuta',

@@ -6,6 +6,7 @@ import { colors, sizes, space } from '../../theme/tokens';
 import { StageFrame, type FrameKind } from '../stageFrame/StageFrame';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ignoreStrayTaps } from './strayTaps';
 import type { PressHandler } from './Tappable';
 
 interface Props {
@@ -38,10 +39,17 @@ export const Screen = ({ title, onBack, action, footer, isScrolling = true, isNa
             <View style={styles.corner}>
               {onBack !== null && <IconButton icon="arrow-left" label={t('common.back')} onPress={handleBack} />}
             </View>
-            <AppText variant="title" isCentered isUserText numberOfLines={2} style={styles.fill}>
+            <AppText
+              variant="title"
+              isCentered
+              isUserText
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+              style={styles.title}
+            >
               {title}
             </AppText>
-            <View style={styles.corner}>{action}</View>
+            <View style={action ? styles.corner : styles.spacer}>{action}</View>
           </View>
         )}
         {isScrolling ? (
@@ -51,7 +59,11 @@ export const Screen = ({ title, onBack, action, footer, isScrolling = true, isNa
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={[column, styles.footer]}>{footer}</View>}
+        {footer && (
+          <View ref={ignoreStrayTaps} style={[column, styles.footer]}>
+            {footer}
+          </View>
+        )}
       </StageFrame>
     </KeyboardAvoidingView>
   );
@@ -61,6 +73,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', paddingBottom: space.xs },
   corner: { minWidth: sizes.touch, minHeight: sizes.touch },
+  title: { flexGrow: 1, flexShrink: 1 },
+  // Keeps the title centred, but gives way before one of its words has to break.
+  spacer: { width: sizes.touch, flexShrink: 1000 },
   column: { width: '100%', alignSelf: 'center', gap: space.md, paddingHorizontal: space.sm },
   narrow: { maxWidth: sizes.form },
   scrolled: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
