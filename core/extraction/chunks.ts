@@ -1,10 +1,12 @@
+import { memoised } from '../script/lists';
+
 export const MAX_CHUNK_CHARS = 12_000;
 
 /** Long enough to get work done, short enough for a screen to keep moving. */
 const SLICE_MS = 30;
 
 /** How many times an extraction goes over the script, for the progress bar. */
-const EXPECTED_PASSES = 30;
+const EXPECTED_PASSES = 42;
 
 export interface ExtractionOptions {
   onProgress?(share: number): void;
@@ -35,6 +37,12 @@ export const chunkEnd = (passages: Passage[], start: number, maxChars: number): 
   return passages.length;
 };
 
+const visitChunk = <T>(passages: T[], start: number, end: number, visit: (passage: T, index: number) => void): void => {
+  for (let index = start; index < end; index++) {
+    visit(passages[index], index);
+  }
+};
+
 /** Every pass carries its state from one chunk into the next, so no result depends on where the cuts fall. */
 export const createWalk = (options: ExtractionOptions = {}, maxChars = MAX_CHUNK_CHARS): Walk => {
   let passes = 0;
@@ -51,13 +59,20 @@ export const createWalk = (options: ExtractionOptions = {}, maxChars = MAX_CHUNK
     }
   };
 
+  const endsOf = memoised((passages: Passage[]): number[] => {
+    const ends: number[] = [];
+    for (let end = 0; end < passages.length; ends.push(end)) {
+      end = chunkEnd(passages, end, maxChars);
+    }
+    return ends;
+  });
+
   return async (passages, visit) => {
-    let index = 0;
-    while (index < passages.length) {
-      await giveWay(index / passages.length);
-      for (const end = chunkEnd(passages, index, maxChars); index < end; index++) {
-        visit(passages[index], index);
-      }
+    let start = 0;
+    for (const end of endsOf(passages)) {
+      await giveWay(start / passages.length);
+      visitChunk(passages, start, end, visit);
+      start = end;
     }
     passes++;
   };

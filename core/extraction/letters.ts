@@ -7,6 +7,21 @@ const ENDINGS = ['.。।', '?!？！؟', ':：', ',，、;،', '-–—…', ')
 const SENTENCE_END = /[.!?…。！？؟।۔:;)\]）〕】」』"”»’]$/;
 const SPACED_OUT = /^(?:\p{L} {1,3}){2,}\p{L}(?!\p{L})/u;
 
+const [UNSEEN, LOWER, UPPER, CASELESS] = [0, 1, 2, 3];
+
+/** Changing case is slow, and is asked of the same few letters all through a script. */
+const cases = new Uint8Array(0x10000);
+
+const caseOf = (text: string): number => {
+  const code = text.length > 0 ? text.charCodeAt(0) : 0;
+  if (cases[code] === UNSEEN) {
+    const letter = String.fromCharCode(code);
+    const lowerOrNone = letter === letter.toUpperCase() ? CASELESS : LOWER;
+    cases[code] = letter === letter.toLowerCase() ? lowerOrNone : UPPER;
+  }
+  return cases[code];
+};
+
 export const hasWideLetter = (text: string): boolean => WIDE_LETTER.test(text);
 
 /** The width of an average letter, which puts plain text and printed pages on one scale. */
@@ -22,9 +37,9 @@ export const hasLetter = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
 
 export const endsSentence = (text: string): boolean => SENTENCE_END.test(text.slice(-1));
 
-export const startsLower = (text: string): boolean => text.charAt(0) !== text.charAt(0).toUpperCase();
+export const startsLower = (text: string): boolean => caseOf(text) === LOWER;
 
-export const startsUpper = (text: string): boolean => text.charAt(0) !== text.charAt(0).toLowerCase();
+export const startsUpper = (text: string): boolean => caseOf(text) === UPPER;
 
 export const isCapitals = (text: string): boolean =>
   text !== text.toLowerCase() && text.replace('ß', 'SS') === text.toUpperCase();
@@ -42,6 +57,9 @@ export const LETTER_CASES = ['capitals', 'title', 'sentence', 'lower', 'caseless
 export type LetterCase = (typeof LETTER_CASES)[number];
 
 export const letterCaseOf = (text: string): LetterCase => {
+  if (startsLower(text) && text[0] !== 'ß') {
+    return 'lower';
+  }
   const lower = text.toLowerCase();
   if (lower === text.toUpperCase()) {
     return /\p{L}/u.test(text) ? 'caseless' : 'digits';

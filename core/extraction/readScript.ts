@@ -6,7 +6,8 @@ import { gatherParts, type Parts } from './cast/parts';
 import { trimCues } from './cast/trimCues';
 import type { Walk } from './chunks';
 import { findLabels, labelRows, unpackLexicon, type Weights } from './model/labelRows';
-import { settleKinds } from './model/settleKinds';
+import { settleHeadings } from './model/settleHeadings';
+import { settleSpeeches } from './model/settleSpeeches';
 import weightsFile from './model/weights.json';
 import { type Profile, profileScript } from './profile/profile';
 import { createRowDescriber } from './profile/rowTraits';
@@ -57,7 +58,8 @@ const withoutSilentLabels = (segments: Segment[]): Segment[] => {
 
 const readProfile = async (rows: Row[], profile: Profile, walk: Walk): Promise<Reading> => {
   const labels = await labelRows(profile, await createRowDescriber(profile, walk), weights.rows, walk);
-  settleKinds(profile.rows, labels.kinds);
+  settleSpeeches(profile.rows, labels.kinds);
+  settleHeadings(profile.rows, labels);
   trimCues(profile);
   const segments = withoutSilentLabels(await gatherSegments(profile.rows, labels, walk));
   if (segments.filter(({ type }) => type === 'speech' || type === 'direction').length > MAX_LINES) {
@@ -68,7 +70,7 @@ const readProfile = async (rows: Row[], profile: Profile, walk: Walk): Promise<R
       label
         ? [
             {
-              name: label.opening.name.normalize('NFC'),
+              name: label.opening.name,
               hasStop: label.opening.signs.includes('.'),
               isReply: segments[index - 1]?.type === 'speech',
             },

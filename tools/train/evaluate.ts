@@ -1,20 +1,13 @@
 import { extractScript } from '../../core/extraction/extractScript';
-import { isHeldOutLayout, isHeldOutPlay } from './heldOut';
-import { speechesOf } from './play';
+import { isHeldOutLayout } from './heldOut';
+import { type Play, speechesOf } from './play';
 import { printScript } from './printing/printScript';
 import { Random } from './random';
-import { readPlays } from './readTei';
 import { type Marks, markResult } from './marking';
 
 const SCRIPT_COUNT = 300;
 const SPEECH_COUNTS = [30, 100, 200, 300];
 const REVIEWED_SHARE = 0.1;
-
-const [folder] = process.argv.slice(2);
-if (!folder) {
-  console.error('Usage: npm run evaluate -- FOLDER_OF_TEI_PLAYS');
-  process.exit(2);
-}
 
 const percent = (share: number): string => (100 * share).toFixed(1);
 
@@ -28,50 +21,52 @@ const summarise = (title: string, all: Marks[]): void => {
   );
 };
 
-const plays = readPlays(folder).filter(isHeldOutPlay);
-const random = new Random(2);
-const results: { marks: Marks; typed: Marks; isMarked: boolean }[] = [];
-while (results.length < SCRIPT_COUNT) {
-  const { source, blocks, conventions, fullName } = printScript(
-    random.pick(plays),
-    random.pick(SPEECH_COUNTS),
-    isHeldOutLayout,
-    random,
-  );
-  const cast = [...new Set(speechesOf(blocks).flatMap(({ speakers }) => speakers.map(fullName)))];
-  const [marks, typed] = await Promise.all(
-    [undefined, cast.map((name) => ({ name, aliases: [] }))].map(async (members) =>
-      markResult(blocks, await extractScript(source, members).catch(() => undefined)),
-    ),
-  );
-  const isMarked = [conventions.direction, conventions.setting].every(
-    ({ brackets, emphasis }) => brackets[0] !== '' || emphasis > 0,
-  );
-  results.push({ marks, typed, isMarked });
-}
+/** Scores the shipped weights on plays and layouts that training never saw. */
+export const evaluate = async (plays: Play[]): Promise<void> => {
+  const random = new Random(2);
+  const results: { marks: Marks; typed: Marks; isMarked: boolean }[] = [];
+  while (results.length < SCRIPT_COUNT) {
+    const { source, blocks, conventions, fullName } = printScript(
+      random.pick(plays),
+      random.pick(SPEECH_COUNTS),
+      isHeldOutLayout,
+      random,
+    );
+    const cast = [...new Set(speechesOf(blocks).flatMap(({ speakers }) => speakers.map(fullName)))];
+    const [marks, typed] = await Promise.all(
+      [undefined, cast.map((name) => ({ name, aliases: [] }))].map(async (members) =>
+        markResult(blocks, await extractScript(source, members).catch(() => undefined)),
+      ),
+    );
+    const isMarked = [conventions.direction, conventions.setting].every(
+      ({ brackets, emphasis }) => brackets[0] !== '' || emphasis > 0,
+    );
+    results.push({ marks, typed, isMarked });
+  }
 
-console.log(`${plays.length} plays that training never saw, in layouts that it never saw`);
-summarise(
-  'All',
-  results.map(({ marks }) => marks),
-);
-summarise(
-  'Directions in brackets or italics',
-  results.filter(({ isMarked }) => isMarked).map(({ marks }) => marks),
-);
-summarise(
-  'Directions unmarked',
-  results.filter(({ isMarked }) => !isMarked).map(({ marks }) => marks),
-);
-summarise(
-  'With the cast typed',
-  results.map(({ typed }) => typed),
-);
-console.log(
-  `Typing the cast lowered the speeches of ${results.filter(({ marks, typed }) => typed.speeches < marks.speeches).length} scripts`,
-);
+  console.log(`${plays.length} plays that training never saw, in layouts that it never saw`);
+  summarise(
+    'All',
+    results.map(({ marks }) => marks),
+  );
+  summarise(
+    'Directions in brackets or italics',
+    results.filter(({ isMarked }) => isMarked).map(({ marks }) => marks),
+  );
+  summarise(
+    'Directions unmarked',
+    results.filter(({ isMarked }) => !isMarked).map(({ marks }) => marks),
+  );
+  summarise(
+    'With the cast typed',
+    results.map(({ typed }) => typed),
+  );
+  console.log(
+    `Typing the cast lowered the speeches of ${results.filter(({ marks, typed }) => typed.speeches < marks.speeches).length} scripts`,
+  );
 
-const ranks = results.flatMap(({ marks }) => marks.wrongRanks);
-console.log(
-  `${percent(ranks.filter((rank) => rank < REVIEWED_SHARE).length / ranks.length)}% of ${ranks.length} wrong lines are in the most doubted tenth of their script`,
-);
+  const ranks = results.flatMap(({ marks }) => marks.wrongRanks);
+  console.log(
+    `${percent(ranks.filter((rank) => rank < REVIEWED_SHARE).length / ranks.length)}% of ${ranks.length} wrong lines are in the most doubted tenth of their script`,
+  );
+};

@@ -4,11 +4,10 @@ import { DIRECTION_KINDS, LABEL_KINDS, type RowModel } from '../../core/extracti
 import { JOINS } from '../../core/extraction/profile/shape';
 import { AveragedWeights, Learner } from './learner';
 import type { Random } from './random';
-import { OPENING_TABLES, ROW_TABLES } from './tables';
 
-const EPOCHS = Number(process.env.EPOCHS ?? 3);
+const EPOCHS = 3;
 const OPENING_RATE = 0.06;
-const ROW_RATE = Number(process.env.RATE ?? 0.04);
+const ROW_RATE = 0.04;
 const STEP_RATE = 0.08;
 const STEP_COUNT = KIND_COUNT * KIND_COUNT;
 
@@ -73,10 +72,10 @@ const descend = (
 };
 
 /** Logistic regression over each row's candidates. */
-export const fitOpenings = (examples: OpeningExample[], random: Random): PackedModel => {
+export const fitOpenings = (examples: OpeningExample[], tables: string[], random: Random): PackedModel => {
   const learner = new Learner(
     examples.map(({ sheets }) => sheets),
-    OPENING_TABLES,
+    tables,
     1,
     OPENING_RATE,
     random,
@@ -132,10 +131,10 @@ const learnKind = (learner: Learner, cells: Int32Array, kind: number, chances: F
 };
 
 /** A conditional random field, by stochastic gradient ascent. A stretch starts from the true kind of the row before it. */
-export const fitRows = (examples: RowExample[], random: Random): RowModel => {
+export const fitRows = (examples: RowExample[], tables: string[], random: Random): RowModel => {
   const learner = new Learner(
     examples.map(({ sheets }) => sheets),
-    ROW_TABLES,
+    tables,
     KIND_COUNT,
     ROW_RATE,
     random,

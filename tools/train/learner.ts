@@ -11,10 +11,10 @@ import type { Random } from './random';
 const FIRST_SQUARES = 2;
 
 /** Tables left out of each example at random, so that no one clue is leaned on. */
-const DROPPED_SHARE = Number(process.env.DROP ?? 0.15);
+const DROPPED_SHARE = 0.15;
 
 /** Traits swapped for another row's, as real scripts have oddities that no printer here thought of. */
-const NOISY_SHARE = Number(process.env.NOISE ?? 0.015);
+const NOISY_SHARE = 0.015;
 
 /** Weights that AdaGrad moves. What is shipped is their average over the later part of the training. */
 export class AveragedWeights {

@@ -20,6 +20,11 @@ export const OPENING_TABLES = [
   ),
   ...crossed('sequelShare', 'separatorShare nameBelief sequelAccepted'),
   'onlyNames isUnderHeading',
+  ...crossed('isCueInside', 'cue nameBelief'),
+  'letterCase separatorShare',
+  'nameBelief spokenWord',
+  'nameBelief mentions',
+  'nameBelief stageWord',
   ...crossed('formTurns', 'formRecurs nameCount'),
   ...crossed('formShare', 'cue joint scriptSize stageWord nameAccepted'),
   ...crossed('separatorShare', 'cue placeShare'),
@@ -59,3 +64,11 @@ export const ROW_TABLES = [
   'keyword width',
   'letterCase width',
 ];
+
+/** A first reading only has to be roughly right, and is quicker with fewer tables. */
+export const FIRST_OPENING_TABLES = OPENING_TABLES.filter((table) =>
+  /^(?:separator|next|formTurns|letterCase) /.test(table),
+);
+export const FIRST_ROW_TABLES = ROW_TABLES.filter((table) =>
+  /^goesOn |^opening@|^bracketedRate |^headingCount /.test(table),
+);

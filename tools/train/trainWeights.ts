@@ -21,10 +21,21 @@ import { learnLexicon } from './lexicon';
 import type { Play } from './play';
 import { type PrintedScript, printScript } from './printing/printScript';
 import { Random } from './random';
+import { FIRST_OPENING_TABLES, FIRST_ROW_TABLES, OPENING_TABLES, ROW_TABLES } from './tables';
 
 const SPEECH_COUNTS = [2, 4, 8, 14, 22, 30, 40, 60, 90, 150, 240];
 const PROSE_SHARE = 0.03;
-const READINGS = 2;
+
+/** Each reading's tables, and how many scripts it learns from. */
+const OPENING_READINGS: [string[], number][] = [
+  [FIRST_OPENING_TABLES, 800],
+  [OPENING_TABLES, 1800],
+];
+const ROW_READINGS: [string[], number][] = [
+  [FIRST_ROW_TABLES, 800],
+  [ROW_TABLES, 1800],
+];
+
 const MIN_LABEL_ODDS = -9;
 
 /** Page furniture that was not recognised is best taken for a direction. */
@@ -72,11 +83,7 @@ const toRowExample = async (profile: Profile, printed: PrintedScript, earlier: R
 };
 
 /** Trains each reading on fresh scripts, as the readings before it left them. */
-export const trainWeights = async (
-  plays: Play[],
-  scriptCount: number,
-  report: (step: string) => void,
-): Promise<Weights> => {
+export const trainWeights = async (plays: Play[], report: (step: string) => void): Promise<Weights> => {
   const random = new Random(1);
   const weights: Weights = { lexicon: learnLexicon(plays), openings: [], rows: [] };
   const lexicon = unpackLexicon(weights);
@@ -100,20 +107,14 @@ export const trainWeights = async (
     return examples;
   };
 
-  for (let reading = 1; reading <= READINGS; reading++) {
-    report(`labels, reading ${reading}`);
-    weights.openings.push(fitOpenings(await collect((scriptCount * reading) / READINGS, toOpeningExample), random));
+  for (const [tables, count] of OPENING_READINGS) {
+    report(`Labels, from ${count} scripts`);
+    weights.openings.push(fitOpenings(await collect(count, toOpeningExample), tables, random));
   }
-  for (let reading = 1; reading <= READINGS; reading++) {
-    report(`rows, reading ${reading}`);
-    weights.rows.push(
-      fitRows(
-        await collect((scriptCount * reading) / READINGS, (profile, printed) =>
-          toRowExample(profile, printed, weights.rows),
-        ),
-        random,
-      ),
-    );
+  for (const [tables, count] of ROW_READINGS) {
+    report(`Rows, from ${count} scripts`);
+    const examples = await collect(count, (profile, printed) => toRowExample(profile, printed, weights.rows));
+    weights.rows.push(fitRows(examples, tables, random));
   }
   return weights;
 };

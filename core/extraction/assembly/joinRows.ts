@@ -11,6 +11,7 @@ export interface MarkedText {
   marks: Uint8Array;
 }
 
+const UNTIDY = /^\s|\s$|\s\s|[^\S \n]|\u00ad/;
 const LINE_END_HYPHEN = /\p{L}[-\u2010\u00ad¬]$/u;
 
 /** A hyphen at the end of a row is the printer's, unless both halves are words of the script and the whole is none. */
@@ -21,6 +22,9 @@ const isPrintersHyphen = (above: string, below: string, vocabulary: Vocabulary):
     usesOf(head + tail) === 0 && usesOf(head) > 1 && usesOf(tail) > 1 && head.length > 2 && tail.length > 2;
   return above.endsWith('\u00ad') || (!isCompound && startsUpper(tail) === startsUpper(head.slice(-1)));
 };
+
+const isVerse = (piece: Piece | undefined): boolean =>
+  piece !== undefined && !piece.from.row.isWrapped && piece.from.gap < 0.3 && !piece.isDirection;
 
 /** Verse and paragraphs keep their breaks; rows that only ran out of room are joined. */
 const keepsBreak = (pieces: Piece[], index: number): boolean => {
@@ -41,8 +45,7 @@ const keepsBreak = (pieces: Piece[], index: number): boolean => {
   if (piece.isDirection !== above.isDirection) {
     return !(above.isDirection && pieces.slice(0, Math.min(index, 8)).every(({ isDirection }) => isDirection));
   }
-  const isVerse = (row: Piece | undefined): boolean =>
-    row !== undefined && !row.from.row.isWrapped && row.from.gap < 0.3 && !row.isDirection;
+
   const isLongVerse =
     startsUpper(piece.text) && isVerse(below) && !endsSentence(piece.text) && (index < 2 || isVerse(above));
   return isLongVerse || !(piece.from.row.isWrapped || piece.join === 'wrapped');
@@ -79,4 +82,7 @@ export const joinRows = (pieces: Piece[], vocabulary: Vocabulary): MarkedText =>
 
 /** One space between words, and one form for each accented letter. */
 export const tidyText = (text: string): string =>
-  text.replaceAll('\u00ad', '').split('\n').map(squeeze).filter(Boolean).join('\n').normalize('NFC');
+  (UNTIDY.test(text)
+    ? text.replaceAll('\u00ad', '').split('\n').map(squeeze).filter(Boolean).join('\n')
+    : text
+  ).normalize('NFC');

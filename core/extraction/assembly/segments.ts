@@ -173,3 +173,13 @@ export const gatherSegments = async (rows: ProfiledRow[], labels: RowLabels, wal
   });
   return segments;
 };
+
+export const walkSegments = (
+  segments: Segment[],
+  walk: Walk,
+  visit: (segment: Segment, index: number) => void,
+): Promise<void> =>
+  walk(
+    segments.map(({ first }) => first),
+    (_, index) => visit(segments[index], index),
+  );

@@ -33,7 +33,7 @@ export const isAbbreviation = (short: Part, long: Part, vocabulary: Vocabulary):
   if (full.key.length - cut.key.length === 1) {
     return (
       cut.mentionCount === 0 &&
-      (!full.key.endsWith('s') || full.mentionCount === 0) &&
+      (!full.key.endsWith('s') || full.mentionCount + cut.lowerCount === 0) &&
       (full.mentionCount === 0 || cut.lowerCount === 0 || cut.key.length < 4)
     );
   }
@@ -75,7 +75,7 @@ const isFullerName = (long: Part, short: Part, vocabulary: Vocabulary): boolean 
   const isIntroduction =
     long.count === 1 && short.count > 2 && long.first < short.first && short.first - long.first <= 4;
   const hasSurname =
-    extra.length === 1 && long.words[0] === short.words[0] && short.count >= Math.max(5, 4 * long.count);
+    extra.length === 1 && long.words[0] === short.words[0] && short.count >= Math.max(2, 2 * long.count);
   return isIntroduction || (isProperName && (hasSurname || extra.every((word) => TITLES.has(word))));
 };
 

@@ -1,6 +1,6 @@
 import { startsLower, startsUpper } from '../letters';
 import { isConjunction } from '../profile/keywords';
-import { type Candidate, isLabelled, type Profile } from '../profile/profile';
+import { type Candidate, type Profile } from '../profile/profile';
 import { type Vocabulary, wordsIn } from '../profile/words';
 
 const STAGE_ODDS = 2;
@@ -15,7 +15,7 @@ const splitCue = (
   for (const { index, 0: space } of name.matchAll(/,? /g)) {
     const [head, cue] = [name.slice(0, index), name.slice(index + space.length)];
     const words = wordsIn(cue);
-    const isKnown = (beliefs.get(keyOf(head)) ?? 0) > 2 * label.sameName.belief;
+    const isKnown = (beliefs.get(keyOf(head)) ?? 0) > label.sameName.belief;
     const isOthersName =
       words.length === 0 || words.some((word) => startsUpper(word) || isConjunction(word) || beliefs.has(keyOf(word)));
     const isProperName = wordsIn(head).every((word) => wordOf(word).lowerCount === 0);
@@ -30,8 +30,10 @@ const splitCue = (
 
 /** Moves such a cue out of the name, so that it makes no new character. */
 export const trimCues = ({ rows, vocabulary }: Profile): void => {
-  const labels = rows.flatMap((row) => (row.label && isLabelled(row) ? [row.label] : []));
-  const beliefs = new Map(labels.map(({ key, sameName }) => [key, sameName.belief]));
+  const labels = rows.flatMap((row) => row.label ?? []);
+  const beliefs = new Map(
+    labels.filter(({ belief }) => belief > 0.5).map(({ key, sameName }) => [key, sameName.belief]),
+  );
   for (const label of labels.filter(({ opening }) => opening.name.includes(' ') && !opening.cueText)) {
     const split = splitCue(label, beliefs, vocabulary);
     if (split) {

@@ -31,7 +31,8 @@ const canFollow = (from: Kind, to: Kind, join: Join): boolean => {
   return (
     FOLLOWERS[from].includes(to) &&
     !(isMidSentence && (startsPart || startsSpeech)) &&
-    !(join === 'runsOn' && startsPart)
+    !(join === 'runsOn' && startsPart) &&
+    !(join === 'full' && startsPart && to === 'back')
   );
 };
 

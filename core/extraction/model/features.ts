@@ -16,7 +16,7 @@ export class TraitSheet {
     }
     let at = this.added++ * this.names.length;
     for (const name in traits) {
-      this.values[at++] = Number(traits[name]);
+      this.values[at++] = +traits[name];
     }
   }
 }
@@ -105,7 +105,23 @@ export const sumWeights = (
   at: number,
 ): void => {
   const count = cells.length;
-  for (let output = 0; output < outputs; output++) {
+  let output = 0;
+  // Three outputs share each trip through the cells, which is most of the model's time.
+  for (; output + 3 <= outputs; output += 3) {
+    let first = 0;
+    let second = 0;
+    let third = 0;
+    for (let table = 0; table < count; table++) {
+      const cell = cells[table] + output;
+      first += weights[cell];
+      second += weights[cell + 1];
+      third += weights[cell + 2];
+    }
+    scores[at + output] = first;
+    scores[at + output + 1] = second;
+    scores[at + output + 2] = third;
+  }
+  for (; output < outputs; output++) {
     let sum = 0;
     for (let table = 0; table < count; table++) {
       sum += weights[cells[table] + output];

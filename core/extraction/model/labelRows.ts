@@ -5,6 +5,7 @@ import type { Profile, ProfiledRow } from '../profile/profile';
 import type { RowDescriber } from '../profile/rowTraits';
 import { JOINS } from '../profile/shape';
 import { dropHopeless, seedBeliefs } from '../profile/speakers';
+import { dropVocatives } from '../profile/vocatives';
 import type { Lexicon } from '../profile/words';
 import { Chain, type Kind, KIND_COUNT, KINDS, stepOdds } from './chain';
 import { createScorer, type PackedModel, type TraitSheet, unpackWeights } from './features';
@@ -76,6 +77,7 @@ export const findLabels = async (profile: Profile, models: PackedModel[], walk: 
       }
       dropHopeless(row);
     });
+    dropVocatives(profile.rows);
   }
 };
 

@@ -42,9 +42,11 @@ const CURTAINS = wordSet(`
 `);
 
 const TECHNICAL_CUES = wordSet(`
-  sfx fx sound lx lights light lighting music song cue props setting time place note scene video projection
+  at sfx fx sound lx lights light lighting music song cue props setting time place note scene video projection
   musique chanson lumière décor musik lied licht música canción luz sonido musica luci muziek музыка песня 音乐 音楽 se bgm
 `);
+
+const SONGS = wordSet('air aria song duet trio no nr lied chanson couplet canción romanza ария песня');
 
 const CONTINUATIONS = wordSet(`
   more contd cont continued continuing suite forts fortsetzung weiter sigue continúa continuación continua vervolg
@@ -116,7 +118,10 @@ export const keywordOf = (text: string, keyOf: (word: string) => string = nameKe
   if (NUMERAL.test(words[0] ?? '') && (words.length === 1 || words[0] !== 'I' || lead[1] === '.')) {
     return words.length === 1 ? 'numeral' : 'leadingNumeral';
   }
-  if (TECHNICAL_CUES.has(keys[0]) && /^[^:：]{0,16}[:：]/.test(lead)) {
+  if (
+    (TECHNICAL_CUES.has(keys[0]) && /^[^:：]{0,16}[:：]/.test(lead)) ||
+    (SONGS.has(keys[0]) && NUMERAL.test(words[1] ?? ''))
+  ) {
     return 'technicalCue';
   }
   return isShort && NUMERAL.test(words.at(-1) ?? '') ? 'trailingNumeral' : 'none';

@@ -105,6 +105,7 @@ const describeCandidate = (
   return {
     separator: SEPARATORS.indexOf(opening.separator),
     cue: CUES.indexOf(opening.cue),
+    isCueInside: opening.cue !== 'none' && opening.signs.trim() === '',
     lead: LEADS.indexOf(opening.lead),
     letterCase: LETTER_CASES.indexOf(opening.letterCase),
     emphasis: candidate.emphasis,

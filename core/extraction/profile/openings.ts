@@ -39,7 +39,7 @@ const MAX_NAME_WORDS = 7;
 const MAX_CUE_CHARS = 160;
 
 const QUOTES = '「『“"«„';
-const LEAD = /^(?:([-–—]{1,2})|([[(<【〔［（])|[•●○◯■◆▶*@>])\s*/;
+const LEAD = /^(?:([-–—]{1,2})|([[<【〔［])|[•●○◯■◆▶*@>])\s*/;
 const BOUNDARY = /[:：([（〔【［{「『\t\u3000)\]】〕］）>?!？！;,，。“"«„–—―/<＜]|\.(?![ºª])|--| -|- | {2,}|$/g;
 const LAST_BOUNDARY = /[:：([（〔【［{「『\t)\]】〕］）>?!？！]/;
 const SEPARATOR = /^[\s)\]】〕］）>]*(?:[:：]|(?:\.(?!\.)|[;,。])?\s*(?:[:：]|[-–—―]{1,2})?)\s*/;
@@ -52,7 +52,7 @@ const separatorOf = (signs: string, next: string): Opening['separator'] => {
   if (/[-–—―]/.test(signs)) {
     return signs.includes('.') ? 'stopDash' : 'dash';
   }
-  if (/[.;,>)。]/.test(signs)) {
+  if (/[.;,>)。\]】〕］]/.test(signs)) {
     return /[.。]/.test(signs) ? 'stop' : 'other';
   }
   if (next && /[\t\u3000]| {2}/.test(signs)) {
@@ -97,7 +97,7 @@ const unmarkedTail = ({ text }: Row, nameEnd: number, cue: 'comma' | 'bare'): Ta
   const rest = text.slice(nameEnd + 1, nameEnd + 1 + MAX_CUE_CHARS);
   const length = rest.search(CUE_END);
   const cueText = rest.slice(0, length).trim();
-  if (length === MAX_CUE_CHARS || !cueText || startsUpper(cueText) || /[?!]/.test(cueText)) {
+  if (length === MAX_CUE_CHARS || !/\p{L}/u.test(cueText) || startsUpper(cueText) || /[?!]/.test(cueText)) {
     return undefined;
   }
   const signs = signsAt(text, nameEnd + 1 + length);
@@ -155,12 +155,29 @@ const nameEnds = (row: Row, start: number): number[] => {
     .sort((a, b) => a - b);
 };
 
-const isPlausible = (name: string, letterCase: LetterCase, tail: Tail, isEmphasised: boolean): boolean => {
+const isPlausible = (
+  name: string,
+  letterCase: LetterCase,
+  tail: Tail,
+  isEmphasised: boolean,
+  isAlone: boolean,
+): boolean => {
   const words = name.split(' ').length;
   if (words > MAX_NAME_WORDS || (hasWideLetter(name) && name.length > 16)) {
     return false;
   }
   if (tail.separator === 'other' && tail.cue === 'none' && letterCase === 'sentence') {
+    return false;
+  }
+  // `I` and `A` open too many sentences.
+  if (
+    name.length === 1 &&
+    letterCase === 'capitals' &&
+    tail.separator === 'none' &&
+    tail.cue !== 'brackets' &&
+    !isEmphasised &&
+    !isAlone
+  ) {
     return false;
   }
   const isWeak = letterCase === 'lower' || letterCase === 'sentence';
@@ -179,14 +196,23 @@ export const openingsOf = (row: Row): Opening[] => {
   const openings: Opening[] = [];
   for (const length of hasLetter(text.slice(nameStart, nameStart + 2)) ? nameEnds(row, nameStart) : []) {
     const nameEnd = nameStart + length;
-    const name = squeeze(closeUp(text.slice(nameStart, nameEnd)));
+    const name = squeeze(closeUp(text.slice(nameStart, nameEnd))).normalize('NFC');
     const letterCase = letterCaseOf(name.replace(/ \p{Ll}{1,3} (?=\p{Lu}{2})/u, ' '));
     const marked = markedTail(row, nameEnd);
     const hasComma = ',，'.includes(text[nameEnd]) && marked.cue === 'none';
     const isBare = marked.separator === 'none' && marked.cue === 'none' && startsLower(text.charAt(marked.textStart));
     const unmarked = hasComma || isBare ? unmarkedTail(row, nameEnd, hasComma ? 'comma' : 'bare') : undefined;
     for (const tail of [unmarked, hasComma && unmarked ? undefined : marked]) {
-      if (tail && isPlausible(name, letterCase, tail, (row.marks[nameStart] & (BOLD | ITALIC)) > 0)) {
+      if (
+        tail &&
+        isPlausible(
+          name,
+          letterCase,
+          tail,
+          (row.marks[nameStart] & (BOLD | ITALIC)) > 0,
+          tail.textStart >= text.length && tail.cue === 'none',
+        )
+      ) {
         const { separator, cue, cueText, textStart, wordsStart } = tail;
         const signs = text.slice(nameEnd, marked.textStart);
         openings.push({

@@ -86,7 +86,10 @@ const emphasisOf = (opening: Opening, { marks, text }: Row): number => {
 
 const formOf = ({ letterCase, lead, cue }: Opening, emphasis: number): number => {
   const caseIndex = LETTER_CASES.indexOf(letterCase === 'sentence' ? 'title' : letterCase);
-  return ((caseIndex * 8 + LEADS.indexOf(lead)) * 8 + emphasis) * 2 + (cue === 'comma' || cue === 'bare' ? 1 : 0);
+  return (
+    ((caseIndex * 8 + LEADS.indexOf(lead)) * 8 + emphasis) * 2 +
+    Number((cue === 'comma' || cue === 'bare') && letterCase !== 'capitals')
+  );
 };
 
 const placeOf = ({ align, indent, gap, style }: Row, { join }: Shape): string =>
@@ -94,6 +97,11 @@ const placeOf = ({ align, indent, gap, style }: Row, { join }: Shape): string =>
 
 const sequelOf = ({ indent, gap, text, marks, isSoftBreak }: Row): string =>
   `${Math.round(indent)} ${Math.round(gap)} ${marks[0]} ${isSoftBreak} ${'-–—「'.includes(text[0])}`;
+
+/** A row that closes a bracket or begins in lower case only finishes the one above. */
+const isMidSentence = (text: string, { join }: Shape): boolean =>
+  (join === 'inBrackets' && /^[^([]*[)\]]/.test(text)) ||
+  (carriesOn(join) && startsLower(text) && !/^[^:\t]{1,24}[:\t]/.test(text));
 
 const newGroup = (): Group => ({
   count: 0,
@@ -173,10 +181,7 @@ export const profileScript = async (body: Row[], lexicon: Lexicon, walk: Walk): 
     const { text, gap } = row;
     const shape = shapeOf(row, body[index - 1], rows[index - 1]?.shape);
     const goesOn = carriesOn(shape.join);
-    const openings =
-      goesOn && startsLower(text) && !/^[^:\t]{1,24}[:\t]/.test(text)
-        ? []
-        : openingsOf(row).filter(({ signs }) => shape.join !== 'inBrackets' || !/[)\]]/.test(signs));
+    const openings = isMidSentence(text, shape) ? [] : openingsOf(row);
     const place = openings.length > 0 ? placeOf(row, shape) : '';
     const candidates = openings.map((opening) => toCandidate(opening, row, place, body[index + 1]));
     const keyword = goesOn && text.length > MAX_WRAPPED_HEADING_CHARS ? 'none' : keywordOf(text, vocabulary.keyOf);

@@ -4,7 +4,7 @@ import { addMark, BRACKETED, type Row } from './row';
 export const OPENING_BRACKETS = '([（【〔［{';
 export const CLOSING_BRACKETS = ')]）】〕］}';
 
-const BRACKET = /[([（【〔［{)\]）】〕］}]/g;
+export const BRACKET = /[([（【〔［{)\]）】〕］}]/g;
 const SLASHED = /(?<!\S)\/[^\s/][^/]{1,300}\/(?![\p{L}\p{N}])|^\/ [^/]+ \/$|[<＜][^<>＜＞]{2,300}[>＞]/gu;
 const MAX_OPEN_ROWS = 60;
 const MAX_OPEN_PARAGRAPHS = 3;

@@ -1,14 +1,19 @@
 import { Problem } from '../../contract/problems';
 import { MAX_CHUNK_CHARS, type Walk } from '../chunks';
 import { addTo, pushTo } from '../counting';
+import { isCapitals } from '../letters';
 import { MAX_ROWS } from './readRows';
 import { type Row, sliceRow } from './row';
 
 const MIN_RUN_IN_CHARS = 120;
 
+const SENTENCE_START = String.raw`(?<=^|[.!?…)\]»”"؟।] {1,2}|[。！？）])`;
+const CUE = String.raw`(?: ?\([^()]{1,80}\))?`;
+const NAME = String.raw`(?:M(?:rs?|RS?)\. )?[\p{Lu}\p{Lo}][\p{L}\p{M}'’-]{0,20}(?: [\p{Lu}\p{Lo}\d][\p{L}\p{M}]{0,20}){0,2}`;
+const CAPITAL_NAME = String.raw`\p{Lu}{3,20}(?: \p{Lu}{2,20})?`;
+
 /** A name before a colon, or in capitals before a stop, that opens a row or a sentence. */
-const LABEL =
-  /(?<=^|[.!?…)\]»”"؟।] {1,2}|[。！？）])(?:(?:M(?:rs?|RS?)\. )?[\p{Lu}\p{Lo}][\p{L}\p{M}'’-]{0,20}(?: [\p{Lu}\p{Lo}\d][\p{L}\p{M}]{0,20}){0,2}(?= ?(?:\([^()]{1,80}\))?[:：])|\p{Lu}{3,20}(?: \p{Lu}{2,20})?(?=(?: \([^()]{1,80}\))?\.[ —]))/gu;
+const LABEL = new RegExp(`${SENTENCE_START}(?:${NAME}(?=${CUE} ?[:：])|${CAPITAL_NAME}(?=${CUE}[.][ —]))`, 'gu');
 
 const cutAt = (row: Row, cuts: number[], isWrapped: boolean): Row[] =>
   [0, ...cuts].map((start, index) => ({
@@ -40,15 +45,9 @@ export const splitLongRows = async (sourceRows: Row[], walk: Walk): Promise<Row[
       pushTo(found, row, match);
     }
   });
+  const isName = (name: string): boolean => (uses.get(name) ?? 0) > 1 || (name.length > 2 && isCapitals(name));
   const cutsOf = (row: Row): number[] =>
-    (found.get(row) ?? [])
-      .filter(
-        (match) =>
-          match.index > 0 &&
-          (match[0].length > 2 || (uses.get(match[0]) ?? 0) > 1) &&
-          ((uses.get(match[0]) ?? 0) > 1 || match[0] === match[0].toUpperCase()),
-      )
-      .map(({ index }) => index);
+    (found.get(row) ?? []).flatMap(({ 0: name, index }) => (index > 0 && isName(name) ? [index] : []));
   const cutCount = longRows.reduce((count, row) => count + cutsOf(row).length, 0);
   if (cutCount < Math.max(3, rows.length * 0.7)) {
     return rows;

@@ -7,6 +7,7 @@ import { createNamer, type Namer, printLabel, withSlip } from './labels';
 import { firstWords, type Paragraph, plain, type Run } from './paragraph';
 
 const TECHNICAL_CUES = ['SFX: ', 'SOUND: ', 'LIGHTS: ', 'MUSIC: ', 'LX 12: ', 'SONG: ', 'Song: ', 'FX: ', 'Setting: '];
+const SETTING_FIELDS = ['SCENE', 'Scene', 'SETTING', 'AT RISE', 'TIME', 'Place'];
 const ACT_ENDINGS = [
   'CURTAIN',
   'End of Act',
@@ -103,6 +104,14 @@ export class Compositor {
       (blocks[index - 1]?.type !== 'speech' && blocks[index - 2]?.type !== 'speech');
     if (look === 'title') {
       this.addTitle(text);
+    } else if (!look && opensScene && conventions.hasSettingFields && this.random.chance(0.7)) {
+      const field = this.random.pick(SETTING_FIELDS) + this.random.pick([': ', ':\t', '.—', '. ']);
+      this.paragraphs.push({
+        ...conventions.labelSetting,
+        align: undefined,
+        part: 'direction',
+        runs: [{ text: field, emphasis: conventions.label.emphasis }, plain(text)],
+      });
     } else if (look === 'footnote') {
       this.paragraphs.push({ indent: 0, hang: 0, gap: 1, size: 0.85, part: 'direction', runs: [plain(text)] });
     } else if (look === 'castRow' && this.numberStyle > 0) {
@@ -267,7 +276,11 @@ export class Compositor {
     const passages = this.passagesOf(speech);
     const isSong = conventions.hasItalicSongs && random.chance(passages.length > 2 ? 0.2 : 0.03);
     const hasStanzaNumbers =
-      conventions.hasItalicSongs && conventions.naming !== 'numbered' && passages.length > 5 && random.chance(0.3);
+      conventions.hasItalicSongs &&
+      conventions.naming !== 'numbered' &&
+      style.separator !== '. ' &&
+      passages.length > 5 &&
+      random.chance(0.3);
     const isBroken =
       (conventions.breaksAfterCue && speech.cue !== '') || (isSong && passages.length > 2 && this.numberStyle > 0);
     passages.forEach((passage, place) => {

@@ -63,6 +63,8 @@ export interface Conventions {
   hasTrailingExits: boolean;
   hasContinuations: boolean;
   hasTechnicalCues: boolean;
+  /** A scene's setting follows a word that looks like a label. */
+  hasSettingFields: boolean;
   hasItalicSongs: boolean;
   hasUnlabelledMonologues: boolean;
   /** The words after a label's cue start a new paragraph. */

@@ -31,7 +31,7 @@ const NAME_PREFIXES = [
 ];
 const SONG_TITLES = ['Song', 'SONG: #', 'No. 3. #', 'AIR @. #', 'Duet', 'Nr. 7. #', '#', '"#"', 'Couplet'];
 
-type Edit = (blocks: Block[], random: Random) => Block[];
+type Edit = (blocks: Block[], random: Random, extras: string[]) => Block[];
 
 const mapSpeeches = (blocks: Block[], change: (speech: Speech) => Speech): Block[] =>
   blocks.map((block) => (block.type === 'speech' ? change(block) : block));
@@ -72,17 +72,15 @@ const addJointSpeeches: Edit = (blocks, random) => {
   });
 };
 
-/** Crowds, passers-by and voices, with names made of common words. */
-const addSmallParts: Edit = (blocks, random) => {
-  const share = random.pick([0.02, 0.05, 0.15]);
-  const newName = (): string =>
-    (random.chance(0.6) ? random.pick(NAME_PREFIXES) : '') +
-    (anyWords(blocks, 5, random)
-      .split(' ')
-      .findLast((word) => word.length > 3) ?? 'crowd');
-  const cased = (name: string): string =>
-    random.chance(0.7) ? titleCase(name) : name.charAt(0).toUpperCase() + name.slice(1);
-  return mapSpeeches(blocks, (speech) => (random.chance(share) ? { ...speech, speakers: [cased(newName())] } : speech));
+/** Crowds, passers-by and voices. */
+const addSmallParts: Edit = (blocks, random, extras) => {
+  const share = random.pick([0.02, 0.05, 0.12]);
+  const newName = (): string => {
+    const name = random.pick(extras);
+    const prefix = name.includes(' ') || random.chance(0.5) ? '' : random.pick(NAME_PREFIXES);
+    return prefix + (prefix && random.chance(0.3) ? name.toLowerCase() : titleCase(name));
+  };
+  return mapSpeeches(blocks, (speech) => (random.chance(share) ? { ...speech, speakers: [newName()] } : speech));
 };
 
 /** `Anna (opens the door).` */
@@ -214,6 +212,6 @@ const EDITS: [Edit, number][] = [
   [typeCasually, 0.03],
 ];
 
-/** Gives the text some of the things that modern scripts and other editions have, and the training plays lack. */
-export const edited = (blocks: Block[], random: Random): Block[] =>
-  EDITS.reduce((text, [edit, share]) => (random.chance(share) ? edit(text, random) : text), blocks);
+/** Gives the text some of the things that modern scripts and other editions have, and the training plays lack. `extras` are names for new parts. */
+export const edited = (blocks: Block[], extras: string[], random: Random): Block[] =>
+  EDITS.reduce((text, [edit, share]) => (random.chance(share) ? edit(text, random, extras) : text), blocks);

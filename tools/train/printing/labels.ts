@@ -24,14 +24,15 @@ export interface Namer {
 }
 
 export const createNamer = (cast: string[], { naming, slips }: Conventions, random: Random): Namer => {
-  const stem = random.pick(['Narrator ', 'N', '', 'Voice ', 'Actor #', 'Child ']);
+  const stem = random.pick(['Narrator ', 'N', '', '', '', 'Voice ', 'Actor #', 'Child ']);
+  const firstNumbered = random.pick([0, 0, 2]);
   const hasHonorifics = random.chance(0.12);
   const isPadded = random.chance(0.15);
   const isUneven = random.chance(0.3);
   const fullName = memoize((name: string) => {
     const place = cast.indexOf(name);
-    if (naming === 'numbered' && place < 4) {
-      return `${stem}${place + 1}`;
+    if (naming === 'numbered' && place >= firstNumbered && place < firstNumbered + 3) {
+      return `${stem}${place - firstNumbered + 1}`;
     }
     if (naming === 'initials' && place < 26) {
       return String.fromCharCode(65 + place);

@@ -258,7 +258,7 @@ export const pickConventions = (random: Random, isWide: boolean, isCaseless: boo
       isOwnRow: random.chance(0.12),
     },
     heading: pickHeading(random, medium, labelSetting.gap),
-    naming: isWide ? 'full' : random.weighted({ full: 78, abbreviated: 8, fullFirst: 7, numbered: 5, initials: 2 }),
+    naming: isWide ? 'full' : random.weighted({ full: 78, abbreviated: 8, fullFirst: 7, numbered: 7, initials: 2 }),
     conjunction: isWide
       ? random.pick(['、', '・', 'と'])
       : random.pick([' & ', ' & ', ' and ', ' und ', ' et ', ' и ', ', ', '/', ' y ', ' + ']),
@@ -267,6 +267,7 @@ export const pickConventions = (random: Random, isWide: boolean, isCaseless: boo
     hasItalicNames: medium !== 'text' && random.chance(0.06),
     hasTrailingExits: random.chance(0.08),
     hasContinuations: random.chance(label.isOwnRow ? 0.3 : 0.05),
+    hasSettingFields: random.chance(0.08),
     hasTechnicalCues: random.chance(0.1),
     hasItalicSongs: random.chance(direction.brackets[0] ? 0.2 : 0.04),
     hasUnlabelledMonologues: random.chance(0.08),

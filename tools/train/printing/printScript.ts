@@ -1,4 +1,5 @@
-import type { Block, Play } from '../play';
+import { memoised } from '../../../core/script/lists';
+import { type Block, type Play, speechesOf } from '../play';
 import type { Random } from '../random';
 import { Apparatus } from './apparatus';
 import { Compositor } from './compose';
@@ -17,6 +18,16 @@ export interface PrintedScript extends PrintedSource {
   blocks: Block[];
   fullName: (name: string) => string;
 }
+
+/** Names for small parts: the play's own, and the long last words of its cast list and directions. */
+const extrasOf = memoised((play: Play): string[] => {
+  const texts = [
+    ...play.castList,
+    ...play.blocks.flatMap((block) => (block.type === 'direction' && block.text.length > 30 ? [block.text] : [])),
+  ];
+  const nouns = texts.flatMap((text) => /(?<= )\p{L}{5,12}(?=\.?$)/u.exec(text) ?? []);
+  return [...new Set([...speechesOf(play.blocks).flatMap(({ speakers }) => speakers), ...nouns.slice(0, 25)])];
+});
 
 /** A stretch of the play, from its start or from a heading. */
 const excerpt = (play: Play, speechCount: number, random: Random): Block[] => {
@@ -53,7 +64,7 @@ export const printScript = (
   while (!accepts(conventions)) {
     conventions = pickConventions(random, isWide, isCaseless);
   }
-  const text = edited(excerpt(whole, speechCount || PROSE_SPEECHES, random), random);
+  const text = edited(excerpt(whole, speechCount || PROSE_SPEECHES, random), extrasOf(whole), random);
   const { wording } = conventions.heading;
   const chosen =
     wording === 'none'

@@ -1,0 +1,49 @@
+import type { Parts } from '../cast/parts';
+import { nameKey } from '../names';
+import { wordsIn } from '../profile/words';
+import type { ExtractedLine } from '../result';
+import type { Segment } from './segments';
+import type { SpeechText } from './speechText';
+
+/** Reasons to look at a line besides the model's own doubt. */
+const DOUBTS = { unassigned: 1, unlabelled: 0.6, guessedItalics: 0.3, onlyLine: 0.15, sameSpeakerAgain: 0.15 };
+
+const MAX_NAME_WORDS = 3;
+
+/** The first character named just above a speech that has no label, as classical editions print a monologue. */
+const namedAbove = (above: Segment[], speakerOf: Map<string, string>): string[] => {
+  const words = above.flatMap(({ type, first }) => (type === 'speech' ? [] : wordsIn(first.text.slice(0, 200))));
+  const keys = words.flatMap((_, start) =>
+    Array.from({ length: MAX_NAME_WORDS }, (__, less) =>
+      nameKey(words.slice(start, start + MAX_NAME_WORDS - less).join('')),
+    ),
+  );
+  return keys.flatMap((key) => speakerOf.get(key) ?? []).slice(0, 1);
+};
+
+/** `above` is the segments just before this one, and `speakerOf` gives the character for each label's key. */
+export const speechLine = (
+  segment: Segment,
+  { text, isGuessed }: SpeechText,
+  above: Segment[],
+  parts: Parts,
+  speakerOf: Map<string, string>,
+): ExtractedLine => {
+  if (!segment.label) {
+    const speakers = namedAbove(above, speakerOf);
+    return { speakers, text, isDirection: false, doubt: speakers.length > 0 ? DOUBTS.unlabelled : DOUBTS.unassigned };
+  }
+  const { key, opening } = segment.label;
+  const keys = speakerOf.has(key) ? [key] : parts.namesIn(opening.name).map(nameKey);
+  const named = keys.flatMap((own) => speakerOf.get(own) ?? []);
+  const doubts = [
+    segment.doubt,
+    named.length < keys.length ? DOUBTS.unassigned : 0,
+    isGuessed ? DOUBTS.guessedItalics : 0,
+    keys.some((own) => parts.byKey.get(own)?.count === 1) ? DOUBTS.onlyLine : 0,
+    above.at(-1)?.label?.key === key ? DOUBTS.sameSpeakerAgain : 0,
+  ];
+  const doubt = 1 - doubts.reduce((sure, own) => sure * (1 - own), 1);
+  const line = { speakers: [...new Set(named)], text, isDirection: false, doubt };
+  return named.length > 0 ? line : { ...line, label: opening.name };
+};

@@ -1,0 +1,90 @@
+import { addTo, percentile, pushTo, shareOf } from '../counting';
+import { endsSentence } from '../letters';
+import { keywordOf } from '../profile/keywords';
+import type { Row } from './row';
+
+const NUMBER = /[0-9٠-٩۰-۹०-९０-９]+/g;
+const DIGIT_ZEROS = [0xff10, 0x966, 0x6f0, 0x660, 0x30];
+const BARE_NUMBER = /^[-–—[(\s]*(?:\p{Nd}{1,4}|[ivx]{1,6})[-–—\]).\s]*$/u;
+const PAGE_WORD = /^(?:page|seite|p[aá]gina|strona|strana|sayfa|sida|sivu|страница|стр|p) ?\.? ?\d|\d ?(?:of|\/) ?\d/i;
+const NUMBER_IN_MARGIN = /(?:\t| {3})\S*\d\S*$|^\d+(?:\t| {3})/;
+const [MIN_PAGE_LINES, MAX_PAGE_LINES] = [15, 160];
+
+const valueOf = (digits: string): number =>
+  [...digits].reduce((value, digit) => {
+    const code = digit.charCodeAt(0);
+    return value * 10 + code - (DIGIT_ZEROS.find((zero) => code >= zero) ?? 0);
+  }, 0);
+
+const numbersIn = (row: Row): number[] => (row.text.match(NUMBER) ?? []).map(valueOf);
+
+const patternOf = (row: Row): string => row.text.replace(NUMBER, '#').replace(/\s+/g, '');
+
+export const hasNumber = (row: Row): boolean => row.text.search(NUMBER) >= 0;
+
+/** `Scene 3` counts up as a page number does. */
+const isNumberedHeading = (row: Row): boolean =>
+  keywordOf(row.text) === 'numberedHeading' && numbersIn(row).length === 1 && !NUMBER_IN_MARGIN.test(row.text);
+
+const countsPages = (rows: Row[]): boolean => {
+  const saysPage = PAGE_WORD.test(rows[0].text);
+  // `Round 1`, `Round 2` may be headings in a language that no list knows.
+  if (
+    rows.length < (saysPage ? 2 : 3) ||
+    (!saysPage && /^[\p{L}\p{M}]+ \d+\.?$/u.test(rows[0].text)) ||
+    isNumberedHeading(rows[0])
+  ) {
+    return false;
+  }
+  const distances = rows.slice(1).map((row, index) => row.sourceIndex - rows[index].sourceIndex);
+  const usual = percentile(distances, 0.5);
+  const tolerance = usual * (rows.length < 5 ? 0.2 : 0.3);
+  const numbers = rows.map(numbersIn);
+  const rises = (next: number[], index: number): boolean =>
+    next.some((value, place) => [1, 2].includes(value - numbers[index][place]));
+  return (
+    usual >= MIN_PAGE_LINES &&
+    usual <= MAX_PAGE_LINES &&
+    shareOf(distances, (distance) => Math.abs(distance - usual) <= tolerance) >= 0.65 &&
+    shareOf(numbers.slice(1), rises) >= 0.7
+  );
+};
+
+/** Text copied out of a PDF keeps its page numbers: rows alike but for a number that rises at even distances. */
+export const findPastedPageNumbers = (numbered: Row[]): Row[] => {
+  const alike = new Map<string, Row[]>();
+  numbered.forEach((row) => pushTo(alike, patternOf(row), row));
+  return [...alike.values()].filter(countsPages).flat();
+};
+
+/**
+ * Among the rows near the pages' edges, those with a number that keeps step with the page. `outermost` are at the very
+ * edge, and `uses` counts each row's text in the whole script, since `NARRATOR 2` may open page 2.
+ */
+export const findPageNumbers = (
+  nearEdge: Row[],
+  outermost: Set<Row>,
+  pageCount: number,
+  uses: Map<string, number>,
+): Row[] => {
+  const rows = nearEdge.filter((row) => !isNumberedHeading(row));
+  const offsets = new Map<number, number>();
+  const patterns = new Map<string, number>();
+  for (const row of rows) {
+    new Set(numbersIn(row)).forEach((value) => addTo(offsets, value - row.page));
+    addTo(patterns, patternOf(row));
+  }
+  return rows.filter((row) => {
+    const support = Math.max(0, ...numbersIn(row).map((value) => offsets.get(value - row.page) ?? 0));
+    if (BARE_NUMBER.test(row.text) && outermost.has(row)) {
+      return true;
+    }
+    if ((patterns.get(patternOf(row)) ?? 0) > 1) {
+      return support >= Math.max(2, pageCount * 0.3) && uses.get(row.text) === 1;
+    }
+    const isSetOff =
+      outermost.has(row) && (NUMBER_IN_MARGIN.test(row.text) || PAGE_WORD.test(row.text) || row.size < 0.9);
+    const isOwnNumber = numbersIn(row).includes(row.page) && !endsSentence(row.text.replace(/\d\.$/, ''));
+    return isSetOff && (isOwnNumber || support >= Math.max(3, pageCount * 0.5));
+  });
+};
