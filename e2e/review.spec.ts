@@ -71,6 +71,19 @@ test('a line is never left without words, and closing its sheet keeps what was t
   await expectRows(page, 'PIP: <b>Two</b> ships!');
 });
 
+test('the browser’s back button closes the sheet on top, keeps what was typed, and then leaves', async ({ page }) => {
+  await review(page);
+  await onLine(page, 'a ship', 'Move to a scene');
+  await expect(page.getByRole('radio', { name: 'Scene 2' })).toBeVisible();
+  await page.goBack();
+  await typeInto(page, 'Text', 'Two ships!');
+  await page.goBack();
+  await expectNoSheet(page);
+  await expectRows(page, 'PIP: Two ships!');
+  await page.goBack();
+  await expect(button(page, 'New project')).toBeVisible();
+});
+
 test('scenes are started, renamed, moved, joined, deleted and restored', async ({ page }) => {
   await review(page);
   await onLine(page, 'a ship', 'Start a scene here');

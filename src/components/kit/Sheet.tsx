@@ -18,6 +18,7 @@ import { IconButton } from './IconButton';
 import { InnerModal } from './InnerModal';
 import { runHandler, type PressHandler } from './Tappable';
 import { ToastHost } from './ToastHost';
+import { useCloseOnBack } from './useCloseOnBack';
 import { useIsCovered } from './useIsCovered';
 
 interface Props {
@@ -43,6 +44,7 @@ export const Sheet = ({ title, onClose, footer, isScrolling = true, children }: 
   const isCovered = useIsCovered();
   const Window = use(IsInSheet) ? InnerModal : Modal;
   const handleClose = (): void => void runHandler(onClose);
+  useCloseOnBack(handleClose, isCovered);
   return (
     <Window
       transparent
