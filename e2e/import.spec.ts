@@ -117,6 +117,16 @@ test('pasted text gets a suggested cast, which can be renamed and merged', async
   await expect(shown(page, 'OTTO · 5')).toBeVisible();
 });
 
+test('the cost of an extraction is in view above a large cast', async ({ page }) => {
+  await pickFile(page, 'play.txt', LIGHTHOUSE);
+  await field(page, 'Add names').fill(Array.from({ length: 40 }, (_, index) => `Sailor ${index}`).join(', '));
+  await button(page, 'Add').click();
+  await expect(chip(page, 'Sailor 39')).toBeVisible();
+  await page.reload();
+  await openProject(page, 'Import not finished');
+  await expect(shown(page, /^Text length/)).toBeInViewport();
+});
+
 test('closing the app while the server extracts charges once', async ({ page }) => {
   await signUp(page);
   await pickFile(page, 'play.txt', playOfLength(10_000));
@@ -149,6 +159,30 @@ test('an extraction is cancelled back to the cast, and the next one is the only 
   release();
   await extract(page);
   await expectMeter(page, '10,000/200,000');
+});
+
+test('names changed after a cancel that came too late are used, at no second charge', async ({ page }) => {
+  await signUp(page);
+  await pickFile(page, 'play.txt', playOfLength(10_000));
+  await page.route('**/extract/*', (route) => route.abort());
+  await button(page, 'Extract').click();
+  await button(page, 'Back to characters').click();
+  await page.unrouteAll();
+  await chip(page, 'MARA').click();
+  await field(page, 'Name').fill('Keeper');
+  await button(page, 'Save').click();
+  await extract(page);
+  await button(page, 'Accept').click();
+  await expect(shown(page, /^Keeper · \d+/)).toBeVisible();
+  await expectMeter(page, '10,000/200,000');
+});
+
+test('a double tap does not press the button that the next screen has in the same place', async ({ page }) => {
+  await importPlay(page, LIGHTHOUSE);
+  await button(page, /^My role/).click();
+  await button(page, 'Done').dblclick({ delay: 100 });
+  await button(page, 'Voices').click();
+  await expect(page.getByRole('heading', { name: 'Voices' })).toBeVisible();
 });
 
 test('prose with no speakers is told so, and costs nothing', async ({ page }) => {

@@ -59,7 +59,6 @@ const CharacterEntry = ({ project, importing: { cast, charCount, imagePages, job
     label: t('importing.paste'),
     onPress: () => navigation.dispatch(StackActions.replace('Import', { projectId, isPasting: true })),
   };
-  const quotaPanel = <QuotaPanel charCount={charCount} isOver={isOver} />;
   return (
     <Screen
       title={t('importing.castTitle')}
@@ -88,7 +87,7 @@ const CharacterEntry = ({ project, importing: { cast, charCount, imagePages, job
       {hasNoSpeakers && cast.length === 0 && (
         <Notice kind="warning" message={t('problems.no_speakers')} action={paste} />
       )}
-      {isOver && quotaPanel}
+      <QuotaPanel charCount={charCount} isOver={isOver} />
       <CastPanel
         cast={cast}
         typed={typed}
@@ -97,7 +96,6 @@ const CharacterEntry = ({ project, importing: { cast, charCount, imagePages, job
         onChange={(changed) => updateImport(projectId, { cast: changed })}
       />
       <LanguagePicker project={project} />
-      {!isOver && quotaPanel}
       {isSignedIn && !project.isOnAccount && <Notice message={t('importing.movesToAccount')} />}
       <Button variant="link" hue="red" label={t('importing.giveUp')} onPress={handleGiveUp} />
     </Screen>

@@ -1,6 +1,6 @@
 import type { EndReason, Member, Note, SourceType, VoiceSetting } from '../../core/contract/projects';
 import type { Recording } from '../../core/contract/recordings';
-import type { SuggestedCastMember } from '../../core/extraction/result';
+import type { CastMember, SuggestedCastMember } from '../../core/extraction/result';
 import type { Conflict } from '../../core/script/merge';
 import type { Script } from '../../core/script/script';
 
@@ -38,6 +38,8 @@ export interface ImportState {
   cast: SuggestedCastMember[];
   /** The server's job; null while there is none, or the device extracts. */
   jobId: string | null;
+  /** The names that job was given. */
+  jobNames?: CastMember[];
 }
 
 export interface RehearsalPlace {

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { Problem } from '../../../core/contract/problems';
 import type { CastMember, ExtractionResult } from '../../../core/extraction/result';
 import { scriptFromExtraction } from '../../../core/script/fromExtraction';
+import { isSame } from '../../../core/script/lists';
 import { matchDraft } from '../../../core/script/newDraft';
 import { newId } from '../../device/ids';
 import { getAccount, refreshAccount } from '../account';
@@ -36,6 +37,9 @@ const extract = async (projectId: string, signal: AbortSignal): Promise<void> =>
   const onProgress = (progress: number): void => useExtractions.setState({ [projectId]: { progress } });
   const isOnServer = getAccount() !== null;
 
+  const extractHere = async (): Promise<ExtractionResult> =>
+    (await import('./model')).extractScript(source, names, { signal, onProgress, pause: breathe });
+
   let result: ExtractionResult | null;
   if (isOnServer) {
     if (!project.isOnAccount) {
@@ -45,9 +49,12 @@ const extract = async (projectId: string, signal: AbortSignal): Promise<void> =>
     result = await extractOnServer(project, source, names, { signal, onProgress }).finally(
       () => void refreshAccount().catch(() => {}),
     );
+    // A job that ended before its cancel arrived is paid for, but knows nothing of names changed since.
+    if (result && !signal.aborted && !isSame(getProject(projectId)?.importing?.jobNames, names)) {
+      result = await extractHere();
+    }
   } else {
-    const { extractScript } = await import('./model');
-    result = await extractScript(source, names, { signal, onProgress, pause: breathe });
+    result = await extractHere();
   }
 
   if (result && !signal.aborted) {

@@ -43,7 +43,7 @@ const startJob = async (
     signal,
   });
   const id = newId();
-  await updateImport(projectId, { jobId: id });
+  await updateImport(projectId, { jobId: id, jobNames: names });
   // Not aborted by a cancel, which could otherwise reach the server before the job that it cancels.
   await request('POST /extract', { body: { id, projectId, names } });
   return { id, state: 'queued', progress: 0 };
