@@ -72,3 +72,11 @@ export const rewritePlay = (play: Play, change: (text: string) => string): Play 
       : { ...block, text: change(block.text) },
   ),
 });
+
+/** Classical editions name a lone speaker under the scene's heading, and then leave the label out. */
+export const isNamedMonologue = (blocks: Block[], speech: Speech, index: number): boolean => {
+  const [heading, direction, next] = [-2, -1, 1].map((offset) => blocks[index + offset]);
+  const isNamed =
+    direction?.type === 'direction' && direction.text.toLowerCase().startsWith(speech.speakers[0].toLowerCase());
+  return heading?.type === 'heading' && next?.type === 'heading' && isNamed;
+};

@@ -15,6 +15,9 @@ type Assembled = Pick<ExtractionResult, 'scenes' | 'setAside'>;
 
 const UNTITLED_SCENE = 'Scene 1';
 
+/** The speech above a doubtful direction shares its doubt, and is the one to look at first. */
+const DIRECTION_DOUBT = 0.5;
+
 class ScriptBuilder {
   readonly script: Assembled = { scenes: [], setAside: [] };
   private lineCount = 0;
@@ -86,7 +89,7 @@ export const assemble = async (
     if (type === 'heading') {
       builder.addHeading(squeeze(text));
     } else if (type === 'direction') {
-      builder.addLine({ speakers: [], text: unbracketed(text), isDirection: true, doubt });
+      builder.addLine({ speakers: [], text: unbracketed(text), isDirection: true, doubt: doubt * DIRECTION_DOUBT });
     } else {
       builder.setAside(text, type === 'front' ? 'frontMatter' : 'backMatter');
     }

@@ -151,6 +151,12 @@ describe('scenes', () => {
     ]);
   });
 
+  test('a heading set like a direction', async () => {
+    expect(
+      await titlesOf(`_Scene I. The garden._\n\n${PLAY}\n\n_Exit Osvald._\n\n_Scene II. Enter Marta, wet._\n\n${PLAY}`),
+    ).toContain('Scene II. Enter Marta, wet.');
+  });
+
   test('one with no speech is still a scene', async () => {
     const { scenes } = await extract(`Scene 1\n\n${PLAY}\n\nScene 2\n\n(The ducks dance.)\n\nScene 3\n\n${PLAY}`);
     expect(scenes.map(({ lines }) => lines.length)).toEqual([TURNS.length, 1, TURNS.length]);

@@ -109,6 +109,15 @@ describe('a typed cast', () => {
     expect(turnsOf(await extract(dotted(abbreviated(CHAT)), ['Marta', 'Osvald', 'Philippa']))).toEqual(CHAT);
   });
 
+  test('matches an ordinal to its number', async () => {
+    const text = withTurns(['1st Duck', 'Quack.'], ['2nd Duck', 'Quite so.'], ['1st Duck', 'Thank you.']);
+    expect((await speakersOf(text, ['First Duck', 'Second Duck'])).filter(Boolean)).toEqual([
+      'First Duck',
+      'Second Duck',
+      'First Duck',
+    ]);
+  });
+
   test('follows an alias', async () => {
     const result = await extract(typed(CHAT), [{ name: 'Mother', aliases: ['MARTA'] }, 'Osvald', 'Philippa']);
     expect(turnsOf(result)[0][0]).toBe('Mother');

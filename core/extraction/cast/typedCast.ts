@@ -12,6 +12,12 @@ export const namesByKey = (cast: CastMember[]): Map<string, string> =>
     ...cast.map(({ name }): [string, string] => [nameKey(name), name]),
   ]);
 
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
+
+/** So that `First Witch` finds `1st Witch`, and `1.` */
+const asDigit = (word: string): string =>
+  ORDINALS.includes(word) ? String(ORDINALS.indexOf(word) + 1) : word.replace(/^(\d+)(?:st|nd|rd|th)$/, '$1');
+
 /** From 3, a likeness that can hardly be chance, down to 0. */
 const likeness = (typed: string[], printed: string[], isStopped: boolean): number => {
   const [typedKey, printedKey] = [withoutArticle(typed).join(''), withoutArticle(printed).join('')];
@@ -61,7 +67,8 @@ export const matchCast = (characters: Character[], vocabulary: Vocabulary, cast:
     return names.length === 0;
   });
 
-  const spellings = (member: CastMember): string[][] => [member.name, ...member.aliases].map(nameWords);
+  const spellings = (member: CastMember): string[][] =>
+    [member.name, ...member.aliases].map((name) => nameWords(name).map(asDigit));
   const members = cast.map((member) => ({
     name: member.name,
     spellings: spellings(member),

@@ -29,7 +29,7 @@ export interface PackedModel {
   outputs: number;
   /** How many values each trait takes. */
   sizes: Record<string, number>;
-  tables: Record<string, string>;
+  tables: Partial<Record<string, string>>;
 }
 
 const WEIGHT_STEP = 0.04;

@@ -1,3 +1,4 @@
+import { MAX_TITLE_CHARS } from '../../plans/limits';
 import { addTo } from '../counting';
 import { isLabelled, type ProfiledRow } from '../profile/profile';
 import { carriesOn, isHeadingStyle } from '../profile/shape';
@@ -5,9 +6,21 @@ import type { Kind } from './chain';
 import { chanceOf, DIRECTION_KINDS, type RowLabels, SPEECH_KINDS } from './labelRows';
 
 const MAX_HEADING_CHARS = 120;
+const MAX_SETTINGS = 5;
+const OPENS_WITH_NUMBER = /^[\p{L}\p{N}]+\.? [\p{L}\p{N}]+ ?(?:[.:–—-]|$)/u;
+const ONLY_NUMBER = /^[\p{L}\p{N}]+\.? [\p{L}\p{N}]+\.?$/u;
 const WORDED = ['numberedHeading', 'namedHeading', 'heading'];
 
 const firstSpeechIn = (kinds: Kind[]): number => kinds.findIndex((kind) => kind === 'speech' || kind === 'label');
+
+/** What is too long for a title goes on as the scene's setting. */
+const fillParagraph = (rows: ProfiledRow[], kinds: Kind[], start: number, kind: Kind): void => {
+  let chars = 0;
+  for (let index = start; index === start || (index < rows.length && carriesOn(rows[index].shape.join)); index++) {
+    chars += rows[index].text.length + 1;
+    kinds[index] = index > start && chars > MAX_TITLE_CHARS ? 'direction' : kind;
+  }
+};
 
 /** A script with no title page opens with its first scene's heading. */
 const keepFirstHeading = (rows: ProfiledRow[], kinds: Kind[]): void => {
@@ -55,6 +68,29 @@ const trustStyles = (rows: ProfiledRow[], kinds: Kind[]): void => {
   });
 };
 
+/** `Scene II.` that opens a paragraph is a heading however it is set, and a `SCENE:` under a heading is no speaker. */
+const trustWords = (rows: ProfiledRow[], kinds: Kind[]): void => {
+  rows.forEach((row, index) => {
+    const isNumbered = row.keyword === 'numberedHeading' && !carriesOn(row.shape.join);
+    const isLabel = kinds[index] === 'label' || kinds[index] === 'speech';
+    if (
+      isNumbered &&
+      (kinds[index] === 'direction' ? OPENS_WITH_NUMBER : ONLY_NUMBER).test(row.text) &&
+      (isLabel || kinds[index] === 'direction')
+    ) {
+      fillParagraph(rows, kinds, index, 'heading');
+    } else if (
+      isLabel &&
+      kinds[index - 1] === 'heading' &&
+      row.keyword === 'heading' &&
+      /^\p{L}+$/u.test(row.label?.opening.name ?? '') &&
+      (row.label?.sameName.count ?? 0) <= MAX_SETTINGS
+    ) {
+      fillParagraph(rows, kinds, index, 'direction');
+    }
+  });
+};
+
 const nextBest = (row: ProfiledRow, index: number, labels: RowLabels): Kind => {
   if (isLabelled(row)) {
     return 'speech';
@@ -96,5 +132,6 @@ export const settleHeadings = (rows: ProfiledRow[], labels: RowLabels): void => 
   keepFirstHeading(rows, labels.kinds);
   dropTitle(rows, labels.kinds);
   dropStrays(rows, labels);
+  trustWords(rows, labels.kinds);
   trustStyles(rows, labels.kinds);
 };

@@ -1,24 +1,20 @@
 import { ITALIC } from '../../../core/extraction/rows/row';
-import { type Block, type Direction, type Heading, type Passage, type Speech, speechesOf, spokenIn } from '../play';
+import {
+  type Block,
+  type Direction,
+  type Heading,
+  isNamedMonologue,
+  type Passage,
+  type Speech,
+  speechesOf,
+  spokenIn,
+} from '../play';
 import type { Random } from '../random';
 import { type Conventions, type DirectionStyle, type LabelStyle, type Setting } from './conventions';
 import { createHeadingPrinter, type HeadingPrinter } from './headings';
 import { createNamer, type Namer, printLabel, withSlip } from './labels';
 import { firstWords, type Paragraph, plain, type Run } from './paragraph';
-
-const TECHNICAL_CUES = ['SFX: ', 'SOUND: ', 'LIGHTS: ', 'MUSIC: ', 'LX 12: ', 'SONG: ', 'Song: ', 'FX: ', 'Setting: '];
-const SETTING_FIELDS = ['SCENE', 'Scene', 'SETTING', 'AT RISE', 'TIME', 'Place'];
-const ACT_ENDINGS = [
-  'CURTAIN',
-  'End of Act',
-  'BLACKOUT.',
-  'Vorhang.',
-  'Занавес',
-  'Fin del acto.',
-  'END OF SCENE',
-  'INTERVAL',
-  'Fin du premier acte.',
-];
+import { ACT_ENDINGS, SETTING_FIELDS, TECHNICAL_CUES } from './stockPhrases';
 
 /** Sets a play's blocks as paragraphs, in one set of conventions. */
 export class Compositor {
@@ -255,21 +251,11 @@ export class Compositor {
     }
   }
 
-  /** Classical editions name a lone speaker under the scene's heading, and then leave the label out. */
-  private isMonologue(speech: Speech, index: number): boolean {
-    const [heading, direction, next] = [-2, -1, 1].map((offset) => this.blocks[index + offset]);
-    const isNamed =
-      direction?.type === 'direction' && direction.text.toLowerCase().startsWith(speech.speakers[0].toLowerCase());
-    return (
-      this.conventions.hasUnlabelledMonologues && heading?.type === 'heading' && next?.type === 'heading' && isNamed
-    );
-  }
-
   private addSpeech(speech: Speech, index: number): void {
     const { conventions, random } = this;
     const usual = index > this.blocks.length / 2 ? this.laterLabel : conventions.label;
     const style = random.chance(conventions.slips) ? withSlip(usual, random) : usual;
-    const isMonologue = this.isMonologue(speech, index);
+    const isMonologue = conventions.hasUnlabelledMonologues && isNamedMonologue(this.blocks, speech, index);
     if (!isMonologue) {
       this.addLabel(speech, style);
     }
