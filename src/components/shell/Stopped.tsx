@@ -2,6 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../theme/tokens';
+import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
 import { EmptyState } from '../kit/EmptyState';
 import { StageFrame } from '../stageFrame/StageFrame';
@@ -12,6 +13,9 @@ export const Stopped = ({ reason }: { reason: 'takenOver' | 'insecure' | 'failed
   return (
     <StageFrame kind="front">
       <ScrollView contentContainerStyle={styles.content}>
+        <AppText variant="title" isCentered>
+          {t('common.appName')}
+        </AppText>
         <EmptyState icon="information-outline" title={t(`common.${reason}`)} message={t(`common.${reason}Hint`)}>
           {reason !== 'insecure' && (
             <Button
