@@ -69,7 +69,7 @@ describe('the suggested cast', () => {
     expect(await speakersOf(withTurns(['Postman', 'Parcel for you!']))).toContain('Postman');
   });
 
-  test.each(['Marta & Philippa', 'Marta and Philippa', 'Marta, Philippa', 'Marta/Philippa'])(
+  test.each(['Marta & Philippa', 'Marta and Philippa', 'Marta, Philippa', 'Marta/Philippa', 'Marta Philippa'])(
     'gives the line of %s to both',
     async (label) => {
       const result = await extract(withTurns([label, 'Not the boots!']));

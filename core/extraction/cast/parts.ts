@@ -2,6 +2,8 @@ import { addTo, commonest, memoize } from '../counting';
 import { nameKey } from '../names';
 import { jointParts, nameWords } from './likeness';
 
+const OFTEN = 4;
+
 /** One printed label, in the order of the script. */
 export interface LabelUse {
   name: string;
@@ -45,12 +47,24 @@ const splitLabel = (label: string, isKnown: (name: string) => boolean, count: nu
   return names.length > 1 && (known >= (isList ? 2 : 1) || (/[&+]/.test(label) && count < 4)) ? names : [label];
 };
 
+/** `MACBETH LENNOX`, once, where both often speak alone. */
+const splitPair = (label: string, countOf: (name: string) => number): string[] | undefined => {
+  const names = label.split(' ');
+  return names.length === 2 &&
+    countOf(label) <= 2 &&
+    names.every((name) => /^[\p{L}\p{M}]+$/u.test(name) && countOf(name) >= OFTEN)
+    ? names
+    : undefined;
+};
+
 export const gatherParts = (uses: LabelUse[]): Parts => {
   const keyOf = memoize(nameKey);
   const counts = new Map<string, number>();
   uses.forEach(({ name }) => addTo(counts, keyOf(name)));
-  const namesIn = memoize((label: string) =>
-    splitLabel(label, (name) => counts.has(keyOf(name)), counts.get(keyOf(label)) ?? 0),
+  const countOf = (name: string): number => counts.get(keyOf(name)) ?? 0;
+  const namesIn = memoize(
+    (label: string) =>
+      splitPair(label, countOf) ?? splitLabel(label, (name) => counts.has(keyOf(name)), countOf(label)),
   );
 
   const byKey = new Map<string, Part>();

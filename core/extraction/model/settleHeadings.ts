@@ -112,6 +112,10 @@ const dropStrays = (rows: ProfiledRow[], labels: RowLabels): void => {
   const series = new Map<string, number>();
   starts.filter((index) => !isDeclared(rows[index])).forEach((index) => addTo(series, rows[index].shape.format));
   const firstSpeech = firstSpeechIn(kinds);
+  if (declared === 0 && starts.every((index) => index < firstSpeech && rows[index].keyword !== 'numeral')) {
+    // With no scenes to head, such rows are the end of the title page.
+    kinds.fill('front', 0, kinds.lastIndexOf('heading') + 1);
+  }
   for (const start of starts.filter((index) => index > firstSpeech && kinds[index - 1] !== 'heading')) {
     let end = start;
     while (kinds[end] === 'heading') {
