@@ -10,9 +10,9 @@ import type { Source } from './source';
 
 /** The keys of the members to whom no label has gone. */
 const silentKeys = ({ characters, parts, profile }: Reading, cast: CastMember[]): Set<string> => {
-  const speakerOf = matchCast(characters, profile.vocabulary, cast);
+  const { speakerOf } = matchCast(characters, profile.vocabulary, cast);
   const speaking = new Set([...parts.byKey.keys()].map((key) => speakerOf.get(key)));
-  return new Set(namesByKey(cast.filter(({ name }) => !speaking.has(name))).keys());
+  return new Set([...namesByKey(cast)].flatMap(([key, name]) => (speaking.has(name) ? [] : [key])));
 };
 
 /** Turns a script into scenes and lines. Without a cast, it uses the one that `surveyScript` suggests. */

@@ -1,4 +1,5 @@
 import { MAX_TITLE_CHARS } from '../../plans/limits';
+import type { Casting } from '../cast/typedCast';
 import type { Walk } from '../chunks';
 import { squeeze } from '../letters';
 import { divisionOf } from '../profile/keywords';
@@ -64,10 +65,10 @@ class ScriptBuilder {
   }
 }
 
-/** Turns the segments into scenes and lines. `speakerOf` gives the character for each label's key. */
+/** Turns the segments into scenes and lines. */
 export const assemble = async (
   { rows, segments, profile: { vocabulary }, parts }: Reading,
-  speakerOf: Map<string, string>,
+  casting: Casting,
   walk: Walk,
 ): Promise<Assembled> => {
   const habits = await learnSpeechHabits(segments, vocabulary, walk);
@@ -82,7 +83,7 @@ export const assemble = async (
     }
     if (type === 'speech') {
       const above = segments.slice(Math.max(0, index - 2), index);
-      builder.addLine(speechLine(segment, speechText(segment, habits, vocabulary), above, parts, speakerOf));
+      builder.addLine(speechLine(segment, speechText(segment, habits, vocabulary), above, parts, casting));
       return;
     }
     const text = tidyText(joinRows(pieces, vocabulary).text);

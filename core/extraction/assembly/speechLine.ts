@@ -1,4 +1,6 @@
+import { jointParts } from '../cast/likeness';
 import type { Parts } from '../cast/parts';
+import type { Casting } from '../cast/typedCast';
 import { nameKey } from '../names';
 import { wordsIn } from '../profile/words';
 import type { ExtractedLine } from '../result';
@@ -6,7 +8,14 @@ import type { Segment } from './segments';
 import type { SpeechText } from './speechText';
 
 /** Reasons to look at a line besides the model's own doubt. */
-const DOUBTS = { unassigned: 1, unlabelled: 0.6, guessedItalics: 0.3, onlyLine: 0.15, sameSpeakerAgain: 0.15 };
+const DOUBTS = {
+  unassigned: 1,
+  guessedName: 0.7,
+  unlabelled: 0.6,
+  guessedItalics: 0.3,
+  onlyLine: 0.15,
+  sameSpeakerAgain: 0.15,
+};
 
 const MAX_NAME_WORDS = 3;
 
@@ -21,24 +30,32 @@ const namedAbove = (above: Segment[], speakerOf: Map<string, string>): string[] 
   return keys.flatMap((key) => speakerOf.get(key) ?? []).slice(0, 1);
 };
 
-/** `above` is the segments just before this one, and `speakerOf` gives the character for each label's key. */
+/** Typed names show a label to be joint even where they never speak alone. */
+const keysIn = (label: string, parts: Parts, speakerOf: Map<string, string>): string[] =>
+  parts.namesIn(label).flatMap((name) => {
+    const [key, pieces] = [nameKey(name), jointParts(name).map(nameKey)];
+    return !speakerOf.has(key) && pieces.every((piece) => speakerOf.has(piece)) ? pieces : [key];
+  });
+
+/** `above` is the segments just before this one. */
 export const speechLine = (
   segment: Segment,
   { text, isGuessed }: SpeechText,
   above: Segment[],
   parts: Parts,
-  speakerOf: Map<string, string>,
+  { speakerOf, guessed }: Casting,
 ): ExtractedLine => {
   if (!segment.label) {
     const speakers = namedAbove(above, speakerOf);
     return { speakers, text, isDirection: false, doubt: speakers.length > 0 ? DOUBTS.unlabelled : DOUBTS.unassigned };
   }
   const { key, opening } = segment.label;
-  const keys = speakerOf.has(key) ? [key] : parts.namesIn(opening.name).map(nameKey);
+  const keys = speakerOf.has(key) ? [key] : keysIn(opening.name, parts, speakerOf);
   const named = keys.flatMap((own) => speakerOf.get(own) ?? []);
   const doubts = [
     segment.doubt,
     named.length < keys.length ? DOUBTS.unassigned : 0,
+    keys.some((own) => guessed.has(own)) ? DOUBTS.guessedName : 0,
     isGuessed ? DOUBTS.guessedItalics : 0,
     keys.some((own) => parts.byKey.get(own)?.count === 1) ? DOUBTS.onlyLine : 0,
     above.at(-1)?.label?.key === key ? DOUBTS.sameSpeakerAgain : 0,

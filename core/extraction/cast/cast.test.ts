@@ -118,6 +118,39 @@ describe('a typed cast', () => {
     ]);
   });
 
+  test('gives a label that fits two names to one of them, in doubt', async () => {
+    const text = withTurns(['Duck', 'Quack.'], ['Osvald', 'Hush.'], ['Duck', 'Quack, I said.']);
+    const line = linesOf(await extract(text, ['Marta', 'Osvald', 'Philippa', 'Old Duck', 'Young Duck']))[CHAT.length];
+    expect(line.speakers).toEqual(['Old Duck']);
+    expect(line.doubt).toBeGreaterThan(0.5);
+  });
+
+  test('keeps a name that is printed in full once, just above its short form', async () => {
+    const text = dotted([['Philippa', 'Hello?'], ['Phi', 'Is nobody in?'], ...abbreviated(CHAT)]);
+    expect(turnsOf(await extract(text, ['Marta', 'Osvald', 'Philippa'])).slice(2)).toEqual(CHAT);
+  });
+
+  test('splits a joint label whose names never speak alone', async () => {
+    const text = withTurns(['Drake and Gander', 'Quack.']);
+    expect(linesOf(await extract(text, ['Marta', 'Drake', 'Gander']))[CHAT.length].speakers).toEqual([
+      'Drake',
+      'Gander',
+    ]);
+  });
+
+  test.each([
+    ['Julia', 'Julio'],
+    ['Mr Hill', 'Mrs Hill'],
+    ['Guards', 'Guard'],
+    ['Narrator 1', 'Narrator 2'],
+    ['Hamlet', 'Postman'],
+  ])('with %s typed, leaves out %s', async (name, other) => {
+    const own: Turn[] = name === 'Hamlet' ? [] : [[name, 'Good day.']];
+    const text = withTurns(...own, ['Osvald', 'Who else is there?'], [other, 'Only me.']);
+    const lines = linesOf(await extract(text, ['Marta', 'Osvald', 'Philippa', name]));
+    expect(lines.filter(({ label }) => label)).toMatchObject([{ label: other, speakers: [] }]);
+  });
+
   test('follows an alias', async () => {
     const result = await extract(typed(CHAT), [{ name: 'Mother', aliases: ['MARTA'] }, 'Osvald', 'Philippa']);
     expect(turnsOf(result)[0][0]).toBe('Mother');

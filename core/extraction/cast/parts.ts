@@ -104,8 +104,11 @@ export const gatherParts = (uses: LabelUse[]): Parts => {
 
 export const usesOf = (parts: Part[]): number => parts.reduce((sum, part) => sum + part.count, 0);
 
+export const exchangesOf = (some: Part[], others: Part[]): number =>
+  some
+    .flatMap((one) => others.map((other) => one.exchanges.get(other.key) ?? 0))
+    .reduce((sum, count) => sum + count, 0);
+
 /** People who answer each other are not one person, though an edition may now and then repeat a label. */
-export const converse = (some: Part[], others: Part[]): boolean => {
-  const exchanges = some.flatMap((one) => others.map((other) => one.exchanges.get(other.key) ?? 0));
-  return exchanges.reduce((sum, count) => sum + count, 0) > Math.min(usesOf(some), usesOf(others)) * 0.08;
-};
+export const converse = (some: Part[], others: Part[]): boolean =>
+  exchangesOf(some, others) > Math.min(usesOf(some), usesOf(others)) * 0.08;

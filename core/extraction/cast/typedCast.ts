@@ -2,8 +2,29 @@ import { nameKey } from '../names';
 import type { Vocabulary } from '../profile/words';
 import type { CastMember } from '../result';
 import type { Character } from './characters';
-import { abbreviates, isAmong, isOneSlipApart, nameWords, withoutArticle } from './likeness';
-import { converse } from './parts';
+import { jointParts } from './likeness';
+import { converse, exchangesOf, type Part } from './parts';
+import { firstLikeness, furtherLikeness, LIKENESS, MAX_MISPRINT_USES, wordingsOf } from './typedLikeness';
+
+export interface Casting {
+  /** The member's name for each printed key. */
+  speakerOf: Map<string, string>;
+  /** The keys that fit their member only loosely, or another member just as well. */
+  guessed: Set<string>;
+}
+
+interface Member {
+  name: string;
+  wordings: string[][];
+  /** The labels that it has been given. */
+  parts: Part[];
+}
+
+interface Fit {
+  character: Character;
+  member: Member;
+  likeness: number;
+}
 
 /** The member's name under the key of that name and of each alias. A name goes before another member's alias. */
 export const namesByKey = (cast: CastMember[]): Map<string, string> =>
@@ -12,92 +33,82 @@ export const namesByKey = (cast: CastMember[]): Map<string, string> =>
     ...cast.map(({ name }): [string, string] => [nameKey(name), name]),
   ]);
 
-const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
+const mainPart = ({ parts }: Character): Part => parts.reduce((best, part) => (part.count > best.count ? part : best));
 
-/** So that `First Witch` finds `1st Witch`, and `1.` */
-const asDigit = (word: string): string =>
-  ORDINALS.includes(word) ? String(ORDINALS.indexOf(word) + 1) : word.replace(/^(\d+)(?:st|nd|rd|th)$/, '$1');
-
-/** From 3, a likeness that can hardly be chance, down to 0. */
-const likeness = (typed: string[], printed: string[], isStopped: boolean): number => {
-  const [typedKey, printedKey] = [withoutArticle(typed).join(''), withoutArticle(printed).join('')];
-  if (typedKey === printedKey || abbreviates(printed, typed)) {
-    return 3;
-  }
-  if (typedKey.length > 4 && !/\d/.test(typedKey + printedKey) && isOneSlipApart(typedKey, printedKey)) {
-    return 2;
-  }
-  const isShortened =
-    isStopped && printed.length === 1 && printedKey.length > 2 && typed.some((word) => word.startsWith(printedKey));
-  return isAmong(printed, typed) || isAmong(typed, printed) || isShortened ? 1 : 0;
+/** Every member that the character could be. Its rarer labels count for less, since they may have joined it wrongly. */
+const fitsOf = (character: Character, members: Member[], vocabulary: Vocabulary): Fit[] => {
+  const main = mainPart(character);
+  const usual = [character.name, main.name].flatMap(wordingsOf);
+  const rarer = character.parts.flatMap((part) => (part === main ? [] : wordingsOf(part.name)));
+  const likenessTo = (typed: string[], isFree: boolean): number =>
+    isFree
+      ? Math.max(
+          ...usual.map((printed) => firstLikeness(typed, printed)),
+          ...rarer.map((printed) => Math.min(LIKENESS.misprint, firstLikeness(typed, printed))),
+        )
+      : Math.max(...character.parts.map((part) => furtherLikeness(typed, part, vocabulary)));
+  return members.flatMap((member) => {
+    const likeness = Math.max(...member.wordings.map((typed) => likenessTo(typed, member.parts.length === 0)));
+    return likeness > LIKENESS.none ? [{ character, member, likeness }] : [];
+  });
 };
 
-/** Cut short to something that is no name of its own. */
-const isClipped = (printed: string[], typed: string[], { wordOf }: Vocabulary): boolean =>
-  abbreviates(printed, typed) &&
-  printed.every(
-    (word, index) =>
-      word === typed[index] || (wordOf(word).mentionCount === 0 && typed[index].length > word.length + 1),
-  );
+/** A loose likeness gives a member its first label only. A close one outweighs a single exchange between the two. */
+const isOpen = ({ character, member, likeness }: Fit): boolean =>
+  member.parts.length === 0 ||
+  (likeness >= (character.lineCount > MAX_MISPRINT_USES ? LIKENESS.bareShort : LIKENESS.misprint) &&
+    (exchangesOf(character.parts, member.parts) <= 1 || !converse(character.parts, member.parts)));
 
-const onlyBest = <T>(items: T[], score: (item: T) => number): T | undefined => {
-  const scores = items.map(score);
-  const best = Math.max(0, ...scores);
-  return best > 0 && scores.indexOf(best) === scores.lastIndexOf(best) ? items[scores.indexOf(best)] : undefined;
+/** Typed names can part what the suggested cast joined, such as `1.` and `1. Murth.` The first member wins a tie. */
+const ownerOf = (part: Part, members: Member[]): Member => {
+  const printed = wordingsOf(part.name);
+  const scores = members.map(({ wordings }) =>
+    Math.max(...wordings.flatMap((typed) => printed.map((words) => firstLikeness(typed, words)))),
+  );
+  return members[scores.indexOf(Math.max(...scores))];
 };
 
 /**
- * The typed name for each printed key. A member takes the labels that it names, then their abbreviations and misprints.
- * One that names no label takes the character most like it: `Hamlet` takes `Ham.`, but `Macbeth` never `Lady Macbeth`.
+ * A member takes the characters that it names, with all their spellings. The rest go to the members most like them,
+ * the closest likeness first: `Hamlet` takes `Ham.`, but a `Macbeth` who has his own label never takes `Lady Macbeth`.
  */
-export const matchCast = (characters: Character[], vocabulary: Vocabulary, cast: CastMember[]): Map<string, string> => {
+export const matchCast = (characters: Character[], vocabulary: Vocabulary, cast: CastMember[]): Casting => {
   const typed = namesByKey(cast);
-  const matched = new Map(typed);
-  const charactersOf = new Map<string, Character[]>(cast.map(({ name }) => [name, []]));
-  const give = (character: Character, name: string): void => {
-    character.parts.forEach(({ key }) => matched.set(key, typed.get(key) ?? name));
-    charactersOf.get(name)?.push(character);
+  const casting: Casting = { speakerOf: new Map(typed), guessed: new Set() };
+  const members = cast
+    .filter(({ name }) => typed.get(nameKey(name)) === name)
+    .map(({ name, aliases }): Member => ({ name, wordings: [name, ...aliases].flatMap(wordingsOf), parts: [] }));
+  const byName = new Map(members.map((member) => [member.name, member]));
+  const named = (name: string): Member | undefined => byName.get(typed.get(nameKey(name)) ?? '');
+  const give = (part: Part, member: Member): void => {
+    casting.speakerOf.set(part.key, member.name);
+    member.parts.push(part);
   };
 
-  const unmatched = characters.filter((character) => {
-    const names = [nameKey(character.name), ...character.parts.map(({ key }) => key)].flatMap(
-      (key) => typed.get(key) ?? [],
-    );
-    new Set(names.reverse()).forEach((name) => give(character, name));
-    return names.length === 0;
+  const unmatched = characters.filter(({ name, parts }) => {
+    const member = [name, ...parts.map((part) => part.name)].map(named).find(Boolean);
+    if (member) {
+      parts.forEach((part) => give(part, named(part.name) ?? member));
+    }
+    return !member && !jointParts(name).every(named);
   });
 
-  const spellings = (member: CastMember): string[][] =>
-    [member.name, ...member.aliases].map((name) => nameWords(name).map(asDigit));
-  const members = cast.map((member) => ({
-    name: member.name,
-    spellings: spellings(member),
-    isFree: charactersOf.get(member.name)?.length === 0,
-  }));
-  const printed = unmatched.map((character) => ({
-    character,
-    spellings: spellings(character),
-    isStopped: character.parts.some(({ stops }) => stops > 0),
-  }));
-  const scoreOf = (member: (typeof members)[number], own: (typeof printed)[number]): number =>
-    Math.max(
-      ...member.spellings.flatMap((words) =>
-        own.spellings.map((other) =>
-          member.isFree ? likeness(words, other, own.isStopped) : 3 * Number(isClipped(other, words, vocabulary)),
-        ),
-      ),
-    );
-
-  for (const own of printed) {
-    const member = onlyBest(members, (other) => scoreOf(other, own));
-    const rivals = charactersOf.get(member?.name ?? '')?.flatMap(({ parts }) => parts) ?? [];
-    if (
-      member &&
-      !converse(own.character.parts, rivals) &&
-      (scoreOf(member, own) === 3 || onlyBest(printed, (other) => scoreOf(member, other)) === own)
-    ) {
-      give(own.character, member.name);
+  const fits = new Map(unmatched.map((character) => [character, fitsOf(character, members, vocabulary)]));
+  for (const fit of [...fits.values()].flat().sort((a, b) => b.likeness - a.likeness)) {
+    const { character, member, likeness } = fit;
+    const own = fits.get(character);
+    if (own && isOpen(fit)) {
+      const rivals = own.filter((other) => other !== fit && isOpen(other));
+      fits.delete(character);
+      const isGuess = likeness < LIKENESS.partOfName || rivals.some((other) => other.likeness === likeness);
+      const owners = [member, ...rivals.map((other) => other.member)];
+      for (const part of character.parts) {
+        give(part, ownerOf(part, owners));
+        if (isGuess) {
+          casting.guessed.add(part.key);
+        }
+      }
     }
   }
-  return matched;
+  return casting;
 };
