@@ -13,6 +13,8 @@ export interface ExtractionOptions {
   /** Awaited between slices of work, so that the caller's thread can do something else. */
   pause?(): Promise<void>;
   signal?: AbortSignal;
+  /** Is handed each pass's function, for a caller that wants the engine to keep its compiled code. */
+  onPass?(pass: unknown): void;
 }
 
 interface Passage {
@@ -68,6 +70,7 @@ export const createWalk = (options: ExtractionOptions = {}, maxChars = MAX_CHUNK
   });
 
   return async (passages, visit) => {
+    options.onPass?.(visit);
     let start = 0;
     for (const end of endsOf(passages)) {
       await giveWay(start / passages.length);

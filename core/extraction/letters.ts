@@ -44,6 +44,15 @@ export const startsUpper = (text: string): boolean => caseOf(text) === UPPER;
 export const isCapitals = (text: string): boolean =>
   text !== text.toLowerCase() && text.replace('ß', 'SS') === text.toUpperCase();
 
+/** As `split(' ').length`, without making the words. */
+export const countWords = (text: string): number => {
+  let count = 1;
+  for (let space = text.indexOf(' '); space >= 0; space = text.indexOf(' ', space + 1)) {
+    count++;
+  }
+  return count;
+};
+
 export const squeeze = (text: string): string => text.replace(/\s\s+|[^\S ]/g, ' ').trim();
 
 /** Undoes the spacing that stands for emphasis in typescripts: `L a d y  A n n e`. */
@@ -56,10 +65,7 @@ export const LETTER_CASES = ['capitals', 'title', 'sentence', 'lower', 'caseless
 
 export type LetterCase = (typeof LETTER_CASES)[number];
 
-export const letterCaseOf = (text: string): LetterCase => {
-  if (startsLower(text) && text[0] !== 'ß') {
-    return 'lower';
-  }
+const uniformCaseOf = (text: string): LetterCase | undefined => {
   const lower = text.toLowerCase();
   if (lower === text.toUpperCase()) {
     return /\p{L}/u.test(text) ? 'caseless' : 'digits';
@@ -67,8 +73,16 @@ export const letterCaseOf = (text: string): LetterCase => {
   if (isCapitals(text)) {
     return 'capitals';
   }
-  if (startsLower(text) || lower === text) {
+  return startsLower(text) || lower === text ? 'lower' : undefined;
+};
+
+const mixedCaseOf = (text: string): LetterCase =>
+  startsLower(text.charAt(text.lastIndexOf(' ') + 1)) ? 'sentence' : 'title';
+
+export const letterCaseOf = (text: string): LetterCase => {
+  if (startsLower(text) && text[0] !== 'ß') {
     return 'lower';
   }
-  return startsLower(text.slice(text.lastIndexOf(' ') + 1)) ? 'sentence' : 'title';
+  const isCapitalised = startsUpper(text) && startsLower(text.charAt(1)) && text[1] !== 'ß';
+  return (isCapitalised ? undefined : uniformCaseOf(text)) ?? mixedCaseOf(text);
 };

@@ -27,6 +27,11 @@ export interface Reading {
 /** Past this many different labels a cast is too large however they merge. */
 const MAX_PARTS = 2 * MAX_CAST;
 
+/** A sample only estimates the lines, so it refuses a script only when that is far past the limit. */
+const MAX_ESTIMATED_LINES = 1.5 * MAX_LINES;
+const SAMPLED_STRETCHES = 16;
+const STRETCH_ROWS = 200;
+
 const weights: Weights = weightsFile;
 const lexicon = unpackLexicon(weights);
 
@@ -56,13 +61,20 @@ const withoutSilentLabels = (segments: Segment[]): Segment[] => {
   });
 };
 
-const readProfile = async (rows: Row[], profile: Profile, walk: Walk): Promise<Reading> => {
+const readSegments = async (profile: Profile, walk: Walk): Promise<Segment[]> => {
   const labels = await labelRows(profile, await createRowDescriber(profile, walk), weights.rows, walk);
   settleSpeeches(profile.rows, labels.kinds);
   settleHeadings(profile.rows, labels);
   trimCues(profile);
-  const segments = withoutSilentLabels(await gatherSegments(profile.rows, labels, walk));
-  if (segments.filter(({ type }) => type === 'speech' || type === 'direction').length > MAX_LINES) {
+  return withoutSilentLabels(await gatherSegments(profile.rows, labels, walk));
+};
+
+const countLines = (segments: Segment[]): number =>
+  segments.filter(({ type }) => type === 'speech' || type === 'direction').length;
+
+const readProfile = async (rows: Row[], profile: Profile, walk: Walk): Promise<Reading> => {
+  const segments = await readSegments(profile, walk);
+  if (countLines(segments) > MAX_LINES) {
     throw new Problem('too_many_lines');
   }
   const parts = gatherParts(
@@ -91,13 +103,32 @@ const readProfile = async (rows: Row[], profile: Profile, walk: Walk): Promise<R
   return { rows, profile, segments, parts, characters };
 };
 
+const weighLabels = async (body: Row[], walk: Walk): Promise<Profile> => {
+  const profile = await profileScript(body, lexicon, walk);
+  await findLabels(profile, weights.openings, walk);
+  return profile;
+};
+
+/** Judges from stretches all through the script, so that a hopeless one is refused without being read whole. */
+const hasFarTooManyLines = async (body: Row[], walk: Walk): Promise<boolean> => {
+  if (body.length <= MAX_ESTIMATED_LINES) {
+    return false;
+  }
+  const period = Math.ceil(body.length / SAMPLED_STRETCHES);
+  const sample = body.filter((_, index) => index % period < STRETCH_ROWS);
+  const lineCount = countLines(await readSegments(await weighLabels(sample, walk), walk));
+  return (lineCount / sample.length) * body.length > MAX_ESTIMATED_LINES;
+};
+
 export const readScript = async (source: Source, walk: Walk): Promise<Reading> => {
   if (isTooLong(source.text)) {
     throw new Problem('text_too_long');
   }
   const { all, body } = await prepareRows(source, walk);
-  const profile = await profileScript(body, lexicon, walk);
-  await findLabels(profile, weights.openings, walk);
+  if (await hasFarTooManyLines(body, walk)) {
+    throw new Problem('too_many_lines');
+  }
+  const profile = await weighLabels(body, walk);
   if (profile.rows.filter(({ label }) => (label?.belief ?? 0) > 0.9).length > MAX_LINES * 1.1) {
     throw new Problem('too_many_lines');
   }

@@ -1,5 +1,6 @@
 import type { Walk } from '../chunks';
 import { addTo, bucket, commonest } from '../counting';
+import { countWords } from '../letters';
 import { TraitSheet, type Traits } from '../model/features';
 import type { Belief, Habit, RowHabits } from './habits';
 import { MEAN_ODDS, NAME_SHARES, ODDS, type Paragraph } from './paragraphs';
@@ -73,8 +74,10 @@ const believe = (habit: Habit, belief: Belief): void => {
   habit.heading += belief.heading;
 };
 
-const forget = (habit: Habit): void => {
-  habit.speech = habit.direction = habit.heading = 0;
+const forget = (own: RowHabits | undefined): void => {
+  for (const habit of own ? [own.format, own.context, own.firstWord, own.lastWord] : []) {
+    habit.speech = habit.direction = habit.heading = 0;
+  }
 };
 
 const countUses = (words: Word[], from: number, direction: number, speech: number): void => {
@@ -93,12 +96,12 @@ const tally = async (
 ): Promise<number> => {
   const indents = new Map<number, number>();
   vocabulary.words.forEach((word) => (word.inDirections = word.inSpeeches = 0));
-  habits.forEach((own) => own && [own.format, own.context, own.firstWord, own.lastWord].forEach(forget));
+  habits.forEach(forget);
   await walk(rows, ({ row, words, label }, index) => {
     const [belief, own] = [beliefs[index], habits[index]];
     countUses(words.bracketed, 0, 1, 0);
     if (!own) {
-      countUses(words.open, label?.opening.name.split(' ').length ?? 0, 0, belief.speech);
+      countUses(words.open, label ? countWords(label.opening.name) : 0, 0, belief.speech);
       return;
     }
     countUses(words.open, 0, belief.direction, belief.speech);

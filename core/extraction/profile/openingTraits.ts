@@ -1,7 +1,7 @@
 import { isOneSlipApart, jointParts } from '../cast/likeness';
 import type { Walk } from '../chunks';
 import { bucket, memoize } from '../counting';
-import { endingOf, isCapitals, LETTER_CASES, startsLower, startsUpper } from '../letters';
+import { countWords, endingOf, isCapitals, LETTER_CASES, startsLower, startsUpper } from '../letters';
 import { TraitSheet, type Traits } from '../model/features';
 import { isConjunction, KEYWORDS } from './keywords';
 import { CUES, LEADS, SEPARATORS } from './openings';
@@ -54,7 +54,7 @@ const describeName = (name: string, known: string[], speakers: Speakers, vocabul
   const fewestLower = Math.min(...words.map((word) => word.lowerCount));
   const priors = words.map((word) => word.prior);
   return {
-    wordCount: Math.min(5, name.split(' ').length) - 1,
+    wordCount: Math.min(5, countWords(name)) - 1,
     length: bucket(name.length, NAME_LENGTHS),
     joint: parts.length < 2 ? 0 : 1 + Number(knownParts > 0) + Number(knownParts === parts.length),
     likeness: likenessOf(vocabulary.keyOf(name), known),

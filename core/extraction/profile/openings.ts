@@ -1,5 +1,6 @@
 import {
   closeUp,
+  countWords,
   hasLetter,
   hasWideLetter,
   type LetterCase,
@@ -150,9 +151,9 @@ const nameEnds = (row: Row, start: number): number[] => {
       break;
     }
   }
-  return [...new Set([...ends, ...spaceEnds(row, start, head.slice(0, limit))])]
-    .filter((end) => end > 0)
-    .sort((a, b) => a - b);
+  const all = ends.concat(spaceEnds(row, start, head.slice(0, limit)));
+  const distinct = all.filter((end, index) => end > 0 && all.indexOf(end) === index);
+  return distinct.length > 1 ? distinct.sort((a, b) => a - b) : distinct;
 };
 
 const isPlausible = (
@@ -162,7 +163,7 @@ const isPlausible = (
   isEmphasised: boolean,
   isAlone: boolean,
 ): boolean => {
-  const words = name.split(' ').length;
+  const words = countWords(name);
   if (words > MAX_NAME_WORDS || (hasWideLetter(name) && name.length > 16)) {
     return false;
   }

@@ -183,7 +183,10 @@ export const profileScript = async (body: Row[], lexicon: Lexicon, walk: Walk): 
     const goesOn = carriesOn(shape.join);
     const openings = isMidSentence(text, shape) ? [] : openingsOf(row);
     const place = openings.length > 0 ? placeOf(row, shape) : '';
-    const candidates = openings.map((opening) => toCandidate(opening, row, place, body[index + 1]));
+    const candidates: Candidate[] = [];
+    for (const opening of openings) {
+      candidates.push(toCandidate(opening, row, place, body[index + 1]));
+    }
     const keyword = goesOn && text.length > MAX_WRAPPED_HEADING_CHARS ? 'none' : keywordOf(text, vocabulary.keyOf);
     rows.push({ row, text, gap, shape, words: vocabulary.read(row), keyword, candidates, label: undefined });
   });

@@ -1,6 +1,7 @@
 import { addTo } from '../counting';
 import type { Candidate, ProfiledRow } from './profile';
 
+const MIN_BELIEF = 0.03;
 const MIN_SHARE = 0.1;
 
 const lookOf = ({ opening, emphasis, isAlone }: Candidate): string =>
@@ -8,9 +9,17 @@ const lookOf = ({ opening, emphasis, isAlone }: Candidate): string =>
 
 /** `Juliet, the county stays.` is said to Juliet. It is a label with a cue only where plain labels look just so. */
 export const dropVocatives = (rows: ProfiledRow[]): void => {
-  const likely = rows.flatMap(({ candidates }) => candidates).filter(({ belief }) => belief > 0.03);
-  const cued = likely.filter(({ opening }) => opening.cueText !== '');
-  const plain = cued.length > 0 ? likely.filter(({ opening }) => opening.cueText === '') : [];
+  const [cued, plain]: Candidate[][] = [[], []];
+  for (const { candidates } of rows) {
+    for (const candidate of candidates) {
+      if (candidate.belief > MIN_BELIEF) {
+        (candidate.opening.cueText ? cued : plain).push(candidate);
+      }
+    }
+  }
+  if (cued.length === 0) {
+    return;
+  }
   const looks = new Map<string, number>();
   plain.forEach((candidate) => addTo(looks, lookOf(candidate), candidate.belief));
   const total = plain.reduce((sum, { belief }) => sum + belief, 0);
