@@ -5,6 +5,8 @@ import type { Json } from '../database/json';
 import type { ClaimedJob } from './jobs';
 
 const HEAP_LIMIT_MB = 1024;
+/** Room for all that a full-length play allocates, which the collector would otherwise copy over and over. */
+const YOUNG_HEAP_MB = 192;
 
 /** A worker does not inherit tsx from the thread that starts it. */
 const WORKER_ENTRY = new URL('./workerEntry.js', import.meta.url);
@@ -30,7 +32,7 @@ export const createExtractor = (): Extractor => {
     if (!worker) {
       const started = new Worker(WORKER_ENTRY, {
         execArgv: [],
-        resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB },
+        resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB, maxYoungGenerationSizeMb: YOUNG_HEAP_MB },
       });
       worker = started.on('error', () => {
         worker = worker === started ? undefined : worker;

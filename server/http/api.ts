@@ -18,11 +18,18 @@ declare module 'fastify' {
   }
 }
 
+/** A script's JSON shrinks nearly as well as at the usual level, in half the time. */
+const QUICK_GZIP = { level: 3, chunkSize: 64 * 1024 };
+
 /** `validate` stops at the first fault, where `parse` would describe each of a million. */
-const checkWithZod: FastifySchemaCompiler<z.ZodType> =
-  ({ schema }) =>
-  (data) =>
-    z.validate(schema, data ?? {}) ? { value: schema.parse(data ?? {}) } : { error: new Problem('invalid_request') };
+const checkWithZod: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
+  let compiled: z.ZodType | undefined;
+  return (data) => {
+    compiled ??= z.compile(schema);
+    const input = data ?? {};
+    return z.validate(compiled, input) ? { value: compiled.parse(input) } : { error: new Problem('invalid_request') };
+  };
+};
 
 const authenticate = async ({ headers }: FastifyRequest, { database }: Services): Promise<Session> => {
   const token = /^bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
@@ -70,7 +77,7 @@ const addRoute = async (
 /** Serves every route of the contract. */
 export const api = async (app: FastifyInstance, { services }: { services: Services }): Promise<void> => {
   const admitBody = createBodyDoor();
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false, zlibOptions: QUICK_GZIP });
   app.decorateRequest('session', null);
   app.setValidatorCompiler(checkWithZod);
   for (const name of Object.keys(ROUTES) as RouteName[]) {

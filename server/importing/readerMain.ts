@@ -1,5 +1,7 @@
 import { Worker } from 'node:worker_threads';
 import { Problem } from '../../core/contract/problems';
+import { samplePdf } from '../warmUp/samplePdf';
+import { warmUp } from '../warmUp/warmUp';
 import type { ReaderTasks, TaskName, TaskReply, TaskRequest } from './readerTask';
 
 /**
@@ -12,6 +14,9 @@ const WATCHDOG = `
     if (process.memoryUsage.rss() > maxBytes || process.ppid !== parentId) process.kill(process.pid, 'SIGKILL');
   }, 50);`;
 
+const WARM_UP_ROUNDS = 8;
+const WARM_UP_SPEECHES = 150;
+
 const [maxBytes, parentId] = process.argv.slice(2).map(Number);
 new Worker(WATCHDOG, { eval: true, execArgv: [], workerData: { maxBytes, parentId } }).unref();
 
@@ -20,7 +25,11 @@ const LOADERS: { [Name in TaskName]: () => Promise<ReaderTasks[Name]> } = {
   pdfPages: async () => (await import('./pdf/readPdfPages')).readPdfPages,
   word: async () => (await import('./word/readWord')).readWord,
   text: async () => (await import('./readText')).readText,
-  warm: () => Promise.all([LOADERS.pdfPages(), LOADERS.word()]).then(() => () => undefined),
+  warm: async () => {
+    const [readPdfPages] = await Promise.all([LOADERS.pdfPages(), LOADERS.word()]);
+    const sample = samplePdf(WARM_UP_SPEECHES);
+    return () => void warmUp(process, WARM_UP_ROUNDS, () => readPdfPages(sample, 0, 1));
+  },
 };
 
 const answer = async ({ name, args }: TaskRequest): Promise<TaskReply> => {

@@ -6,6 +6,8 @@ import type { ReaderTasks, TaskName, TaskReply, TaskRequest } from './readerTask
 const ENTRY_FILE = fileURLToPath(new URL('readerEntry.js', import.meta.url));
 /** The collector must start work well before the watchdog would step in. */
 const HEAP_SHARE = 0.7;
+/** Node's own maximum, to which it would otherwise have to grow again after every idle spell. */
+const YOUNG_HEAP_MB = 16;
 
 type TaskResult<Name extends TaskName> = Awaited<ReturnType<ReaderTasks[Name]>>;
 
@@ -23,7 +25,7 @@ export class ReaderProcess {
   constructor(maxMemoryBytes: number) {
     const heapMegabytes = Math.round((HEAP_SHARE * maxMemoryBytes) / 2 ** 20);
     this.child = fork(ENTRY_FILE, [String(maxMemoryBytes), String(process.pid)], {
-      execArgv: [`--max-old-space-size=${heapMegabytes}`],
+      execArgv: [`--max-old-space-size=${heapMegabytes}`, `--min-semi-space-size=${YOUNG_HEAP_MB}`],
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });

@@ -14,7 +14,7 @@ export interface ReaderTasks {
   pdfPages(bytes: Uint8Array, share: number, shareCount: number): Promise<PrintedPage[]>;
   word(bytes: Uint8Array): Promise<Source>;
   text(bytes: Uint8Array): Source;
-  /** Loads the readers ahead of the first file. */
+  /** Loads the readers ahead of the first file, and warms them up until it comes. */
   warm(): void;
 }
 
