@@ -11,6 +11,8 @@ import type { ClaimedJob } from './jobs';
 const WARM_UP_ROUNDS = 5;
 const WARM_UP_SPEECHES = 800;
 const SHORT_SAMPLE_SPEECHES = 20;
+/** A pass holds its data too, which for a longer source costs more than compiling does. */
+const MAX_HELD_SOURCE_CHARS = 1_000_000;
 
 /**
  * Node throws an inner function's compiled code away with the function's last instance, so every job would compile
@@ -32,7 +34,7 @@ const post = (message: WorkerMessage): void => parentPort?.postMessage(message);
 const extract = async ({ source, cast }: ClaimedJob): Promise<WorkerMessage> => {
   const result = await extractScript(fromJson(source), fromJson(cast), {
     onProgress: (progress) => post({ progress }),
-    onPass: hold,
+    onPass: source.length <= MAX_HELD_SOURCE_CHARS ? hold : undefined,
   });
   const lineCount = result.scenes.reduce((sum, scene) => sum + scene.lines.length, 0);
   return lineCount > MAX_LINES ? { problem: 'too_many_lines' } : { result: toJson(result) };
