@@ -47,7 +47,7 @@ const scripts = fc.array(fc.constantFrom(...ROWS), { minLength: 5, maxLength: 80
 const readInChunks = async (text: string, chunkChars: number) => {
   const walk = createWalk({}, chunkChars);
   const reading = await readScript({ text }, walk);
-  return assemble(reading, new Map(), walk);
+  return assemble(reading, { speakerOf: new Map(), guessed: new Set() }, walk);
 };
 
 describe('chunks', () => {

@@ -21,6 +21,12 @@ const summarise = (title: string, all: Marks[]): void => {
   );
 };
 
+const summariseDoubt = (title: string, all: Marks[]): void => {
+  const ranks = all.flatMap(({ wrongRanks }) => wrongRanks);
+  const share = percent(ranks.filter((rank) => rank < REVIEWED_SHARE).length / ranks.length);
+  console.log(`${title}: ${share}% of ${ranks.length} wrong lines are in the most doubted tenth of their script`);
+};
+
 /** Scores the shipped weights on plays and layouts that training never saw. */
 export const evaluate = async (plays: Play[]): Promise<void> => {
   const random = new Random(2);
@@ -45,10 +51,8 @@ export const evaluate = async (plays: Play[]): Promise<void> => {
   }
 
   console.log(`${plays.length} plays that training never saw, in layouts that it never saw`);
-  summarise(
-    'All',
-    results.map(({ marks }) => marks),
-  );
+  const unaided = results.map(({ marks }) => marks);
+  summarise('All', unaided);
   summarise(
     'Directions in brackets or italics',
     results.filter(({ isMarked }) => isMarked).map(({ marks }) => marks),
@@ -65,8 +69,9 @@ export const evaluate = async (plays: Play[]): Promise<void> => {
     `Typing the cast lowered the speeches of ${results.filter(({ marks, typed }) => typed.speeches < marks.speeches).length} scripts`,
   );
 
-  const ranks = results.flatMap(({ marks }) => marks.wrongRanks);
-  console.log(
-    `${percent(ranks.filter((rank) => rank < REVIEWED_SHARE).length / ranks.length)}% of ${ranks.length} wrong lines are in the most doubted tenth of their script`,
+  summariseDoubt('All', unaided);
+  summariseDoubt(
+    'Scripts that score 90 or more',
+    unaided.filter(({ speeches }) => speeches >= 0.9),
   );
 };

@@ -43,7 +43,8 @@ const trueTurns = (blocks: Block[]): Turn[] => {
       return block.type === 'speech'
         ? [
             {
-              speaker: block.speakers.join('&'),
+              // An edition may spell one name in two cases.
+              speaker: block.speakers.map(nameKey).join('&'),
               words: lettersOf(block.passages.map(spokenIn).join('')),
               scene,
               lines: [],

@@ -7,6 +7,7 @@ import type { Reading } from '../readScript';
 import type { ExtractedLine, ExtractionResult } from '../result';
 import type { Row, SetAsideReason } from '../rows/row';
 import { unbracketed } from './directionBrackets';
+import { createDoubter, toDoubt } from './doubt';
 import { joinRows, tidyText } from './joinRows';
 import { walkSegments } from './segments';
 import { speechLine } from './speechLine';
@@ -66,11 +67,10 @@ class ScriptBuilder {
 }
 
 /** Turns the segments into scenes and lines. */
-export const assemble = async (
-  { rows, segments, profile: { vocabulary }, parts }: Reading,
-  casting: Casting,
-  walk: Walk,
-): Promise<Assembled> => {
+export const assemble = async (reading: Reading, casting: Casting, walk: Walk): Promise<Assembled> => {
+  const { rows, segments, parts } = reading;
+  const { vocabulary } = reading.profile;
+  const doubtOf = createDoubter(reading);
   const habits = await learnSpeechHabits(segments, vocabulary, walk);
   const builder = new ScriptBuilder();
   const asideRows = rows.filter((row) => row.setAside);
@@ -83,14 +83,20 @@ export const assemble = async (
     }
     if (type === 'speech') {
       const above = segments.slice(Math.max(0, index - 2), index);
-      builder.addLine(speechLine(segment, speechText(segment, habits, vocabulary), above, parts, casting));
+      const speech = speechText(segment, habits, vocabulary);
+      builder.addLine(speechLine(segment, { text: speech.text, doubt: doubtOf(index, speech) }, above, parts, casting));
       return;
     }
     const text = tidyText(joinRows(pieces, vocabulary).text);
     if (type === 'heading') {
       builder.addHeading(squeeze(text));
     } else if (type === 'direction') {
-      builder.addLine({ speakers: [], text: unbracketed(text), isDirection: true, doubt: doubt * DIRECTION_DOUBT });
+      builder.addLine({
+        speakers: [],
+        text: unbracketed(text),
+        isDirection: true,
+        doubt: toDoubt(doubt * DIRECTION_DOUBT),
+      });
     } else {
       builder.setAside(text, type === 'front' ? 'frontMatter' : 'backMatter');
     }

@@ -48,7 +48,7 @@ export const standsApart = (text: string, span: Span): boolean => {
   return opens && closes;
 };
 
-const stageOdds = (words: string, { wordOf }: Vocabulary): number =>
+export const stageOdds = (words: string, { wordOf }: Vocabulary): number =>
   wordsIn(words).reduce((odds, word) => odds + wordOf(word).prior, 0);
 
 export const countItalics = (marked: MarkedText, counts: ItalicCounts, vocabulary: Vocabulary): void => {

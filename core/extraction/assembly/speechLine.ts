@@ -5,17 +5,9 @@ import { nameKey } from '../names';
 import { wordsIn } from '../profile/words';
 import type { ExtractedLine } from '../result';
 import type { Segment } from './segments';
-import type { SpeechText } from './speechText';
 
-/** Reasons to look at a line besides the model's own doubt. */
-const DOUBTS = {
-  unassigned: 1,
-  guessedName: 0.7,
-  unlabelled: 0.6,
-  guessedItalics: 0.3,
-  onlyLine: 0.15,
-  sameSpeakerAgain: 0.15,
-};
+/** The least doubt of a line whose speaker the script does not plainly give. */
+const DOUBTS = { unassigned: 1, guessedName: 0.8, unlabelled: 0.7 };
 
 const MAX_NAME_WORDS = 3;
 
@@ -40,27 +32,27 @@ const keysIn = (label: string, parts: Parts, speakerOf: Map<string, string>): st
 /** `above` is the segments just before this one. */
 export const speechLine = (
   segment: Segment,
-  { text, isGuessed }: SpeechText,
+  { text, doubt }: Pick<ExtractedLine, 'text' | 'doubt'>,
   above: Segment[],
   parts: Parts,
   { speakerOf, guessed }: Casting,
 ): ExtractedLine => {
   if (!segment.label) {
     const speakers = namedAbove(above, speakerOf);
-    return { speakers, text, isDirection: false, doubt: speakers.length > 0 ? DOUBTS.unlabelled : DOUBTS.unassigned };
+    return {
+      speakers,
+      text,
+      isDirection: false,
+      doubt: Math.max(doubt, speakers.length > 0 ? DOUBTS.unlabelled : DOUBTS.unassigned),
+    };
   }
   const { key, opening } = segment.label;
   const keys = speakerOf.has(key) ? [key] : keysIn(opening.name, parts, speakerOf);
   const named = keys.flatMap((own) => speakerOf.get(own) ?? []);
-  const doubts = [
-    segment.doubt,
+  const least = Math.max(
     named.length < keys.length ? DOUBTS.unassigned : 0,
     keys.some((own) => guessed.has(own)) ? DOUBTS.guessedName : 0,
-    isGuessed ? DOUBTS.guessedItalics : 0,
-    keys.some((own) => parts.byKey.get(own)?.count === 1) ? DOUBTS.onlyLine : 0,
-    above.at(-1)?.label?.key === key ? DOUBTS.sameSpeakerAgain : 0,
-  ];
-  const doubt = 1 - doubts.reduce((sure, own) => sure * (1 - own), 1);
-  const line = { speakers: [...new Set(named)], text, isDirection: false, doubt };
+  );
+  const line = { speakers: [...new Set(named)], text, isDirection: false, doubt: Math.max(doubt, least) };
   return named.length > 0 ? line : { ...line, label: opening.name };
 };
