@@ -1,7 +1,5 @@
 import { Worker } from 'node:worker_threads';
 import { Problem } from '../../core/contract/problems';
-import { samplePdf } from '../warmUp/samplePdf';
-import { warmUp } from '../warmUp/warmUp';
 import type { ReaderTasks, TaskName, TaskReply, TaskRequest } from './readerTask';
 
 /**
@@ -26,7 +24,12 @@ const LOADERS: { [Name in TaskName]: () => Promise<ReaderTasks[Name]> } = {
   word: async () => (await import('./word/readWord')).readWord,
   text: async () => (await import('./readText')).readText,
   warm: async () => {
-    const [readPdfPages] = await Promise.all([LOADERS.pdfPages(), LOADERS.word()]);
+    const [{ warmUp }, { samplePdf }, readPdfPages] = await Promise.all([
+      import('../warmUp/warmUp'),
+      import('../warmUp/samplePdf'),
+      LOADERS.pdfPages(),
+      LOADERS.word(),
+    ]);
     const sample = samplePdf(WARM_UP_SPEECHES);
     return () => void warmUp(process, WARM_UP_ROUNDS, () => readPdfPages(sample, 0, 1));
   },

@@ -1,4 +1,4 @@
-import { layoutSchema, type RowLayout, type Source } from '../../core/extraction/source';
+import type { RowLayout, Source } from '../../core/extraction/source';
 
 const CAST = ['MARTA', 'OSVALD', 'THE POSTMAN', 'DR. REED', 'Philippa', 'MARTA', 'MADAME DE VRIES'];
 const CUES = ['', '', ' (aside)', '', '', ', softly', '', " (CONT'D)", '', '', ' and OSVALD'];
@@ -62,5 +62,5 @@ export const samplePages = (speechCount: number): SampleRow[][] => {
 
 export const sampleSource = (speechCount: number): Source => {
   const rows = samplePages(speechCount).flat();
-  return { text: rows.map(({ text }) => text).join('\n'), layout: layoutSchema.parse(rows) };
+  return { text: rows.map(({ text }) => text).join('\n'), layout: rows };
 };
