@@ -26,7 +26,7 @@ export const printedNames = (script: Script, speaker: Speaker): string[] => {
   return names.length > 0 || speaker.isDirection ? names : [''];
 };
 
-export const withText = (line: Line, text: string): Line => {
+const withText = (line: Line, text: string): Line => {
   if (text === line.text) {
     return line;
   }

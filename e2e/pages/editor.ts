@@ -18,7 +18,7 @@ export const line = (page: Page, words: string | RegExp): Locator =>
   page.getByRole('main').getByTestId('line').filter({ hasText: words, visible: true });
 
 /** Top to bottom, as `SPEAKER: text`. A long list reuses its rows, so the page's own order says nothing. */
-export const textsOf = (rows: Locator): Promise<string[]> =>
+const textsOf = (rows: Locator): Promise<string[]> =>
   rows
     .filter({ visible: true })
     .evaluateAll((elements: HTMLElement[]) =>

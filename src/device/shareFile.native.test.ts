@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { shareFile } from './shareFile';

@@ -24,7 +24,7 @@ export const inventWord = (dice: Dice): string =>
   Array.from({ length: 1 + dice.below(1 + dice.below(4)) }, () => dice.pick(SYLLABLES)).join('');
 
 /** One line in six is a stock answer, which the play has many times over. */
-export const inventLine = (dice: Dice, cast: string[] = CAST): ExtractedLine => {
+const inventLine = (dice: Dice, cast: string[] = CAST): ExtractedLine => {
   const words = Array.from({ length: 2 + dice.below(2 + dice.below(40)) }, () => inventWord(dice));
   const text = dice.below(6) === 0 ? dice.pick(STOCK_LINES) : `${words.join(' ')}.`;
   const isDirection = dice.below(10) === 0;

@@ -8,7 +8,7 @@ import { inventWord } from './plays';
 import type { Dice } from './seeded';
 
 /** Any one of the editor's tools, used anywhere. */
-export const randomEdit = (script: Script, dice: Dice): Script => {
+const randomEdit = (script: Script, dice: Dice): Script => {
   const { pick, below, newId } = dice;
   const text = `${inventWord(dice)} ${newId()}`;
   const scene = pick(script.scenes);
